@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        word-break: keep-all;
+        background: #f6f6f3;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #131417;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>자바스크립트를 켜 주세요. This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
