@@ -1,0 +1,12 @@
+const UNITS = /^[₩\\]|(?:점|원|분|%|개|번|문항|학년도|년|pts?|points?|min|won)$/gi;
+const THOUSANDS = /^[+-]?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
+const DECIMAL = /^[+-]?(?:\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Reads a number as people type it. An empty field is null, never zero; anything unreadable is NaN. */
+export function readNumber(typed: string): number | null {
+  const text = typed.normalize('NFKC').replace('−', '-').trim();
+  if (text === '') return null;
+  const digits = text.replace(UNITS, '').trim();
+  if (THOUSANDS.test(digits)) return Number(digits.replaceAll(',', ''));
+  return DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
+}
