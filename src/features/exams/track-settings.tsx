@@ -1,0 +1,3 @@
+export function TrackSettings(): null {
+  return null;
+}

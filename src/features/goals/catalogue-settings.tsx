@@ -1,0 +1,3 @@
+export function CatalogueSettings(): null {
+  return null;
+}

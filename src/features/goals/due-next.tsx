@@ -1,0 +1,3 @@
+export function DueNext(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { useT } from '@/i18n';
+import { Screen } from '@/parts/screen';
+
+export default function SchoolScreen(): ReactElement {
+  return <Screen title={useT()('goals.title')} />;
+}

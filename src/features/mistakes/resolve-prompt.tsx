@@ -1,0 +1,3 @@
+export function ResolvePrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CsvExports(): null {
+  return null;
+}

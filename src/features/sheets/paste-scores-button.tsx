@@ -1,0 +1,3 @@
+export function PasteScoresButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DaySummary(_props: { day: string }): null {
+  return null;
+}

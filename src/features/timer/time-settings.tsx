@@ -1,0 +1,3 @@
+export function TimeSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerBar(): null {
+  return null;
+}

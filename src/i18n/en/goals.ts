@@ -1,0 +1,3 @@
+export const goals = { title: 'Goals' };
+
+export const goalsProblems = { endBeforeStart: 'The end cannot be before the start' };

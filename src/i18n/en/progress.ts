@@ -1,0 +1,3 @@
+export const progress = { title: 'Progress' };
+
+export const progressProblems = { tooDeep: 'The tree can be at most {{limit}} levels deep' };

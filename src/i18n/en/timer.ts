@@ -1,0 +1,3 @@
+export const timer = { title: 'Timer' };
+
+export const timerProblems = { dayFull: 'A day cannot hold more than 24 hours' };

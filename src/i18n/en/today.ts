@@ -1,0 +1,3 @@
+export const today = { title: 'Today' };
+
+export const todayProblems = { noWeekday: 'Choose at least one weekday' };

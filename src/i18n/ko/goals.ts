@@ -1,0 +1,8 @@
+import type * as en from '../en/goals';
+import type { Translation } from '../translation';
+
+export const goals: Translation<typeof en.goals> = { title: '목표 대학' };
+
+export const goalsProblems: Translation<typeof en.goalsProblems> = {
+  endBeforeStart: '끝이 시작보다 빠를 수 없어요',
+};

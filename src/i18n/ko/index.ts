@@ -1,0 +1,37 @@
+import type { en } from '../en';
+import type { Translation } from '../translation';
+import { common, commonProblems } from './common';
+import { exams, examsProblems } from './exams';
+import { goals, goalsProblems } from './goals';
+import { help } from './help';
+import { mistakes, mistakesProblems } from './mistakes';
+import { progress, progressProblems } from './progress';
+import { review } from './review';
+import { settings, settingsProblems } from './settings';
+import { sheets } from './sheets';
+import { timer, timerProblems } from './timer';
+import { today, todayProblems } from './today';
+
+export const ko: Translation<typeof en> = {
+  common,
+  exams,
+  goals,
+  help,
+  mistakes,
+  progress,
+  review,
+  settings,
+  sheets,
+  timer,
+  today,
+  problems: {
+    ...commonProblems,
+    ...examsProblems,
+    ...goalsProblems,
+    ...mistakesProblems,
+    ...progressProblems,
+    ...settingsProblems,
+    ...timerProblems,
+    ...todayProblems,
+  },
+};

@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '@/ui/layout';
+import { useAnySheetOpen } from '@/ui/sheet-stack';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
+
+import { NoticeBar } from './notice-bar';
+import { ScreenHeader } from './screen-header';
+
+export const InTabsContext = createContext(false);
+
+function ScreenNotice(): ReactElement | null {
+  const focused = useIsFocused();
+  const covered = useAnySheetOpen();
+  return focused && !covered ? <NoticeBar /> : null;
+}
+
+interface Props {
+  title: string;
+  /** Icon buttons in the header. */
+  actions?: ReactNode;
+  /** The second column of a wide window. On a phone it follows the children. */
+  aside?: ReactNode;
+  /** The main action, pinned under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** No scrolling or padding of its own, for a child that is a virtualised list. */
+  fill?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ title, actions, aside, footer, fill, children }: Props): ReactElement {
+  const styles = useStyles();
+  const isTab = use(InTabsContext);
+  const { bottom } = useSafeAreaInsets();
+  const twoColumns = useIsWide() && Boolean(aside);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        role="main"
+        style={[styles.frame, !twoColumns && !fill && styles.narrow, !isTab && { marginBottom: bottom }]}
+      >
+        <ScreenHeader title={title} isTab={isTab}>
+          {actions}
+        </ScreenHeader>
+        <View style={styles.fill}>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, twoColumns && styles.columns]}
+            >
+              <Column gap="xl" grow={twoColumns}>
+                {children}
+              </Column>
+              {Boolean(aside) && (
+                <Column gap="xl" grow={twoColumns}>
+                  {aside}
+                </Column>
+              )}
+            </ScrollView>
+          )}
+          <View style={styles.notice}>
+            <ScreenNotice />
+          </View>
+        </View>
+        {Boolean(footer) && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colours.ground },
+  frame: { flex: 1, width: '100%', maxWidth: 1120 },
+  narrow: { maxWidth: 720 },
+  fill: { flex: 1 },
+  // The last row can be scrolled clear of a notice.
+  content: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 64 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  notice: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackParams } from '@/parts/routes';
+
+/** Web paths and deep links. Bookmarks rely on them, so they do not change. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['transferplanner://'],
+  config: {
+    initialRouteName: 'tabs',
+    screens: {
+      tabs: {
+        screens: {
+          today: 'today',
+          progress: 'progress',
+          mistakes: 'mistakes',
+          exams: 'exams',
+          goals: 'goals',
+        },
+      },
+      timer: 'timer',
+      studyTime: 'time',
+      resolve: 'mistakes/re-solve',
+      paperReview: 'exams/review',
+      school: 'goals/:targetId',
+      examEve: 'goals/:targetId/exam-day',
+      settings: 'settings',
+      help: 'help',
+    },
+  },
+};

@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+
+import { identifySchool, type SchoolIdentity, schoolKey } from '@/domain/schools/identity';
+import { allTargets } from '@/domain/targets/list';
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useLanguage } from '@/i18n';
+
+import { useSchools } from './catalogue';
+import { useData } from './use-data';
+
+/** Names and colours a target, or the school of a past paper. */
+export function useSchoolIdentity(): (school: TargetSchool | string) => SchoolIdentity {
+  const catalogue = useSchools();
+  const targets = useData(allTargets);
+  const language = useLanguage();
+  return useCallback(
+    (school) => {
+      const key = typeof school === 'string' ? school : schoolKey(school);
+      const target = typeof school === 'string' ? targets.find((other) => schoolKey(other) === key) : school;
+      return identifySchool(key, target, catalogue, language);
+    },
+    [catalogue, targets, language],
+  );
+}

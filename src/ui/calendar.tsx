@@ -1,0 +1,88 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { addMonths, type Day, daysOfMonth, monthOf, weekday } from '@/domain/day';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { radius, themedStyles } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  value: Day;
+  today?: Day;
+  onChange: (day: Day) => void;
+  /** A small mark under a day's number. */
+  renderMark?: (day: Day) => ReactNode;
+}
+
+export function Calendar({ value, today, onChange, renderMark }: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const styles = useStyles();
+  const [month, setMonth] = useState(monthOf(value));
+
+  return (
+    <View>
+      <Row spread>
+        <IconButton
+          label={t('common.previousMonth')}
+          icon={ChevronLeft}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <Text variant="strong" aria-live="polite">
+          {formats.month(month)}
+        </Text>
+        <IconButton
+          label={t('common.nextMonth')}
+          icon={ChevronRight}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </Row>
+      <View aria-hidden style={styles.grid}>
+        {Array.from({ length: 7 }, (_, index) => (
+          <Text key={index} variant="caption" tone="muted" centred style={styles.column}>
+            {formats.weekday(index)}
+          </Text>
+        ))}
+      </View>
+      <View style={[styles.grid, styles.weeks]}>
+        {Array.from({ length: weekday(`${month}-01`) }, (_, index) => (
+          <View key={index} style={styles.column} />
+        ))}
+        {daysOfMonth(month).map((day) => (
+          <Touchable
+            key={day}
+            aria-label={formats.fullDay(day)}
+            aria-current={day === value ? 'date' : undefined}
+            onPress={() => onChange(day)}
+            style={[
+              styles.column,
+              styles.day,
+              day === today && styles.today,
+              day === value && styles.selected,
+            ]}
+          >
+            <Text variant={day === value ? 'strong' : 'body'}>{Number(day.slice(8))}</Text>
+            {renderMark?.(day)}
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Room for six weeks, so that the arrows stay under the finger from month to month.
+  weeks: { minHeight: 6 * 44, alignContent: 'flex-start' },
+  column: { width: '14.28%', minWidth: 0 },
+  day: { alignItems: 'center', borderRadius: radius.control, borderWidth: 1.5, borderColor: 'transparent' },
+  today: { backgroundColor: colours.sunken },
+  selected: { borderColor: colours.ink, backgroundColor: colours.accentSoft },
+}));

@@ -1,0 +1,85 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { space, themedStyles } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props {
+  label: string;
+  checked: boolean | 'mixed';
+  onChange: (checked: boolean) => void;
+}
+
+function Box({ checked }: Pick<Props, 'checked'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, checked === true && styles.checked]}>
+      {checked === true && <Icon glyph={Check} size={16} tone="onAccent" />}
+      {checked === 'mixed' && <Icon glyph={Minus} size={14} tone="muted" />}
+    </View>
+  );
+}
+
+/** The box alone, named by its label, for rows whose text opens an editor. */
+export function Checkbox({
+  label,
+  checked,
+  onChange,
+  ...props
+}: Props & Omit<TouchableProps, 'onPress'>): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onChange(checked !== true)}
+      style={useStyles().alone}
+      {...props}
+    >
+      <Box checked={checked} />
+    </Touchable>
+  );
+}
+
+/** A box and its text as one target, for options in forms and settings. */
+export function CheckOption({ label, hint, checked, onChange }: Props & { hint?: string }): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onChange(checked !== true)}
+      style={useStyles().option}
+    >
+      <Box checked={checked} />
+      <Column gap="none" grow>
+        <Text>{label}</Text>
+        {hint !== undefined && (
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  alone: { alignItems: 'center' },
+  option: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  box: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: colours.outline,
+  },
+  checked: { backgroundColor: colours.accent, borderColor: colours.onAccent },
+}));

@@ -1,0 +1,98 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { Column } from './layout';
+import { Text } from './text';
+import { radius, space, themedStyles, typography, useColours } from './theme';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** For a control whose purpose is plain to the eye. It still has its name. */
+  hideLabel?: boolean;
+  /** Shares the width of its row. */
+  grow?: boolean;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  hideLabel,
+  grow,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" grow={grow} style={grow && styles.topAligned}>
+      {!hideLabel && (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error !== undefined && (
+        <Text role="alert" variant="caption" tone="bad">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+// maxLength would cut a Hangul syllable while it is composed, so lengths are checked on save.
+export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'maxLength'>;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  hideLabel,
+  grow,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field label={label} hint={hint} error={error} hideLabel={hideLabel} grow={grow}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        autoComplete="off"
+        placeholderTextColor={useColours().muted}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  topAligned: { alignSelf: 'flex-start' },
+  input: {
+    minHeight: 48,
+    minWidth: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+    color: colours.ink,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  invalid: { borderColor: colours.bad },
+}));

@@ -1,0 +1,44 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text, type Tone } from './text';
+import { space, themedStyles } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Takes the place of the chevron. Nothing in it may be tappable. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, detail, tone, leading, trailing, style, ...props }: Props): ReactElement {
+  return (
+    <Touchable style={[useStyles().row, style]} {...props}>
+      {leading}
+      <Column gap="none" grow>
+        <Text tone={tone}>{title}</Text>
+        {Boolean(detail) && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing ?? <Icon glyph={ChevronRight} size={18} tone="muted" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+}));

@@ -1,0 +1,18 @@
+import { useId, useLayoutEffect } from 'react';
+import { create } from 'zustand';
+
+const useOpenSheets = create<readonly string[]>()(() => []);
+
+/** Counts the caller as an open sheet, and says whether it is the one in front. */
+export function useIsFrontSheet(): boolean {
+  const id = useId();
+  useLayoutEffect(() => {
+    useOpenSheets.setState((ids) => [...ids, id], true);
+    return () => useOpenSheets.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useOpenSheets((ids) => ids.at(-1) === id);
+}
+
+export function useAnySheetOpen(): boolean {
+  return useOpenSheets((ids) => ids.length > 0);
+}

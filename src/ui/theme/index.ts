@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+
+import { COLOURS, type Colours, type Scheme } from './tokens';
+
+export { type Colours, radius, space, TOUCH_TARGET, typography } from './tokens';
+
+const WIDE_WINDOW = 900;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useColours(): Colours {
+  return COLOURS[use(SchemeContext)];
+}
+
+/** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
+export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (colours: Colours) => Styles,
+): () => Styles {
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  return function useStyles() {
+    const scheme = use(SchemeContext);
+    return (sheets[scheme] ??= StyleSheet.create(build(COLOURS[scheme])) as Styles);
+  };
+}
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_WINDOW;
+}
