@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.transferplanner';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: '편입 플래너',
@@ -14,6 +15,7 @@ const config: ExpoConfig = {
     infoPlist: { LSApplicationQueriesSchemes: ['nmap'] },
   },
   android: { package: APP_ID },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   web: { bundler: 'metro', output: 'single' },
 };
 
