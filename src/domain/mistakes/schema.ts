@@ -6,7 +6,17 @@ import * as field from '../fields';
 import { LIMITS } from '../limits';
 import { cleanText, fitsLength } from '../text';
 
-export type MistakeProblem = 'reasonLength' | 'duplicateReason' | 'reasonInUse';
+export type MistakeProblem =
+  | 'reasonLength'
+  | 'duplicateReason'
+  | 'reasonInUse'
+  | 'subjectNeeded'
+  | 'reasonNeeded'
+  | 'ofAnotherSubject'
+  | 'pointsNotPositive'
+  | 'questionNeedsReason';
+
+export const SOLVES_TO_RESOLVE = 3;
 
 const mistakeReason = v.object({
   id: field.id,
@@ -17,6 +27,16 @@ const mistakeReason = v.object({
     v.transform(cleanText),
     v.check((label) => label !== '' && fitsLength(label, LIMITS.reasonLabel), field.refusal('reasonLength')),
   ),
+});
+
+const review = v.object({
+  answeredOn: field.day,
+  dueOn: field.day,
+  /** Solves in a row. */
+  streak: field.wholeBetween(0, SOLVES_TO_RESOLVE),
+  /** The FSRS memory state, within the model's own bounds. */
+  stability: field.between(0.001, 36_500),
+  difficulty: field.between(1, 10),
 });
 
 const mistake = v.object({
@@ -30,6 +50,8 @@ const mistake = v.object({
   createdAt: field.instant,
   /** The paper that it was made on, when it was logged in a paper review. */
   examId: field.orNull(field.id),
+  /** Null until it is first re-solved. */
+  review: field.orNull(review),
 });
 
 export type MistakeReason = v.InferOutput<typeof mistakeReason>;
