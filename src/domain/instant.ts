@@ -46,8 +46,8 @@ export function readTime(typed: string): TimeOfDay | null {
   const half = (match[1] ?? match[5])?.toLowerCase();
   const hour = Number(match[2]);
   const minute = Number(match[3] ?? match[4] ?? 0);
-  if (minute > 59 || (half && hour > 12)) return null;
   const afternoon = half === '오후' || half === 'pm';
+  if (minute > 59 || (half && hour > (afternoon ? 23 : 12))) return null;
   const minutes = (half ? (hour % 12) + (afternoon ? 12 : 0) : hour) * 60 + minute;
   return minutes <= 24 * 60 ? timeOfDay(minutes) : null;
 }
