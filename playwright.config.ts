@@ -21,6 +21,8 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-GB',
     timezoneId: 'Asia/Seoul',
+    // A service worker would answer requests before a test's mocks see them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
   webServer: { command: `node bin/serve.mjs --port ${port}`, url: baseURL },

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { useT } from '@/i18n';
 import { undo } from '@/store/commit';
 import { dismissNotice, useNotice } from '@/store/notice';
+import { Rise } from '@/ui/rise';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -24,7 +25,7 @@ export function NoticeBar(): ReactElement | null {
 
   if (!notice) return null;
   return (
-    <View style={styles.bar}>
+    <Rise style={styles.bar}>
       <Text
         role={notice.kind === 'refusal' ? 'alert' : 'status'}
         variant="label"
@@ -40,7 +41,7 @@ export function NoticeBar(): ReactElement | null {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Rise>
   );
 }
 

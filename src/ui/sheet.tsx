@@ -1,12 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
+import { useBackCloses } from '@/platform/leaving';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { Rise } from './rise';
 import { useIsFrontSheet } from './sheet-stack';
 import { Heading } from './text';
 import { radius, space, themedStyles, useIsWide } from './theme';
@@ -33,6 +35,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
   const inFront = useIsFrontSheet();
   const notices = use(SheetNoticeContext);
   useLayoutEffect(() => notices?.clear(), [notices]);
+  useBackCloses(inFront, onClose);
 
   return (
     <Modal
@@ -43,8 +46,9 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        <View
+        {/* Text takes a tap without taking focus, as a Pressable would when the sheet opens. */}
+        <Text aria-hidden suppressHighlighting onPress={onClose} style={styles.backdrop} />
+        <Rise
           style={[
             styles.panel,
             wide && styles.floating,
@@ -74,7 +78,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
               {footer}
             </Column>
           )}
-        </View>
+        </Rise>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -4,6 +4,7 @@ import { type FieldValues, FormProvider, type Path, type UseFormReturn, useFormS
 import type { Problem } from '@/domain/problem';
 import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
+import { useAskBeforeUnload } from '@/platform/leaving';
 
 import { Button } from '../button';
 import { Callout } from '../callout';
@@ -39,6 +40,7 @@ export function FormSheet<Values extends FieldValues>({
   const [shownFields] = useState(() => new Set<string>());
   const [refusal, setRefusal] = useState<string | null>(null);
   const [leaving, setLeaving] = useState(false);
+  useAskBeforeUnload(isDirty);
 
   const save = (): void => {
     form.clearErrors();

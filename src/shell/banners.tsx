@@ -1,0 +1,4 @@
+/** Lasting messages above every screen. */
+export function Banners(): null {
+  return null;
+}
