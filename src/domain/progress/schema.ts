@@ -3,7 +3,18 @@ import * as v from 'valibot';
 import { defineTable } from '../data/table';
 import * as field from '../fields';
 
-export type ProgressProblem = 'tooDeep';
+export type ProgressProblem =
+  | 'tooDeep'
+  | 'insideItself'
+  | 'parentInOtherSubject'
+  | 'emptyOutline'
+  | 'outlineLineTooLong'
+  | 'outlineLineTooDeep'
+  | 'tooManyAtOnce'
+  | 'seriesNeedsNumber'
+  | 'seriesRunsBackwards';
+
+export const MAX_PASS = 99;
 
 const progressNode = v.object({
   id: field.id,
@@ -17,7 +28,12 @@ const progressNode = v.object({
   outOfScope: field.flag,
   collapsed: field.flag,
   /** 회독: which time through this topic the student is on. */
-  pass: v.nullish(field.wholeBetween(1, 99), 1),
+  pass: v.nullish(field.wholeBetween(1, MAX_PASS), 1),
+  /** Ticks that a new pass cleared. They keep the trend and the pace true. */
+  earlierTicks: v.nullish(
+    v.array(v.object({ doneOn: field.orNull(field.day), clearedOn: field.day })),
+    () => [],
+  ),
 });
 
 export type ProgressNode = v.InferOutput<typeof progressNode>;

@@ -9,6 +9,7 @@ const subject = v.object({
   colour: field.colour,
   order: field.order,
   archived: field.flag,
+  collapsed: field.flag,
 });
 
 export type Subject = v.InferOutput<typeof subject>;

@@ -1,0 +1,87 @@
+import type { SubjectTemplate } from './subject-template';
+
+export const ENGLISH_TEMPLATE: SubjectTemplate = {
+  name: { ko: '편입영어', en: 'English' },
+  aliases: ['영어', '편입 영어', 'Transfer English'],
+  topics: [
+    {
+      title: { ko: '어휘', en: 'Vocabulary' },
+      types: [
+        { ko: '기본 어휘', en: 'Core words' },
+        { ko: '기출 어휘', en: 'Past-paper words' },
+        { ko: '고난도 어휘', en: 'Advanced words' },
+        { ko: '동의어·반의어', en: 'Synonyms and antonyms' },
+        { ko: '문맥상 의미·다의어', en: 'Meaning in context' },
+        { ko: '숙어·관용어구', en: 'Idioms and phrases' },
+        { ko: '생활영어', en: 'Everyday English' },
+      ],
+    },
+    {
+      title: { ko: '문법', en: 'Grammar' },
+      types: [
+        { ko: '문형·동사', en: 'Sentence patterns and verbs' },
+        { ko: '시제', en: 'Tenses' },
+        { ko: '수동태', en: 'Passive voice' },
+        { ko: '조동사', en: 'Modal verbs' },
+        { ko: '가정법', en: 'Conditionals' },
+        { ko: '부정사', en: 'Infinitives' },
+        { ko: '동명사', en: 'Gerunds' },
+        { ko: '분사', en: 'Participles' },
+        { ko: '접속사', en: 'Conjunctions' },
+        { ko: '관계사', en: 'Relative clauses' },
+        { ko: '명사·관사', en: 'Nouns and articles' },
+        { ko: '대명사', en: 'Pronouns' },
+        { ko: '형용사·부사', en: 'Adjectives and adverbs' },
+        { ko: '비교', en: 'Comparison' },
+        { ko: '전치사', en: 'Prepositions' },
+        { ko: '일치·병치', en: 'Agreement and parallelism' },
+        { ko: '도치·강조·생략', en: 'Inversion, emphasis and ellipsis' },
+      ],
+    },
+    {
+      title: { ko: '구문', en: 'Syntax' },
+      types: [
+        { ko: '문장 구조', en: 'Sentence structure' },
+        { ko: '수식어구', en: 'Modifiers' },
+        { ko: '긴 문장 해석', en: 'Long sentences' },
+        { ko: '재진술', en: 'Restatement' },
+      ],
+    },
+    {
+      title: { ko: '논리', en: 'Logic' },
+      types: [
+        { ko: '순접·부연', en: 'Continuation and elaboration' },
+        { ko: '역접·대조', en: 'Contrast' },
+        { ko: '인과', en: 'Cause and effect' },
+        { ko: '어휘형 빈칸', en: 'Vocabulary blanks' },
+        { ko: '두 칸 빈칸', en: 'Double blanks' },
+        { ko: '연결어', en: 'Linking words' },
+      ],
+    },
+    {
+      title: { ko: '독해', en: 'Reading' },
+      types: [
+        { ko: '주제·제목·요지', en: 'Topic, title and main idea' },
+        { ko: '내용 일치', en: 'Matching details' },
+        { ko: '추론', en: 'Inference' },
+        { ko: '빈칸 완성', en: 'Passage completion' },
+        { ko: '지칭·밑줄 의미', en: 'References and underlined phrases' },
+        { ko: '순서 배열', en: 'Ordering' },
+        { ko: '문장 삽입·삭제', en: 'Inserting and removing sentences' },
+        { ko: '어조·목적', en: 'Tone and purpose' },
+        { ko: '문맥상 어색한 어휘', en: 'Misused words' },
+        { ko: '장문', en: 'Long passages' },
+      ],
+    },
+  ],
+  reasons: [
+    { ko: '단어 모름', en: 'Unknown word' },
+    { ko: '다의어·숙어', en: 'Second meaning or idiom' },
+    { ko: '구문 해석 실패', en: 'Misparsed the sentence' },
+    { ko: '문법 개념 부족', en: 'Gap in grammar' },
+    { ko: '논리 관계 놓침', en: 'Missed the logic' },
+    { ko: '근거 못 찾음', en: 'Could not find the evidence' },
+    { ko: '선지 둘 중 헷갈림', en: 'Torn between two choices' },
+    { ko: '지나친 추론', en: 'Inferred too much' },
+  ],
+};
