@@ -7,6 +7,7 @@ export type ProgressProblem =
   | 'tooDeep'
   | 'insideItself'
   | 'parentInOtherSubject'
+  | 'subjectArchived'
   | 'emptyOutline'
   | 'outlineLineTooLong'
   | 'outlineLineTooDeep'
@@ -15,6 +16,8 @@ export type ProgressProblem =
   | 'seriesRunsBackwards';
 
 export const MAX_PASS = 99;
+/** The most nodes that one paste or numbered series may add. */
+export const MAX_AT_ONCE = 1000;
 
 const progressNode = v.object({
   id: field.id,

@@ -1,6 +1,6 @@
-import { type Change, editRow, saveRows } from '../data/change';
+import { type Change, editRow, putRows, saveRows } from '../data/change';
 import type { Data } from '../data/data';
-import { inOrder, nextOrder } from '../data/order';
+import { inOrder, nextOrder, renumbered } from '../data/order';
 import { allRows, perObject, type Table } from '../data/table';
 import { nextColour } from '../palette';
 import { Problem } from '../problem';
@@ -22,9 +22,14 @@ export function subjectNamed(data: Data, name: string): Subject | undefined {
   return allSubjects(data).find((subject) => labelKey(subject.name) === labelKey(name));
 }
 
+function duplicateOf({ archived }: Subject): Problem {
+  return new Problem(archived ? 'subjectArchived' : 'duplicateSubject', 'name');
+}
+
 export function addSubject(id: string, name: string, colour?: string): Change {
   return (data) => {
-    if (subjectNamed(data, name)) return new Problem('duplicateSubject', 'name');
+    const namesake = subjectNamed(data, name);
+    if (namesake) return duplicateOf(namesake);
     const others = allSubjects(data);
     return saveRows(data, 'subjects', [
       {
@@ -40,8 +45,14 @@ export function addSubject(id: string, name: string, colour?: string): Change {
 export function editSubject(id: string, fields: Partial<Omit<Subject, 'id'>>): Change {
   return (data) => {
     const namesake = fields.name === undefined ? undefined : subjectNamed(data, fields.name);
-    return namesake && namesake.id !== id
-      ? new Problem('duplicateSubject', 'name')
-      : editRow(data, 'subjects', id, fields);
+    return namesake && namesake.id !== id ? duplicateOf(namesake) : editRow(data, 'subjects', id, fields);
+  };
+}
+
+/** Takes the subjects in use, in their new order. Archived ones follow them. */
+export function reorderSubjects(subjects: readonly Subject[]): Change {
+  return (data) => {
+    const archived = allSubjects(data).filter((subject) => subject.archived);
+    return putRows(data, 'subjects', renumbered([...subjects, ...archived]));
   };
 }

@@ -146,6 +146,7 @@ export const progressProblems = {
   tooDeep: 'The tree can be at most {{limit}} levels deep',
   insideItself: 'An item cannot be inside itself',
   parentInOtherSubject: 'This item’s parent belongs to another subject',
+  subjectArchived: 'That subject is archived. Restore it at the bottom of Progress.',
   emptyOutline: 'Paste or type at least one line',
   outlineLineTooLong: 'Line {{line}} is over {{limit}} characters. Shorten it or split it.',
   outlineLineTooDeep: 'Line {{line}} would be more than {{limit}} levels deep. Indent it less.',

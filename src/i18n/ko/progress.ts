@@ -140,6 +140,7 @@ export const progressProblems: Translation<typeof en.progressProblems> = {
   tooDeep: '항목은 {{limit}}단계까지만 만들 수 있어요',
   insideItself: '항목을 자기 하위 항목 안에 넣을 수 없어요',
   parentInOtherSubject: '상위 항목이 다른 과목에 있어요',
+  subjectArchived: '보관 중인 과목이에요. 진도 탭 맨 아래에서 다시 꺼낼 수 있어요.',
   emptyOutline: '한 줄 이상 입력해 주세요',
   outlineLineTooLong: '{{line}}번째 줄이 {{limit}}자를 넘어요. 줄이거나 나눠 주세요.',
   outlineLineTooDeep: '{{line}}번째 줄이 {{limit}}단계보다 깊어요. 들여쓰기를 줄여 주세요.',
