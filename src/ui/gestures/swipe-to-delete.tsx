@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '../icon';
 import { space, themedStyles } from '../theme';
@@ -16,10 +16,16 @@ export function SwipeToDelete({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const row = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
+      ref={row}
       rightThreshold={DELETE_DISTANCE}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={() => {
+        // The row stays when its deletion is refused or asks first.
+        row.current?.close();
+        onDelete();
+      }}
       renderRightActions={() => (
         <View style={styles.behind}>
           <Icon glyph={Trash} tone="bad" />

@@ -1,0 +1,39 @@
+import { memo, type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Sortable from 'react-native-sortables';
+
+import type { RowsProps } from './list-context';
+import { RowFrame } from './row-frame';
+import { SwipeToDelete } from './swipe-to-delete';
+
+export const GestureRows = memo(function GestureRows({ ids, actions }: RowsProps): ReactElement {
+  const renderRow = useCallback(
+    ({ item: id }: { item: string }) => (
+      <SwipeToDelete onDelete={() => actions.remove(id)}>
+        <RowFrame id={id} actions={actions} Handle={Sortable.Handle} />
+      </SwipeToDelete>
+    ),
+    [actions],
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Sortable.Grid
+        customHandle
+        data={[...ids]}
+        renderItem={renderRow}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        enableActiveItemSnap={false}
+        overDrag="vertical"
+        itemEntering={null}
+        itemExiting={null}
+        itemsLayoutTransitionMode="reorder"
+        onDragEnd={({ key, fromIndex, toIndex }) => actions.move(key, toIndex - fromIndex)}
+      />
+    </GestureHandlerRootView>
+  );
+});
+
+const styles = StyleSheet.create({ root: { flexGrow: 0 } });

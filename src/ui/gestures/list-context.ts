@@ -1,0 +1,20 @@
+import { createContext, type ReactNode } from 'react';
+
+export interface ListRow {
+  readonly name: string;
+  readonly content: ReactNode;
+}
+
+export interface ListActions {
+  /** Moves a row by a number of places, down when positive. */
+  readonly move: (id: string, places: number) => void;
+  readonly remove: (id: string) => void;
+}
+
+export interface RowsProps {
+  ids: readonly string[];
+  actions: ListActions;
+}
+
+/** Rows reach their place by context, so that a changed row redraws none of the gestures around it. */
+export const RowsContext = createContext<ReadonlyMap<string, ListRow>>(new Map());

@@ -1,0 +1,7 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Lists are drawn plain at first: call this before a drag or a swipe. */
+export async function gesturesReady(page: Page) {
+  await expect(page.getByTestId('gesture-rows').first()).toBeAttached();
+  await expect(page.getByTestId('plain-rows')).toHaveCount(0);
+}
