@@ -2,8 +2,18 @@ import * as v from 'valibot';
 
 import { defineTable } from '../data/table';
 import * as field from '../fields';
+import { FIRST_YEAR, type FitProblem, maximum, percentileLine, points } from '../fit/schema';
 
-export type ExamProblem = 'scoreOverMax' | 'scoreNegative' | 'maxNotPositive' | 'paperNeedsSchoolAndYear';
+export type ExamProblem =
+  | FitProblem
+  | 'scoreOverMax'
+  | 'scoreNegative'
+  | 'maxNotPositive'
+  | 'paperNeedsSchoolAndYear'
+  | 'paperYear'
+  | 'dateInFuture'
+  | 'scoresDontAddUp'
+  | 'maximaDontAddUp';
 
 const examRecord = v.pipe(
   v.object({
@@ -13,11 +23,17 @@ const examRecord = v.pipe(
     /** A catalogue id, or a custom target's id. */
     schoolId: field.orNull(field.id),
     /** The 학년도 of a past paper. */
-    year: field.orNull(field.wholeBetween(2000, 2999)),
-    score: v.pipe(field.amount, v.minValue(0, field.refusal('scoreNegative'))),
-    maxScore: v.pipe(field.amount, v.gtValue(0, field.refusal('maxNotPositive'))),
-    subjectScores: field.numberById,
-    subjectMax: field.numberById,
+    year: field.orNull(field.wholeBetween(FIRST_YEAR, 2999)),
+    score: points,
+    maxScore: maximum,
+    subjectScores: v.pipe(
+      field.numberById,
+      v.check((scores) => Object.values(scores).every((score) => score >= 0), field.refusal('scoreNegative')),
+    ),
+    subjectMax: v.pipe(
+      field.numberById,
+      v.check((maxima) => Object.values(maxima).every((max) => max > 0), field.refusal('maxNotPositive')),
+    ),
     percentile: field.orNull(field.between(0, 100)),
     name: field.optionalTitle,
     minutes: field.orNull(field.wholeBetween(1, 1440)),
@@ -31,6 +47,16 @@ const examRecord = v.pipe(
   ),
   v.forward(
     v.check(
+      ({ subjectScores, subjectMax }) =>
+        Object.entries(subjectScores).every(
+          ([id, score]) => score <= (field.numberFor(subjectMax, id) ?? score),
+        ),
+      field.refusal('scoreOverMax'),
+    ),
+    ['subjectScores'],
+  ),
+  v.forward(
+    v.check(
       (exam) => exam.kind === 'mock' || (exam.schoolId !== null && exam.year !== null),
       field.refusal('paperNeedsSchoolAndYear'),
     ),
@@ -40,7 +66,10 @@ const examRecord = v.pipe(
 
 export type ExamRecord = v.InferOutput<typeof examRecord>;
 
+export type ExamKind = ExamRecord['kind'];
+
 export const examTables = {
+  percentileLines: defineTable({ schema: percentileLine }),
   examRecords: defineTable({
     schema: examRecord,
     references: {

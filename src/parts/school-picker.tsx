@@ -1,0 +1,78 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+
+import { papersBySchool } from '@/domain/exams/papers';
+import { schoolKey } from '@/domain/schools/identity';
+import { searchMatcher } from '@/domain/search';
+import { allTargets } from '@/domain/targets/list';
+import { useT } from '@/i18n';
+import { useSchools } from '@/store/catalogue';
+import { useData } from '@/store/use-data';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Chip, ChipGroup, type Option } from '@/ui/chips';
+import { TextField } from '@/ui/field';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+const MOST_MATCHES = 8;
+
+interface Props {
+  /** A catalogue id, or a custom target's id. */
+  value: string | null;
+  onChange: (schoolKey: string) => void;
+}
+
+/** Chips for the student's targets and the schools whose papers they have sat, and a search of the catalogue. */
+export function SchoolPicker({ value, onChange }: Props): ReactElement {
+  const t = useT();
+  const identify = useSchoolIdentity();
+  const catalogue = useSchools();
+  const targets = useData(allTargets);
+  const papers = useData((data) => papersBySchool(data.examRecords));
+  const [query, setQuery] = useState<string | null>(null);
+
+  const familiar = [
+    ...new Set([...targets.map(schoolKey), ...papers.keys(), ...(value === null ? [] : [value])]),
+  ];
+  const searching = query !== null || familiar.length === 0;
+  const matches = searchMatcher(query ?? '');
+  const found = catalogue
+    .filter(({ name, nameEn, aliases }) => [name, nameEn, ...aliases].some(matches))
+    .slice(0, MOST_MATCHES)
+    .map(({ id }) => id);
+  const optionFor = (key: string): Option<string> => {
+    const { shortName, colour } = identify(key);
+    return { value: key, label: shortName, colour };
+  };
+
+  return (
+    <Column gap="xs">
+      {searching && (
+        <TextField
+          hideLabel
+          autoFocus={query !== null}
+          label={t('exams.picker.search')}
+          placeholder={t('exams.picker.search')}
+          value={query ?? ''}
+          onChangeText={setQuery}
+        />
+      )}
+      <ChipGroup
+        label={t('exams.picker.school')}
+        options={(searching && (query || familiar.length === 0) ? found : familiar).map(optionFor)}
+        value={value}
+        onChange={(key) => {
+          onChange(key);
+          setQuery(null);
+        }}
+      >
+        {!searching && <Chip icon={Search} label={t('exams.picker.other')} onPress={() => setQuery('')} />}
+      </ChipGroup>
+      {found.length === 0 && (
+        <Text variant="caption" tone="muted">
+          {t('exams.picker.noMatch')}
+        </Text>
+      )}
+    </Column>
+  );
+}

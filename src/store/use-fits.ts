@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+
+import { PERCENTILE_LINES } from '@/catalogue/percentile-lines';
+import { type Fit, rankedFits } from '@/domain/fit/fit';
+import type { Profile } from '@/domain/fit/lines';
+import { allTargets } from '@/domain/targets/list';
+
+import { useSchools } from './catalogue';
+import { useToday } from './use-clock';
+import { useData, useSetting } from './use-data';
+
+export function useStudentProfile(): Profile {
+  const track = useSetting('track');
+  const stream = useSetting('stream');
+  return useMemo(() => ({ track, stream }), [track, stream]);
+}
+
+/** Every target and every other school with a reference, best standing first. */
+export function useFits(): readonly Fit[] {
+  const examRecords = useData((data) => data.examRecords);
+  const percentileLines = useData((data) => data.percentileLines);
+  const targets = useData(allTargets);
+  const student = useStudentProfile();
+  const catalogue = useSchools();
+  const today = useToday();
+  return useMemo(
+    () =>
+      rankedFits({
+        examRecords,
+        percentileLines,
+        targets,
+        student,
+        catalogue,
+        published: PERCENTILE_LINES,
+        today,
+      }),
+    [examRecords, percentileLines, targets, student, catalogue, today],
+  );
+}
+
+/** Each target's fit, by the target's id. */
+export function useTargetFits(): ReadonlyMap<string, Fit> {
+  const fits = useFits();
+  return useMemo(() => new Map(fits.flatMap((fit) => (fit.target ? [[fit.target.id, fit]] : []))), [fits]);
+}
