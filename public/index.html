@@ -6,7 +6,14 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- release tags -->
     <title>%WEB_TITLE%</title>
+    <meta
+      name="description"
+      content="편입 수험생을 위한 오프라인 플래너. An offline planner for Korean university transfer exams."
+    />
+    <meta name="theme-color" content="#f6f6f3" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#131417" media="(prefers-color-scheme: dark)" />
     <style>
       html,
       body,
