@@ -9,11 +9,11 @@ import { SwipeToDelete } from './swipe-to-delete';
 
 export const GestureRows = memo(function GestureRows({ ids, actions }: RowsProps): ReactElement {
   const renderRow = useCallback(
-    ({ item: id }: { item: string }) => (
-      <SwipeToDelete onDelete={() => actions.remove(id)}>
-        <RowFrame id={id} actions={actions} Handle={Sortable.Handle} />
-      </SwipeToDelete>
-    ),
+    ({ item: id }: { item: string }) => {
+      const { remove } = actions;
+      const row = <RowFrame id={id} actions={actions} Handle={Sortable.Handle} />;
+      return remove ? <SwipeToDelete onDelete={() => remove(id)}>{row}</SwipeToDelete> : row;
+    },
     [actions],
   );
 

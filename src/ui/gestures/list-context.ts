@@ -8,7 +8,8 @@ export interface ListRow {
 export interface ListActions {
   /** Moves a row by a number of places, down when positive. */
   readonly move: (id: string, places: number) => void;
-  readonly remove: (id: string) => void;
+  /** Missing for a list that only reorders. */
+  readonly remove?: (id: string) => void;
 }
 
 export interface RowsProps {

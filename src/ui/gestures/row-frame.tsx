@@ -17,10 +17,11 @@ interface RowProps {
 const Grip = memo(function Grip({ id, name, actions }: RowProps & { name: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const { remove } = actions;
   const commands = {
     moveUp: () => actions.move(id, -1),
     moveDown: () => actions.move(id, 1),
-    delete: () => actions.remove(id),
+    ...(remove && { delete: () => remove(id) }),
   };
   const names = Object.keys(commands) as (keyof typeof commands)[];
   return (
@@ -30,7 +31,9 @@ const Grip = memo(function Grip({ id, name, actions }: RowProps & { name: string
       tabIndex={0}
       aria-label={t('common.reorderItem', { name })}
       accessibilityActions={names.map((command) => ({ name: command, label: t(`common.${command}`) }))}
-      onAccessibilityAction={({ nativeEvent }) => commands[nativeEvent.actionName as keyof typeof commands]()}
+      onAccessibilityAction={({ nativeEvent }) =>
+        commands[nativeEvent.actionName as keyof typeof commands]?.()
+      }
       {...onKeys({
         ArrowUp: commands.moveUp,
         ArrowDown: commands.moveDown,

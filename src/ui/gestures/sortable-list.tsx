@@ -15,7 +15,8 @@ interface Props<Item> {
   /** The row's content, which the list follows with a drag handle. Memoise it, and only changed rows redraw. */
   renderItem: (item: Item) => ReactNode;
   onReorder: (items: Item[]) => void;
-  onDelete: (item: Item) => void;
+  /** Without it, rows cannot be swiped. */
+  onDelete?: (item: Item) => void;
 }
 
 function useListActions<Item extends Identified>(props: Props<Item>): ListActions {
@@ -23,6 +24,7 @@ function useListActions<Item extends Identified>(props: Props<Item>): ListAction
   useLayoutEffect(() => {
     latest.current = props;
   });
+  const removable = props.onDelete !== undefined;
   return useMemo(
     () => ({
       move: (id, places) => {
@@ -30,12 +32,14 @@ function useListActions<Item extends Identified>(props: Props<Item>): ListAction
         const from = items.findIndex((item) => item.id === id);
         if (places !== 0 && items[from] && items[from + places]) onReorder(moved(items, from, from + places));
       },
-      remove: (id) => {
-        const item = latest.current.items.find((other) => other.id === id);
-        if (item) latest.current.onDelete(item);
-      },
+      remove: !removable
+        ? undefined
+        : (id) => {
+            const item = latest.current.items.find((other) => other.id === id);
+            if (item) latest.current.onDelete?.(item);
+          },
     }),
-    [],
+    [removable],
   );
 }
 
