@@ -11,6 +11,7 @@ import { settings, settingsProblems } from './settings';
 import { sheets } from './sheets';
 import { timer, timerProblems } from './timer';
 import { today, todayProblems } from './today';
+import { updates } from './updates';
 
 export const en = {
   common,
@@ -24,6 +25,7 @@ export const en = {
   sheets,
   timer,
   today,
+  updates,
   problems: {
     ...commonProblems,
     ...examsProblems,

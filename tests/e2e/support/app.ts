@@ -4,11 +4,14 @@ import { NOW, type Rows } from '../../support/data';
 
 export { expect };
 
-/** Every test fails on a page error, and on a request to another origin that it has not mocked. */
+/** Every test fails on a page error, a blocked resource, or a request to another origin that it has not mocked. */
 export const test = base.extend({
   context: async ({ context, baseURL }, run) => {
     const faults: string[] = [];
     context.on('weberror', (error) => faults.push(String(error.error().stack)));
+    context.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) faults.push(message.text());
+    });
     await context.route(
       (url) => url.origin !== baseURL,
       (route) => {
