@@ -1,0 +1,37 @@
+import { compareText } from '../data/order';
+import type { Table } from '../data/table';
+import { ALL_TIME, isWithin, monthsWithin, type Span } from './period';
+import type { Mistake } from './schema';
+
+// One paper's mistakes share an instant. Shorter sources first puts question 9 before question 10.
+function byRecency(a: Mistake, b: Mistake): number {
+  return (
+    compareText(b.createdAt, a.createdAt) ||
+    a.source.length - b.source.length ||
+    compareText(a.source, b.source) ||
+    compareText(a.id, b.id)
+  );
+}
+
+interface Selection {
+  readonly limit: number;
+  readonly span?: Span;
+  readonly test?: (mistake: Mistake) => boolean;
+}
+
+/** Reads a month at a time and stops at the limit, so that a first page does not cost more with each year. */
+export function newestFirst(
+  table: Table<Mistake>,
+  { limit, span = ALL_TIME, test = () => true }: Selection,
+): Mistake[] {
+  let found: Mistake[] = [];
+  for (const month of monthsWithin(table, span)) {
+    if (found.length >= limit) break;
+    const matches: Mistake[] = [];
+    month.forEach((mistake) => {
+      if (test(mistake) && isWithin(mistake.createdAt, span)) matches.push(mistake);
+    });
+    found = found.concat(matches.sort(byRecency).slice(0, limit - found.length));
+  }
+  return found;
+}

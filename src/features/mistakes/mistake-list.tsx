@@ -1,0 +1,121 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { countRows } from '@/domain/data/table';
+import { type Filter, isNarrowed } from '@/domain/mistakes/filter';
+import type { Mistake } from '@/domain/mistakes/schema';
+import { useT } from '@/i18n';
+import { useToday } from '@/store/use-clock';
+import { useData } from '@/store/use-data';
+import { Column, Row } from '@/ui/layout';
+import { Heading, Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+
+import { ListTools } from './list-tools';
+import { MistakeRow } from './mistake-row';
+import { useMatches } from './use-matches';
+
+const FROM_THE_TOP = { disabled: true };
+const NOTICE_ROOM = 64;
+
+export interface MistakeListHandle {
+  /** Scrolls past whatever stands above the list. */
+  reveal(): void;
+}
+
+interface Props {
+  ref: Ref<MistakeListHandle>;
+  /** Scrolls with the list. */
+  above: ReactNode;
+  filter: Filter;
+  onFilter: (filter: Filter) => void;
+  onEdit: (mistake: Mistake) => void;
+}
+
+export function MistakeList({ ref, above, filter, onFilter, onEdit }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const thisYear = useToday().slice(0, 4);
+  const total = useData((data) => countRows(data.mistakes));
+  const [query, setQuery] = useState('');
+  const { rows, complete, loadMore } = useMatches(filter, query);
+
+  const list = useRef<FlashListRef<Mistake>>(null);
+  const aboveHeight = useRef(0);
+  const reveal = useCallback(
+    () => list.current?.scrollToOffset({ offset: aboveHeight.current, skipFirstItemOffset: true }),
+    [],
+  );
+  useImperativeHandle(ref, () => ({ reveal }), [reveal]);
+  // A short list is padded to a screenful, so that the search box holds still while the matches change.
+  const minHeight = Math.max(NOTICE_ROOM, useWindowDimensions().height - 280 - rows.length * 70);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Mistake }) => <MistakeRow mistake={item} thisYear={thisYear} onPress={onEdit} />,
+    [thisYear, onEdit],
+  );
+
+  const counted = complete || (query === '' && !isNarrowed(filter));
+  const header = (
+    <Column gap="none" style={styles.header}>
+      <View onLayout={({ nativeEvent }) => (aboveHeight.current = nativeEvent.layout.height)}>{above}</View>
+      <Row spread wrap style={styles.title}>
+        <Heading>{t('mistakes.list.title')}</Heading>
+        <Text role="status" variant="caption" tone="muted">
+          {counted
+            ? t('mistakes.count', { count: complete ? rows.length : total })
+            : t('mistakes.countOver', { total: rows.length })}
+        </Text>
+      </Row>
+      <ListTools filter={filter} onFilter={onFilter} onSearch={setQuery} onFocus={reveal} />
+    </Column>
+  );
+  const footer = (
+    <View style={{ minHeight }}>
+      {rows.length === 0 && (
+        <Column gap="xs" style={styles.noMatch}>
+          <Text variant="strong" centred>
+            {t('mistakes.list.noMatch')}
+          </Text>
+          <Text tone="muted" centred>
+            {t('mistakes.list.noMatchHint')}
+          </Text>
+        </Column>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function keyOf({ id }: Mistake): string {
+  return id;
+}
+
+const useStyles = themedStyles(() => ({
+  header: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  title: { paddingVertical: space.sm },
+  noMatch: { padding: space.xl },
+}));

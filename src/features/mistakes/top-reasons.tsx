@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { rowById } from '@/domain/data/table';
+import type { Tallies } from '@/domain/mistakes/tally';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { useData } from '@/store/use-data';
+import { Row } from '@/ui/layout';
+import { Highlight } from '@/ui/marks';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { useReasonName } from './use-names';
+
+const CARDS = 3;
+const CARD_WIDTH = 88;
+
+interface Props {
+  tallies: Tallies;
+  selectedId: string | null;
+  onPress: (reasonId: string) => void;
+}
+
+export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const styles = useStyles();
+  const nameOf = useReasonName();
+  const reasons = useData((data) => data.mistakeReasons);
+  // Larger text moves cards onto further lines instead of squeezing them.
+  const flexBasis = CARD_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Row wrap style={styles.cards}>
+      {tallies
+        .ranked()
+        .slice(0, CARDS)
+        .map(({ id, count }, index) => {
+          const reason = rowById(reasons, id);
+          const label = reason && nameOf(reason);
+          const rank = index + 1;
+          return (
+            <Touchable
+              key={id}
+              aria-label={t('mistakes.top.card', { rank, label, mistakes: t('mistakes.count', { count }) })}
+              accessibilityHint={t('mistakes.top.hint')}
+              onPress={() => onPress(id)}
+              style={[styles.card, { flexBasis }, id === selectedId && styles.selected]}
+            >
+              <Text variant="caption" tone="muted">
+                {t('mistakes.top.rank', { rank })}
+              </Text>
+              <Text variant="strong" style={styles.label}>
+                {label}
+              </Text>
+              {rank === 1 ? (
+                <Highlight variant="title">{formats.number(count)}</Highlight>
+              ) : (
+                <Text variant="title">{formats.number(count)}</Text>
+              )}
+            </Touchable>
+          );
+        })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  cards: { alignItems: 'stretch' },
+  card: {
+    flexGrow: 1,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  selected: { borderColor: colours.ink },
+  label: { flexGrow: 1, paddingBottom: space.xs, fontSize: 15, lineHeight: 21 },
+}));
