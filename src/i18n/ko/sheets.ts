@@ -1,4 +1,67 @@
 import type * as en from '../en/sheets';
 import type { Translation } from '../translation';
 
-export const sheets: Translation<typeof en.sheets> = { title: '스프레드시트' };
+export const sheets: Translation<typeof en.sheets> = {
+  title: '스프레드시트',
+  caption: '엑셀이나 구글 시트에서 여는 CSV 파일이에요. 백업 파일은 아니에요.',
+  export: {
+    scores: '성적 내보내기',
+    mistakes: '오답 내보내기',
+    time: '순공시간 내보내기',
+    rows_other: '{{count, number}}건',
+    done: '{{name}} 파일을 내보냈어요',
+    failed: '파일을 저장하지 못했어요. 다시 시도해 주세요',
+  },
+  paste: {
+    button: '성적 붙여넣기',
+    label: '스프레드시트에서 복사한 내용',
+    hint: '엑셀, 구글 시트, 노션에서 제목 행과 함께 복사해 주세요. 날짜와 점수는 꼭 필요하고 만점, 시험명, 백분위, 학교, 학년도, 과목별 점수도 읽어요.',
+    example: '날짜, 점수, 만점\n2026. 3. 5., 72.5, 100',
+    maximum: '만점이 없는 행의 만점',
+    maximumHint: '총점 없이 과목별 점수만 있는 행에서는 과목마다 이 만점을 써요.',
+    new: '새 성적 {{count, number}}',
+    entered: '이미 입력 {{count, number}}',
+    unreadable: '읽지 못함 {{count, number}}',
+    skipped: '이미 입력함',
+    row: '{{row}}행',
+    ignored: '읽지 않는 열: {{names}}',
+    newSubjects: '새로 만드는 과목: {{names}}',
+    newSchools: '목표 대학에 추가하는 학교: {{names}}',
+    percentile: '백분위 {{value}}',
+    more: '{{count, number}}개 더 보기',
+    add_other: '성적 {{count, number}}개 추가',
+    added_other: '성적 {{count, number}}개를 추가했어요',
+  },
+  columns: {
+    date: '날짜',
+    kind: '시험 종류',
+    name: '시험명',
+    school: '학교',
+    year: '학년도',
+    score: '점수',
+    max: '만점',
+    percentile: '백분위',
+    minutes: '시간(분)',
+    leftOut: '분석 제외',
+    subject: '과목',
+    topic: '유형',
+    reason: '틀린 이유',
+    source: '출처',
+    note: '메모',
+    resolved: '해결',
+    start: '시작',
+    end: '종료',
+  },
+  values: { mock: '모의고사', past: '기출', yes: '예', no: '아니요' },
+};
+
+export const sheetsProblems: Translation<typeof en.sheetsProblems> = {
+  noHeaderRow: '제목 행을 찾지 못했어요. ‘날짜, 점수’처럼 열 이름이 적힌 행도 함께 붙여 넣어 주세요',
+  noScoreRows: '새로 추가할 성적이 없어요',
+  twinColumns: '‘{{first}}’ 열과 ‘{{second}}’ 열의 뜻이 같아요. 하나는 이름을 바꾸거나 지워 주세요',
+  extraCells: '제목 행보다 칸이 많아요. 쉼표가 든 값은 큰따옴표로 감싸 주세요',
+  unclearDate: '2026-03-05처럼 네 자리 연도부터 적어 주세요',
+  unclearKind: '‘모의고사’나 ‘기출’로 적어 주세요',
+  noScore: '점수가 없어요',
+  noMaximum: '만점이 없어요. 위에 입력하거나 ‘만점’ 열을 추가해 주세요',
+};

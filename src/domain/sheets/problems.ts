@@ -1,0 +1,9 @@
+export type SheetProblem =
+  | 'noHeaderRow'
+  | 'noScoreRows'
+  | 'twinColumns'
+  | 'extraCells'
+  | 'unclearDate'
+  | 'unclearKind'
+  | 'noScore'
+  | 'noMaximum';
