@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/ui/layout';
@@ -28,10 +28,11 @@ interface Props {
   footer?: ReactNode;
   /** No scrolling or padding of its own, for a child that is a virtualised list. */
   fill?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
   children?: ReactNode;
 }
 
-export function Screen({ title, actions, aside, footer, fill, children }: Props): ReactElement {
+export function Screen({ title, actions, aside, footer, fill, scrollRef, children }: Props): ReactElement {
   const styles = useStyles();
   const isTab = use(InTabsContext);
   const { bottom } = useSafeAreaInsets();
@@ -51,6 +52,7 @@ export function Screen({ title, actions, aside, footer, fill, children }: Props)
             children
           ) : (
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, twoColumns && styles.columns]}

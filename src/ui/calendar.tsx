@@ -19,9 +19,11 @@ interface Props {
   onChange: (day: Day) => void;
   /** A small mark under a day's number. */
   renderMark?: (day: Day) => ReactNode;
+  /** A day's spoken name, when its mark should be heard too. */
+  describeDay?: (day: Day) => string;
 }
 
-export function Calendar({ value, today, onChange, renderMark }: Props): ReactElement {
+export function Calendar({ value, today, onChange, renderMark, describeDay }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
@@ -58,7 +60,7 @@ export function Calendar({ value, today, onChange, renderMark }: Props): ReactEl
         {daysOfMonth(month).map((day) => (
           <Touchable
             key={day}
-            aria-label={formats.fullDay(day)}
+            aria-label={describeDay?.(day) ?? formats.fullDay(day)}
             aria-current={day === value ? 'date' : undefined}
             onPress={() => onChange(day)}
             style={[
