@@ -1,3 +1,4 @@
+import { checkCapacity } from '@/domain/backup/capacity';
 import type { Change } from '@/domain/data/change';
 import { studyDay } from '@/domain/instant';
 import { isProblem, type Problem } from '@/domain/problem';
@@ -6,6 +7,7 @@ import { problemText } from '@/i18n/problem-text';
 import { now } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 
+import { noteChange } from './backup-notes';
 import { dismissNotice, showNotice, useNotice } from './notice';
 import { plannerStore } from './planner';
 
@@ -14,13 +16,16 @@ import { plannerStore } from './planner';
  * Returns the refusal, if any, for the caller to show beside its field.
  */
 export function commit(change: Change, notice?: string): Problem | null {
-  const { data } = plannerStore.getState();
+  const { data, bytesAtMost, setAside } = plannerStore.getState();
   const instant = now();
   const next = change(data, { now: instant, today: studyDay(instant, settingsOf(data).dayStartHour), newId });
   if (isProblem(next)) return next;
   if (next === data) return null;
+  const size = checkCapacity(data, next, bytesAtMost);
+  if (isProblem(size)) return size;
 
-  plannerStore.setState({ data: next, undoData: notice ? data : null });
+  plannerStore.setState({ data: next, undoData: notice ? data : null, bytesAtMost: size });
+  if (!setAside) noteChange();
   if (notice) showNotice(notice, 'undoable');
   else if (useNotice.getState()?.kind === 'undoable') dismissNotice();
   return null;

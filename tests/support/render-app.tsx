@@ -1,18 +1,42 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/shell/app';
+import { AREAS } from '@/storage/areas';
+import { disk } from '@/storage/disk';
+import { openSaveFile } from '@/storage/open';
 import { dismissNotice } from '@/store/notice';
 import { plannerStore } from '@/store/planner';
+import { attachSaveFile } from '@/store/saving';
+import { useStartState } from '@/store/start';
 
 import { dataWith, NOW, type Rows } from './data';
 
 /** Starts the whole app in English on the given rows, with a fake clock. */
 export async function renderApp(rows: Rows = {}, now = NOW) {
   jest.useFakeTimers({ now: new Date(now) });
-  dismissNotice();
-  plannerStore.setState({ data: dataWith(rows), undoData: null });
-  await render(<App />);
+  attachSaveFile(null);
+  for (const area of AREAS) await disk.wipe(area);
+  const file = await openSaveFile(disk);
+  if (typeof file === 'string') throw new Error(`A wiped disk is ${file}`);
+  await file.save(dataWith(rows));
+  await launchApp();
   await screen.findByRole('tab', { name: 'Today' });
+}
+
+/** Starts the app on whatever the disk holds, with nothing carried over in memory. */
+export async function launchApp() {
+  attachSaveFile(null);
+  dismissNotice();
+  useStartState.setState('loading', true);
+  plannerStore.setState(plannerStore.getInitialState(), true);
+  await render(<App />);
+}
+
+/** Kills the app and opens it again. */
+export async function restartApp() {
+  await screen.unmount();
+  await launchApp();
+  await screen.findAllByRole('tab');
 }
 
 export function currentData() {

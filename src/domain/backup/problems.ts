@@ -1,1 +1,15 @@
-export type BackupProblem = 'tooManyRows';
+export type BackupProblem =
+  | 'tooManyRows'
+  | 'plannerTooLarge'
+  | 'fileTooLarge'
+  | 'fileTooComplex'
+  | 'fileUnreadable'
+  | 'fileEmpty'
+  | 'fileCutShort'
+  | 'notUtf8'
+  | 'notJson'
+  | 'notABackup'
+  | 'newerBackup'
+  | 'repeatedKey'
+  | 'tableMissing'
+  | 'duplicateId';

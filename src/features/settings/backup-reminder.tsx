@@ -1,3 +1,30 @@
-export function BackupReminder(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { daysToRemindOf } from '@/domain/backup/reminder';
+import { useT } from '@/i18n';
+import { ExportButton } from '@/parts/backup/export-button';
+import { snoozeBackupReminder, useBackupNotes } from '@/store/backup-notes';
+import { useIsSample } from '@/store/planner';
+import { useMinute } from '@/store/use-clock';
+import { Button } from '@/ui/button';
+import { Card, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+export function BackupReminder(): ReactElement | null {
+  const t = useT();
+  const isSample = useIsSample();
+  const days = daysToRemindOf(useBackupNotes(), useMinute());
+  if (days === null || isSample) return null;
+
+  return (
+    <Card gap="sm">
+      <Text variant="label" tone="muted">
+        {t('settings.reminder.text', { days })}
+      </Text>
+      <Row wrap>
+        <ExportButton small label={t('settings.reminder.export')} />
+        <Button small kind="quiet" label={t('settings.reminder.later')} onPress={snoozeBackupReminder} />
+      </Row>
+    </Card>
+  );
 }

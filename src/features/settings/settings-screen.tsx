@@ -2,6 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
+import { useIsSample } from '@/store/planner';
+import { Callout } from '@/ui/callout';
+
+import { BackupSection } from './backup-section';
+import { EraseSection } from './erase-section';
+import { LookSection } from './look-section';
 
 interface Props {
   /** Sections of settings that belong to other features. */
@@ -11,10 +17,21 @@ interface Props {
 }
 
 export function SettingsScreen({ preferences, exports }: Props): ReactElement {
+  const t = useT();
+  const isSample = useIsSample();
   return (
-    <Screen title={useT()('settings.title')}>
-      {preferences}
-      {exports}
+    <Screen
+      title={t('settings.title')}
+      aside={
+        <>
+          {preferences}
+          {!isSample && <EraseSection />}
+        </>
+      }
+    >
+      {isSample ? <Callout text={t('settings.inSample')} /> : <BackupSection />}
+      {!isSample && exports}
+      <LookSection />
     </Screen>
   );
 }

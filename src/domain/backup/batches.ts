@@ -1,0 +1,34 @@
+import { type Data, EMPTY_DATA, specOf, TABLE_NAMES, type TableName, tableOf } from '../data/data';
+import type { Identified } from '../data/table';
+
+export const BATCH_ROWS = 500;
+
+export type Batch = readonly [table: TableName, rows: readonly Identified[]];
+
+/** Every row, table by table, in batches of at most `BATCH_ROWS`. */
+export function batchesOf(data: Data): Batch[] {
+  return TABLE_NAMES.flatMap((name) => {
+    const rows = [...tableOf(data, name).values()].flatMap((bucket) => [...bucket.values()]);
+    return Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index): Batch => [
+      name,
+      rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
+    ]);
+  });
+}
+
+/** Puts trusted rows with distinct ids into their buckets, in one pass. */
+export function dataFrom(batches: readonly Batch[]): Data {
+  const tables = new Map(TABLE_NAMES.map((name) => [name, new Map<string, Map<string, Identified>>()]));
+  for (const [name, rows] of batches) {
+    const table = tables.get(name);
+    if (!table) throw new Error(`Unknown table: ${name}`);
+    const spec = specOf(name);
+    for (const row of rows) {
+      const key = spec.bucketOf?.(row) ?? '';
+      const bucket = table.get(key);
+      if (bucket) bucket.set(row.id, row);
+      else table.set(key, new Map([[row.id, row]]));
+    }
+  }
+  return { ...EMPTY_DATA, ...Object.fromEntries(tables) };
+}

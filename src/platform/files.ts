@@ -1,0 +1,58 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+export interface TextFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly text: string;
+}
+
+/**
+ * Only iOS says whether its share sheet was completed. Android's leaves that `unknown`, and a browser
+ * only starts a download, so neither may be reported as saved.
+ */
+export type SaveOutcome = 'saved' | 'cancelled' | 'unknown' | 'downloading';
+
+/** The size is known before the content is read, so that a huge file is refused unread. */
+export interface PickedFile {
+  readonly size: number;
+  read(): Promise<Uint8Array>;
+}
+
+const OUTGOING = 'Outgoing';
+/** Where the document picker puts its copy of a chosen file. */
+const INCOMING = 'DocumentPicker';
+
+/** Hands a file to the share sheet. Rejects when it cannot be written. */
+export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<SaveOutcome> {
+  // The receiving app may read the file after the sheet has closed, so it stays until the next export.
+  discardFileCopies();
+  const file = new File(Paths.cache, OUTGOING, name);
+  file.create({ intermediates: true });
+  await file.write(text);
+
+  if (Platform.OS === 'ios') {
+    const { action } = await Share.share({ url: file.uri });
+    return action === Share.sharedAction ? 'saved' : 'cancelled';
+  }
+  await shareAsync(file.uri, { mimeType });
+  return 'unknown';
+}
+
+/** Any type of file may be chosen, since messengers and cloud drives rename them. Null when cancelled. */
+export async function pickTextFile(): Promise<PickedFile | null> {
+  const [asset] = (await getDocumentAsync()).assets ?? [];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { size: file.size, read: () => file.bytes() };
+}
+
+/** Removes the app's own temporary copies of exported and imported files. */
+export function discardFileCopies(): void {
+  for (const name of [OUTGOING, INCOMING]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type * as native from './files';
+
+/** Safari reads the address some time after the click. */
+const DOWNLOAD_GRACE_MS = 60_000;
+
+export const saveTextFile: typeof native.saveTextFile = async ({ name, mimeType, text }) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+  return 'downloading';
+};
+
+export const pickTextFile: typeof native.pickTextFile = async () => {
+  const [asset] = (await getDocumentAsync()).assets ?? [];
+  if (!asset?.file) return null;
+  const { file, uri } = asset;
+  URL.revokeObjectURL(uri);
+  return { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+};
+
+/** A browser leaves the app no copies. */
+export const discardFileCopies: typeof native.discardFileCopies = () => undefined;
