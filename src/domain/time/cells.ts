@@ -1,14 +1,5 @@
 import { addDays, type Day, daysBetween } from '../day';
-import {
-  type Instant,
-  MINUTE_MS,
-  minutesOf,
-  type TimeOfDay,
-  timeOfDay,
-  toInstant,
-  wallDay,
-  wallTime,
-} from '../instant';
+import { type Instant, MINUTE_MS, type TimeOfDay, timeOfDay, toInstant } from '../instant';
 import { BLOCK_MINUTES, CELLS_PER_DAY } from './schema';
 
 /** Ten minutes of wall-clock time, numbered from 1970 on, so that neighbours differ by one across midnight too. */
@@ -30,8 +21,9 @@ export function firstCellOf(day: Day, dayStartHour = 0): Cell {
   return daysBetween(EPOCH, day) * CELLS_PER_DAY + dayStartHour * CELLS_PER_HOUR;
 }
 
-export function cellOf(instant: Instant): Cell {
-  return firstCellOf(wallDay(instant)) + Math.floor(minutesOf(wallTime(instant)) / BLOCK_MINUTES);
+/** The cell of an instant, or of some time after it, on that instant's wall clock. */
+export function cellOf(instant: Instant, laterMs = 0): Cell {
+  return Math.floor((Date.parse(`${instant.slice(0, -6)}Z`) + laterMs) / BLOCK_MS);
 }
 
 /** The day that a cell counts towards when days start at the given hour. */
@@ -47,6 +39,11 @@ export function timeOfCell(cell: Cell): TimeOfDay {
   return timeOfDay((cell - nextMidnight(cell) + CELLS_PER_DAY) * BLOCK_MINUTES);
 }
 
+/** A span that ends at midnight ends at 24:00. */
+export function timesOf(span: Span): [start: TimeOfDay, end: TimeOfDay] {
+  return [timeOfCell(span.first), timeOfCell(endOf(span)).replace('00:00', '24:00')];
+}
+
 export function offsetOf(instant: Instant): string {
   return instant.slice(-6);
 }
@@ -59,6 +56,10 @@ export function startOfCell(cell: Cell, offset?: string): Instant {
 
 export function endOf({ first, blocks }: Span): Cell {
   return first + blocks;
+}
+
+export function spanBetween(one: Cell, other: Cell): Span {
+  return { first: Math.min(one, other), blocks: Math.abs(one - other) + 1 };
 }
 
 export function cellsOf({ first, blocks }: Span): Cell[] {

@@ -5,10 +5,12 @@ import { monthOf } from '../day';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
 
-export type TimeProblem = 'dayFull';
+export type TimeProblem =
+  'cellsTaken' | 'underOneBlock' | 'endBeforeStart' | 'stopOutsideStretch' | 'badGoal';
 
 export const BLOCK_MINUTES = 10;
 export const CELLS_PER_DAY = 144;
+export const DAY_MINUTES = CELLS_PER_DAY * BLOCK_MINUTES;
 
 const studySession = v.object({
   id: field.id,
@@ -28,6 +30,7 @@ const timer = v.object({
 
 export type StudySession = v.InferOutput<typeof studySession>;
 export type Timer = v.InferOutput<typeof timer>;
+export type Run = Timer['runs'][number];
 
 export const timeTables = {
   studySessions: defineTable({
