@@ -1,0 +1,48 @@
+import { type Change, inSequence } from '@/domain/data/change';
+import type { Cell } from '@/domain/time/cells';
+import { BLOCK_MINUTES, type Timer } from '@/domain/time/schema';
+import { freeCells } from '@/domain/time/sessions';
+import { earnedBlocks, earnedCells, onCurrentSubject, startTimer, stopTimer } from '@/domain/time/timer';
+import { i18n, useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { commitOrTell } from '@/store/commit';
+import { useData } from '@/store/use-data';
+
+/** Runs a change on the picked subject. A student who has none yet gets one, "Study". */
+export function onSubject(subjectId: string | null, change: (subjectId: string) => Change): Change {
+  return subjectId === null ? onCurrentSubject(i18n.t('timer.defaultSubject'), change) : change(subjectId);
+}
+
+export function start(): void {
+  commitOrTell(onSubject(null, startTimer));
+}
+
+/** Says what filling some cells saves, and how many of them other sessions keep. */
+export function useFillNotice(): (cells: readonly Cell[], editedId?: string) => string {
+  const t = useT();
+  const formats = useFormats();
+  const sessions = useData((data) => data.studySessions);
+  return (cells, editedId) => {
+    const count = freeCells(sessions, cells, editedId).length;
+    return [
+      count > 0 && t('timer.saved', { count, duration: formats.duration(count * BLOCK_MINUTES) }),
+      count < cells.length && t('timer.alreadyFilled', { count: cells.length - count }),
+    ]
+      .filter(Boolean)
+      .join('. ');
+  };
+}
+
+/** Saves a timer's whole blocks, and starts afresh if a next subject is given. */
+export function useStopAndSave(): (timer: Timer, nextSubjectId?: string) => void {
+  const t = useT();
+  const fillNotice = useFillNotice();
+  return (timer, nextSubjectId) => {
+    const cells = earnedCells(timer, earnedBlocks(timer, Date.now()));
+    const restart = nextSubjectId === undefined ? [] : [startTimer(nextSubjectId)];
+    commitOrTell(
+      inSequence(stopTimer(cells), ...restart),
+      cells.length === 0 ? t('timer.tooShort') : fillNotice(cells),
+    );
+  };
+}
