@@ -7,6 +7,8 @@ import { startPlanner, type StartState } from '@/store/start';
 import { Button } from '@/ui/button';
 
 import { MessagePage } from './message-page';
+import { RawExportButton } from './raw-export-button';
+import { RecoveryOptions } from './recovery-options';
 
 /** Stands in for the app while the student's data cannot be opened. */
 export default function BlockedScreen({
@@ -22,7 +24,11 @@ export default function BlockedScreen({
   if (state === 'otherTab') return <MessagePage icon={AppWindow} {...texts} />;
   return (
     <MessagePage icon={HardDrive} {...texts}>
-      <Button kind="primary" label={t('settings.tryAgain')} onPress={() => void startPlanner()} />
+      {state === 'damaged' && <RecoveryOptions />}
+      {state === 'newer' && <RawExportButton />}
+      {state === 'unavailable' && (
+        <Button kind="primary" label={t('settings.tryAgain')} onPress={() => void startPlanner()} />
+      )}
     </MessagePage>
   );
 }

@@ -61,7 +61,7 @@ export const settings = {
   },
   copies: {
     title: 'Earlier data',
-    caption: 'What the last three imports replaced. Tap one to go back to it.',
+    caption: 'What the last three imports or recoveries replaced. Tap one to go back to it.',
     restoreTitle: 'Go back to this copy?',
     remove: 'Delete the copy from {{time}}',
     removeTitle: 'Delete this copy?',
@@ -122,9 +122,7 @@ export const settings = {
     readable: 'Keep what can be read',
     readableDetail: 'The latest data without its damaged part · {{records}}',
     previous: 'Go back to the previous copy',
-    previousDetail: 'Complete, without the latest changes · {{records}}',
-    kept: 'Go back to earlier data',
-    keptDetail: '{{time}} · {{records}}',
+    previousDetail: 'An older save, without the latest changes · {{records}}',
     nothing: 'No records could be read. Import a backup if you have one.',
     choiceTitle: 'Go on with these records?',
     choiceMessage:

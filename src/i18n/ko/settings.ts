@@ -61,7 +61,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   copies: {
     title: '이전 데이터',
-    caption: '가져오기 전의 기록을 최근 3개까지 보관해요. 누르면 되돌릴 수 있어요.',
+    caption: '가져오거나 복구하기 전의 기록을 최근 3개까지 보관해요. 누르면 되돌릴 수 있어요.',
     restoreTitle: '이 데이터로 되돌릴까요?',
     remove: '{{time}} 데이터 삭제',
     removeTitle: '이전 데이터를 삭제할까요?',
@@ -118,9 +118,7 @@ export const settings: Translation<typeof en.settings> = {
     readable: '읽을 수 있는 기록 살리기',
     readableDetail: '손상된 부분을 뺀 최신 데이터 · {{records}}',
     previous: '직전 저장본으로 되돌리기',
-    previousDetail: '최근 변경이 빠진 온전한 데이터 · {{records}}',
-    kept: '이전 데이터로 되돌리기',
-    keptDetail: '{{time}} · {{records}}',
+    previousDetail: '최근 변경이 빠진 예전 데이터 · {{records}}',
     nothing: '읽을 수 있는 기록이 없어요. 백업 파일이 있다면 가져와 주세요.',
     choiceTitle: '이 기록으로 계속할까요?',
     choiceMessage:
