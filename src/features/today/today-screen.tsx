@@ -1,9 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import type { TextInputInstance } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useToday } from '@/store/use-clock';
+import { Column } from '@/ui/layout';
+import { useIsWide } from '@/ui/theme';
+
+import { Composer } from './composer';
+import { DayPicker } from './day-picker';
+import { TaskBoard } from './task-board';
+import { TaskTools } from './task-tools';
+import { useReveal } from './use-reveal';
 
 interface Props {
   /** The day's study total and the way to the timer. */
@@ -15,12 +24,44 @@ interface Props {
 }
 
 export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElement {
+  const t = useT();
+  const wide = useIsWide();
   const today = useToday();
+  // Null follows today as it rolls over.
+  const [picked, setPicked] = useState<Day | null>(null);
+  const day = picked ?? today;
+  const isToday = day === today;
+  const input = useRef<TextInputInstance>(null);
+  const { scrollRef, revealNext, onAreaLayout } = useReveal();
+
+  const standing = (
+    <>
+      {renderSummary(day)}
+      {isToday && due}
+    </>
+  );
+
   return (
-    <Screen title={useT()('today.title')}>
-      {renderSummary(today)}
-      {due}
-      {prompts}
+    <Screen
+      title={t('today.title')}
+      scrollRef={scrollRef}
+      aside={
+        wide && (
+          <Column>
+            {standing}
+            {isToday && prompts}
+          </Column>
+        )
+      }
+      footer={<Composer day={day} inputRef={input} onAdded={revealNext} />}
+    >
+      <Column>
+        <DayPicker day={day} today={today} onPick={(next) => setPicked(next === today ? null : next)} />
+        {!wide && standing}
+        <TaskBoard day={day} onAdd={() => input.current?.focus()} onAreaLayout={onAreaLayout} />
+        <TaskTools day={day} today={today} />
+        {!wide && isToday && prompts}
+      </Column>
     </Screen>
   );
 }

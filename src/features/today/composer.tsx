@@ -1,0 +1,62 @@
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import type { TextInputInstance } from 'react-native';
+
+import type { Day } from '@/domain/day';
+import type { Problem } from '@/domain/problem';
+import { addTask } from '@/domain/tasks/add-task';
+import { useT } from '@/i18n';
+import { commit } from '@/store/commit';
+import { Column } from '@/ui/layout';
+import { QuickAdd } from '@/ui/quick-add';
+
+import { AreaPicker } from './area-picker';
+
+/** The focus is nowhere for a moment as it passes between the box and a chip. */
+const LINGER_MS = 200;
+
+interface Props {
+  day: Day;
+  inputRef: RefObject<TextInputInstance | null>;
+  onAdded: (subArea: string) => void;
+}
+
+/** The box for new tasks. Its sub-area chips show only while it is in use, and the last choice stays. */
+export function Composer({ day, inputRef, onAdded }: Props): ReactElement {
+  const t = useT();
+  const [subArea, setSubArea] = useState('');
+  const [focus, setFocus] = useState<'inside' | 'leaving' | 'away'>('away');
+
+  useEffect(() => {
+    if (focus !== 'leaving') return undefined;
+    const timeout = setTimeout(() => setFocus('away'), LINGER_MS);
+    return () => clearTimeout(timeout);
+  }, [focus]);
+
+  const add = (title: string): Problem | null => {
+    const problem = commit(addTask({ date: day, title, subArea }));
+    if (!problem) onAdded(subArea);
+    return problem;
+  };
+
+  return (
+    <Column gap="xs" onFocus={() => setFocus('inside')} onBlur={() => setFocus('leaving')}>
+      {focus !== 'away' && (
+        <AreaPicker
+          oneLine
+          day={day}
+          value={subArea}
+          onChange={(area) => {
+            setSubArea(area);
+            inputRef.current?.focus();
+          }}
+        />
+      )}
+      <QuickAdd
+        ref={inputRef}
+        label={t('today.newTask')}
+        placeholder={subArea ? t('today.newTaskIn', { area: subArea }) : undefined}
+        onAdd={add}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '@/ui/theme';
+
+/** Takes its room on every day, so that the numbers above it stay in line. */
+export function StudiedMark({ studied }: { studied: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.mark, studied && styles.studied]} />;
+}
+
+const useStyles = themedStyles((colours) => ({
+  mark: { width: 6, height: 6, borderRadius: 1.5 },
+  studied: { backgroundColor: colours.ink },
+}));

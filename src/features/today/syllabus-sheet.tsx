@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useShallow } from 'zustand/shallow';
+
+import type { Day } from '@/domain/day';
+import { addTaskFromLeaf, subjectsWithSyllabus } from '@/domain/tasks/syllabus';
+import { useT } from '@/i18n';
+import { NodePicker } from '@/parts/node-picker';
+import { commitOrTell } from '@/store/commit';
+import { useData } from '@/store/use-data';
+import { Button } from '@/ui/button';
+import { ChipGroup } from '@/ui/chips';
+import { Field } from '@/ui/field';
+import { Sheet } from '@/ui/sheet';
+
+export function SyllabusSheet({ day, onClose }: { day: Day; onClose: () => void }): ReactElement {
+  const t = useT();
+  const subjects = useData(useShallow(subjectsWithSyllabus));
+  const [subjectId, setSubjectId] = useState(subjects[0]?.id ?? null);
+  const [leafId, setLeafId] = useState<string | null>(null);
+
+  return (
+    <Sheet
+      title={t('today.fromSyllabus')}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={t('today.addAsTask')}
+          disabled={leafId === null}
+          onPress={() => leafId !== null && commitOrTell(addTaskFromLeaf(leafId, day)) && onClose()}
+        />
+      }
+    >
+      {subjects.length > 1 && (
+        <Field label={t('common.subject')}>
+          <ChipGroup
+            label={t('common.subject')}
+            options={subjects.map(({ id, name, colour }) => ({ value: id, label: name, colour }))}
+            value={subjectId}
+            onChange={(id) => {
+              setSubjectId(id);
+              setLeafId(null);
+            }}
+          />
+        </Field>
+      )}
+      <Field label={t('today.syllabusItem')} hint={t('today.syllabusHint')}>
+        <NodePicker leavesOnly subjectId={subjectId} value={leafId} onChange={setLeafId} />
+      </Field>
+    </Sheet>
+  );
+}
