@@ -1,4 +1,4 @@
-import { type Change, editRow, inSequence, removeRows, saveRows } from '../data/change';
+import { type Change, editRow, removeRows, saveRows } from '../data/change';
 import type { Data } from '../data/data';
 import { rowById } from '../data/table';
 import { addDays } from '../day';
@@ -41,16 +41,11 @@ function withReason({ subjectId, nodeId, reason }: Choices, store: (reasonId: st
   };
 }
 
-export function addMistakes(mistakes: readonly MistakeFields[]): Change {
-  return inSequence(
-    ...mistakes.map((fields) =>
-      withReason(
-        fields,
-        (reasonId) =>
-          (data, { now, newId }) =>
-            saveRows(data, 'mistakes', [{ ...fields, reasonId, id: newId(), createdAt: now }]),
-      ),
-    ),
+export function addMistake(fields: MistakeFields): Change {
+  return withReason(
+    fields,
+    (reasonId) => (data, context) =>
+      saveRows(data, 'mistakes', [{ ...fields, reasonId, id: context.newId(), createdAt: context.now }]),
   );
 }
 

@@ -1,20 +1,19 @@
 import * as v from 'valibot';
 
 import * as field from '../fields';
+import { maximum } from '../fit/schema';
 import { isProblem, type Problem } from '../problem';
 
 /** A lucky guess keeps its points, but goes into the notebook like the others. */
 export const MARKS = ['wrong', 'blank', 'guessed'] as const;
 export type Mark = (typeof MARKS)[number];
 
-export const questionCount = field.wholeBetween(1, 200);
-
 const points = field.orNull(v.pipe(field.amount, v.gtValue(0, field.refusal('pointsNotPositive'))));
 
 const marking = v.object({
-  questionCount,
+  questionCount: field.wholeBetween(1, 200),
   points,
-  maxScore: field.orNull(v.pipe(field.amount, v.gtValue(0, field.refusal('maxNotPositive')))),
+  maxScore: field.orNull(maximum),
   /** Taken off for each wrong answer, and not for a blank. People write it with or without its minus sign. */
   penalty: v.nullish(v.pipe(field.amount, v.transform(Math.abs)), 0),
   questions: v.array(v.object({ mark: v.picklist(MARKS), points })),
@@ -29,7 +28,7 @@ export interface Marking {
   readonly questions: readonly { readonly mark: Mark; readonly points: number | null }[];
 }
 
-export interface Result {
+export interface Score {
   readonly score: number;
   readonly maxScore: number;
 }
@@ -39,7 +38,7 @@ function tidy(value: number): number {
 }
 
 /** With no points given, questions share the maximum equally; with no maximum either, each is worth 1. */
-export function markPaper(input: Marking): Result | Problem {
+export function markPaper(input: Marking): Score | Problem {
   const paper = field.parse(marking, input);
   if (isProblem(paper)) return paper;
 

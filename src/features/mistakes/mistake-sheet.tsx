@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
-  addMistakes,
+  addMistake,
   type Choices,
   deleteMistake,
   editMistake,
@@ -64,7 +64,7 @@ export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): Re
     const source = question
       ? t('mistakes.sourceWithQuestion', { source: withoutQuestion(fields.source.trim()), question })
       : fields.source;
-    return commit(addMistakes([{ ...fields, source }]), t('mistakes.added'));
+    return commit(addMistake({ ...fields, source }), t('mistakes.added'));
   };
 
   return (
