@@ -2,6 +2,7 @@ import type { BackupProblem } from './backup/problems';
 import type { ExamProblem } from './exams/schema';
 import type { MistakeProblem } from './mistakes/schema';
 import type { ProgressProblem } from './progress/schema';
+import type { SheetProblem } from './sheets/problems';
 import type { TargetProblem } from './targets/schema';
 import type { TaskProblem } from './tasks/schema';
 import type { TimeProblem } from './time/schema';
@@ -27,6 +28,7 @@ export type ProblemCode =
   | ExamProblem
   | MistakeProblem
   | ProgressProblem
+  | SheetProblem
   | TargetProblem
   | TaskProblem
   | TimeProblem;

@@ -8,7 +8,7 @@ import { mistakes, mistakesProblems } from './mistakes';
 import { progress, progressProblems } from './progress';
 import { review } from './review';
 import { settings, settingsProblems } from './settings';
-import { sheets } from './sheets';
+import { sheets, sheetsProblems } from './sheets';
 import { timer, timerProblems } from './timer';
 import { today, todayProblems } from './today';
 import { updates } from './updates';
@@ -33,6 +33,7 @@ export const en = {
     ...mistakesProblems,
     ...progressProblems,
     ...settingsProblems,
+    ...sheetsProblems,
     ...timerProblems,
     ...todayProblems,
   } satisfies Record<ProblemCode, string>,
