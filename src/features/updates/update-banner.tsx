@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+
+import { useT } from '@/i18n';
+import { type Update, useUpdate } from '@/platform/updates';
+import { ownData } from '@/store/planner';
+import { save, useSaveFailed } from '@/store/saving';
+import { Button } from '@/ui/button';
+import { Callout } from '@/ui/callout';
+import { Confirm } from '@/ui/confirm';
+
+async function applyOnceSaved(update: Update): Promise<void> {
+  await save(ownData());
+  if (!useSaveFailed.getState()) update.apply();
+}
+
+/** Offers a new version of the web app. Applying it restarts the page, so it waits for unsaved changes. */
+export function UpdateBanner(): ReactElement | null {
+  const t = useT();
+  const update = useUpdate();
+  const saveFailed = useSaveFailed();
+  const [step, setStep] = useState<'offered' | 'confirming' | 'postponed'>('offered');
+  if (!update || saveFailed || step === 'postponed') return null;
+
+  const apply = (): void => {
+    setStep('offered');
+    void applyOnceSaved(update);
+  };
+
+  return (
+    <>
+      <Callout text={t('updates.ready')}>
+        <Button
+          small
+          label={t('updates.update')}
+          onPress={() => (update.wouldLoseTyping() ? setStep('confirming') : apply())}
+        />
+        <Button small kind="quiet" label={t('updates.later')} onPress={() => setStep('postponed')} />
+      </Callout>
+      {step === 'confirming' && (
+        <Confirm
+          title={t('common.discardTitle')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={apply}
+          onCancel={() => setStep('offered')}
+        />
+      )}
+    </>
+  );
+}
