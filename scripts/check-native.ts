@@ -1,5 +1,6 @@
 // Generates the Android and iOS projects of a release, which needs neither SDK, and checks what they declare.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +9,7 @@ import { after, before, test } from 'node:test';
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { devDependencies } from '../package.json';
 import { PROJECT_ROOT, runExpo } from './expo';
 
 const MAPS_KEY = 'a-maps-key';
@@ -120,4 +122,29 @@ test('no update, analytics or crash-reporting service is installed', () => {
     [],
   );
   assert.equal(plist.parse(read(ios('Supporting/Expo.plist'))).EXUpdatesEnabled, false);
+});
+
+test('each native library is linked, although listed under devDependencies', () => {
+  const autolinking = (...args: string[]): string =>
+    execFileSync(process.execPath, [require.resolve('expo/bin/autolinking'), ...args, '--json'], {
+      cwd: PROJECT_ROOT,
+      encoding: 'utf8',
+    });
+  const libraries = Object.keys(devDependencies).filter((name) =>
+    ['build.gradle', 'build.gradle.kts'].some((file) =>
+      existsSync(join(PROJECT_ROOT, 'node_modules', name, 'android', file)),
+    ),
+  );
+  assert.ok(libraries.includes('react-native-mmkv'));
+
+  for (const platform of ['android', 'ios']) {
+    const linked = [
+      ...Object.keys(JSON.parse(autolinking('search', '--platform', platform))),
+      ...Object.keys(JSON.parse(autolinking('react-native-config', '--platform', platform)).dependencies),
+    ];
+    assert.deepEqual(
+      libraries.filter((name) => !linked.includes(name)),
+      [],
+    );
+  }
 });
