@@ -1,37 +1,57 @@
-import type { Day } from '../day';
-import type { Stream, YearlyStat } from '../fit/schema';
-import type { Language } from '../settings/schema';
-import type { TargetDate } from '../targets/schema';
+import * as v from 'valibot';
 
+import * as field from '../fields';
+import { yearlyStat } from '../fit/schema';
+import { LIMITS } from '../limits';
+import { DATE_KINDS } from '../targets/schema';
+
+const year = field.wholeBetween(2000, 2999);
 /** A fact from one 학년도's guideline, in both languages. */
-export interface DatedNote extends Readonly<Record<Language, string>> {
-  readonly year: number;
-}
+const datedNote = { year, ko: field.text(LIMITS.note), en: field.text(LIMITS.note) };
+const papers = v.nullable(v.array(field.title));
 
-export interface Schedule {
-  readonly year: number;
-  readonly dates: readonly (Pick<TargetDate, 'kind' | 'label' | 'date'> & { readonly endDate?: Day })[];
-}
+const schedule = v.strictObject({
+  year,
+  dates: v.array(
+    v.strictObject({
+      kind: v.picklist(DATE_KINDS),
+      /** Only where the kind's own name would not say enough. */
+      label: v.optional(field.title),
+      date: field.day,
+      endDate: v.optional(field.day),
+      time: v.optional(field.time),
+      endTime: v.optional(field.time),
+    }),
+  ),
+});
 
 /** A catalogue entry. Null means unknown. */
-export interface School {
-  readonly id: string;
-  readonly name: string;
-  readonly nameEn: string;
+export const schoolSchema = v.strictObject({
+  id: field.id,
+  name: field.title,
+  nameEn: field.title,
   /** The first is the everyday short name. */
-  readonly aliases: readonly string[];
-  readonly themeColor: string;
-  readonly address: string;
-  readonly campusName: string | null;
-  readonly lat: number;
-  readonly lng: number;
-  readonly guidelineUrl: string;
-  readonly admissionHomeUrl: string | null;
-  readonly selection:
-    (DatedNote & { readonly writtenExam: Record<Stream, readonly string[] | null> | null }) | null;
-  readonly eligibility: DatedNote | null;
-  readonly examSiteNote: string | null;
-  readonly schedules: readonly Schedule[];
-  readonly yearlyStats: readonly YearlyStat[];
-  readonly updatedAt: Day;
-}
+  aliases: v.pipe(v.array(field.title), v.nonEmpty()),
+  themeColor: field.colour,
+  address: field.title,
+  campusName: v.nullable(field.title),
+  lat: field.between(-90, 90),
+  lng: field.between(-180, 180),
+  guidelineUrl: field.link,
+  admissionHomeUrl: v.nullable(field.link),
+  selection: v.nullable(
+    v.strictObject({
+      ...datedNote,
+      writtenExam: v.nullable(v.strictObject({ humanities: papers, science: papers })),
+    }),
+  ),
+  eligibility: v.nullable(v.strictObject(datedNote)),
+  examSiteNote: v.nullable(v.strictObject(datedNote)),
+  schedules: v.array(schedule),
+  yearlyStats: v.array(yearlyStat),
+  updatedAt: field.day,
+});
+
+export type School = v.InferOutput<typeof schoolSchema>;
+export type DatedNote = NonNullable<School['eligibility']>;
+export type Schedule = v.InferOutput<typeof schedule>;

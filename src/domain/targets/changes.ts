@@ -47,6 +47,9 @@ export function papersLostWith(data: Data, targetId: string): string[] {
 export function removeTarget(id: string): Change {
   return inSequence(
     (data) => removeRows(data, 'examRecords', papersLostWith(data, id)),
+    // A custom school's own line is kept under the target's id.
+    (data) =>
+      removeRows(data, 'percentileLines', rowById(data.targetSchools, id)?.schoolId === null ? [id] : []),
     (data) => removeRows(data, 'targetSchools', [id]),
   );
 }

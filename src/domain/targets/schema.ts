@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { defineTable } from '../data/table';
 import * as field from '../fields';
-import { STREAMS, TRACKS, yearlyStat } from '../fit/schema';
+import { STREAMS, TRACKS, weights, yearlyStats } from '../fit/schema';
 
 export type TargetProblem = 'endBeforeStart' | 'badCoordinates';
 
@@ -74,8 +74,8 @@ const targetSchool = v.object({
   dates: v.nullish(v.pipe(v.array(targetDate), v.transform(withIds)), () => []),
   createdAt: field.instant,
   department: field.optionalTitle,
-  yearlyStats: v.nullish(v.array(yearlyStat), () => []),
-  weights: field.numberById,
+  yearlyStats,
+  weights,
   track: field.orNull(v.picklist(TRACKS)),
   stream: field.orNull(v.picklist(STREAMS)),
   status: v.nullish(v.picklist(STATUSES), 'interested'),
