@@ -1,7 +1,78 @@
 import type * as en from '../en/goals';
 import type { Translation } from '../translation';
+import { checklist, school, site } from './goals-school';
+import { calendar, dates, eve, season } from './goals-season';
 
-export const goals: Translation<typeof en.goals> = { title: '목표 대학' };
+export const goals: Translation<typeof en.goals> = {
+  title: '목표 대학',
+  empty: '목표 대학을 추가해 보세요',
+  emptyHint: '학교별 모집요강, 일정, 서류를 한곳에 모으고 다음 마감을 챙길 수 있어요.',
+  schools: '내 학교',
+  noDates: '아직 일정이 없어요',
+  nothingAhead: '남은 일정이 없어요',
+  add: {
+    title: '학교 추가',
+    search: '학교 검색',
+    searchHint: '학교 이름, 성대, ㅎㅇㄷ',
+    noMatch: '찾는 학교가 없어요. 직접 추가할 수 있어요.',
+    custom: '직접 추가',
+    customTitle: '학교 직접 추가',
+    already: '추가됨',
+    anotherDepartment: '{{name}} 다른 학과 추가',
+    added: '{{name}}, 목표에 추가했어요',
+  },
+  form: {
+    title: '학교 정보 수정',
+    name: '학교 이름',
+    department: '학과',
+    track: '전형',
+    stream: '계열',
+    fee: '전형료 (원)',
+    applicantNumber: '수험번호',
+    facts: '링크, 지원 자격, 전형 방법',
+    factsHint: '입력하면 기본 정보 대신 보여 드려요. 비우면 원래대로 돌아가요.',
+    guidelineUrl: '모집요강 링크',
+    admissionHomeUrl: '입학처 링크',
+  },
+  status: {
+    title: '지원 상태',
+    change: '지원 상태: {{status}}',
+    hint: '이미 끝난 단계의 일정은 목표 탭, 오늘 탭, 캘린더 파일에서 빠져요.',
+    waitingNumber: '예비번호',
+    waitingAt: '예비 {{number}}번',
+    names: {
+      interested: '관심',
+      applied: '접수 완료',
+      sat: '응시',
+      stage1: '1단계 합격',
+      offer: '최초합',
+      waiting: '예비',
+      lateOffer: '추합',
+      rejected: '불합격',
+      registered: '등록',
+    },
+  },
+  catalogue: {
+    title: '학교 정보',
+    summary: '{{schools}}개 학교 · 정보 기준일 {{day}}',
+    refresh: '학교 정보 새로고침',
+    refreshing: '새로고침 중',
+    current: '학교 정보가 최신이에요',
+    updated_other: '{{count}}개 학교 정보를 갱신했어요',
+    failed: '학교 정보를 불러오지 못했어요. 저장된 정보를 그대로 써요.',
+    offline: '오프라인',
+    offlineHint: '저장된 학교 정보를 보여 드려요',
+    maps: '지도 보기',
+  },
+  won: '{{amount}}원',
+  school,
+  site,
+  checklist,
+  dates,
+  season,
+  calendar,
+  eve,
+};
 
 export const goalsProblems: Translation<typeof en.goalsProblems> = {
   endBeforeStart: '끝이 시작보다 빠를 수 없어요',

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import type { Fit } from '@/domain/fit/fit';
+import type { FitLabel } from '@/domain/fit/z-score';
+import { feeTotal } from '@/domain/season/events';
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { FIT_STATUS } from '@/parts/fit-badge';
+import { Card, Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/marks';
+import { Text } from '@/ui/text';
+
+import { useWon } from '../use-won';
+
+// Percentile readings are on another scale, so they are counted apart, and only where there are any.
+const ALWAYS_COUNTED: readonly FitLabel[] = ['safe', 'target', 'reach'];
+
+interface Props {
+  targets: readonly TargetSchool[];
+  fits: ReadonlyMap<string, Fit>;
+}
+
+export function SeasonTotals({ targets, fits }: Props): ReactElement | null {
+  const t = useT();
+  const won = useWon();
+  const fees = feeTotal(targets);
+  const labels = targets.flatMap(({ id }) => fits.get(id)?.headline?.label ?? []);
+  const hasFees = fees.missing < targets.length;
+  if (!hasFees && labels.length === 0) return null;
+
+  const anyByScore = labels.some((label) => ALWAYS_COUNTED.includes(label));
+  const mix = (Object.keys(FIT_STATUS) as FitLabel[])
+    .map((label) => ({ label, count: labels.filter((other) => other === label).length }))
+    .filter(({ label, count }) => count > 0 || (anyByScore && ALWAYS_COUNTED.includes(label)));
+
+  return (
+    <Card gap="lg">
+      {labels.length > 0 && (
+        <Column gap="xs">
+          <Text variant="label" tone="muted">
+            {t('goals.season.mix')}
+          </Text>
+          <Row wrap gap="xs">
+            {mix.map(({ label, count }) => (
+              <Badge
+                key={label}
+                status={FIT_STATUS[label]}
+                label={`${t(`exams.fit.labels.${label}`)} ${count}`}
+              />
+            ))}
+            {labels.length < targets.length && (
+              <Badge label={`${t('goals.season.unrated')} ${targets.length - labels.length}`} />
+            )}
+          </Row>
+        </Column>
+      )}
+      {hasFees && (
+        <Column gap="none">
+          <Text variant="label" tone="muted">
+            {t('goals.season.fees')}
+          </Text>
+          <Row wrap>
+            <Text variant="heading">{won(fees.won)}</Text>
+            {fees.missing > 0 && (
+              <Text variant="caption" tone="muted">
+                {t('goals.season.feesMissing', { count: fees.missing })}
+              </Text>
+            )}
+          </Row>
+        </Column>
+      )}
+    </Card>
+  );
+}

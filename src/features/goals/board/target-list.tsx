@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+
+import type { Fit } from '@/domain/fit/fit';
+import type { SeasonEvent } from '@/domain/season/events';
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { FitBadge } from '@/parts/fit-badge';
+import { useAppNavigation } from '@/parts/routes';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Icon } from '@/ui/icon';
+import { Column, Row, RuledList, Section } from '@/ui/layout';
+import { Swatch } from '@/ui/marks';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { StatusBadge } from '../targets/status';
+import { useTargetLine } from '../targets/use-target-line';
+import { joined, useDateWords } from '../use-date-words';
+
+interface Props {
+  targets: readonly TargetSchool[];
+  fits: ReadonlyMap<string, Fit>;
+  /** The most pressing first. */
+  ahead: readonly SeasonEvent[];
+  now: number;
+}
+
+export function TargetList({ targets, fits, ahead, now }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const words = useDateWords();
+  const identify = useSchoolIdentity();
+  const lineOf = useTargetLine();
+  const navigation = useAppNavigation();
+
+  const row = (target: TargetSchool): ReactElement => {
+    const next = ahead.find((event) => event.target.id === target.id);
+    const fit = fits.get(target.id)?.headline?.label;
+    const standing = next
+      ? `${words.due(next, now).name} ${words.countdown(next, now)}`
+      : t(target.dates.length > 0 ? 'goals.nothingAhead' : 'goals.noDates');
+    return (
+      <Touchable key={target.id} onPress={() => navigation.navigate('school', { targetId: target.id })}>
+        <Row gap="md" style={styles.row}>
+          <Swatch colour={target.themeColor} size={16} />
+          <Column gap="none" grow>
+            <Row wrap gap="none" style={styles.name}>
+              <Text variant="strong">{identify(target).name}</Text>
+              {target.status !== 'interested' && <StatusBadge target={target} />}
+              {fit && <FitBadge label={fit} />}
+            </Row>
+            <Text variant="caption" tone="muted">
+              {joined([lineOf(target), standing], '\n')}
+            </Text>
+          </Column>
+          <Icon glyph={ChevronRight} size={18} tone="muted" />
+        </Row>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Section title={t('goals.schools')}>
+      <RuledList>{targets.map(row)}</RuledList>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: { paddingVertical: space.md },
+  name: { columnGap: 6, rowGap: 2 },
+}));

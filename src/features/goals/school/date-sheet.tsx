@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
+
+import { readDay } from '@/domain/day';
+import { isProblem } from '@/domain/problem';
+import { conflictsWith } from '@/domain/season/conflicts';
+import { eventOf } from '@/domain/season/events';
+import { inDateOrder, isSitting } from '@/domain/season/when';
+import { readDate, removeDate, saveDate, type TypedDate } from '@/domain/targets/dates';
+import { DATE_KINDS, type TargetDate, type TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { newId } from '@/platform/ids';
+import { commit, commitOrTell } from '@/store/commit';
+import { FormChips, FormDate, FormText } from '@/ui/form/fields';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { Row } from '@/ui/layout';
+
+import { ConflictNotes } from '../conflict-notes';
+import { useSeasonEvents } from '../use-season';
+
+interface FieldsProps {
+  control: Control<TypedDate>;
+  target: TargetSchool;
+}
+
+function TypedConflicts({ control, target }: FieldsProps): ReactElement | null {
+  const events = useSeasonEvents();
+  const typed = useWatch({ control }) as TypedDate;
+  // While a time is half typed, the day alone still tells.
+  const date = [typed, { ...typed, time: '', endTime: '' }]
+    .map((values) => readDate('typed', values))
+    .find((read): read is TargetDate => !isProblem(read));
+  return date ? <ConflictNotes conflicts={conflictsWith(eventOf(date, target), events)} /> : null;
+}
+
+function WhenFields({ control, target }: FieldsProps): ReactElement {
+  const t = useT();
+  const [kind, start, end] = useWatch({ control, name: ['kind', 'date', 'endDate'] });
+  const near = readDay(start) ?? inDateOrder(target.dates).at(-1)?.date;
+  const clock = { control, grow: true, inputMode: 'numeric' } as const;
+  return (
+    <>
+      <FormDate control={control} name="date" label={t('goals.dates.date')} near={near} />
+      {(!isSitting({ kind }) || end !== '') && (
+        <FormDate control={control} name="endDate" label={t('goals.dates.endDate')} near={near} />
+      )}
+      <Row>
+        <FormText {...clock} name="time" label={t('goals.dates.time')} placeholder="HH:MM" />
+        <FormText {...clock} name="endTime" label={t('goals.dates.endTime')} placeholder="HH:MM" />
+      </Row>
+    </>
+  );
+}
+
+interface Props {
+  target: TargetSchool;
+  /** Absent for a new one. */
+  date: TargetDate | undefined;
+  onClose: () => void;
+}
+
+export function DateSheet({ target, date, onClose }: Props): ReactElement {
+  const t = useT();
+  const [id] = useState(() => date?.id ?? newId());
+  const latest = inDateOrder(target.dates).at(-1);
+  const nextKind = latest ? (DATE_KINDS[DATE_KINDS.indexOf(latest.kind) + 1] ?? latest.kind) : 'apply';
+  const form = useForm<TypedDate>({
+    defaultValues: {
+      kind: date?.kind ?? nextKind,
+      label: date?.label ?? '',
+      date: date?.date ?? '',
+      endDate: date?.endDate ?? '',
+      time: date?.time ?? '',
+      endTime: date?.endTime ?? '',
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet
+      title={t(date ? 'goals.dates.editTitle' : 'goals.dates.add')}
+      form={form}
+      onClose={onClose}
+      onSave={(typed) => commit(saveDate(target.id, id, typed), t('common.saved'))}
+      onDelete={date && (() => commitOrTell(removeDate(target.id, id), t('common.deleted')) && onClose())}
+    >
+      <FormChips
+        hideLabel
+        control={control}
+        name="kind"
+        label={t('goals.dates.kind')}
+        hint={t('goals.dates.koreaTime')}
+        options={DATE_KINDS.map((value) => ({ value, label: t(`goals.dates.kinds.${value}`) }))}
+      />
+      <WhenFields control={control} target={target} />
+      <TypedConflicts control={control} target={target} />
+      <FormText
+        control={control}
+        name="label"
+        label={t('goals.dates.label')}
+        placeholder={t('goals.dates.labelHint')}
+      />
+    </FormSheet>
+  );
+}

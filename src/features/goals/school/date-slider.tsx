@@ -1,0 +1,147 @@
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Day } from '@/domain/day';
+import { isSettled } from '@/domain/season/events';
+import { isPast, koreaDay } from '@/domain/season/when';
+import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { useWidth } from '@/ui/charts/use-width';
+import { Column } from '@/ui/layout';
+import { Highlight } from '@/ui/marks';
+import { Scrubber } from '@/ui/scrubber';
+import { Text } from '@/ui/text';
+import { radius, themedStyles } from '@/ui/theme';
+
+import { DateMark, MARK_SIZE } from '../date-mark';
+import { joined, useDateWords } from '../use-date-words';
+
+const LABEL_WIDTH = 42;
+const LABEL_HEIGHT = 20;
+const THUMB = 26;
+const TRACK_HEIGHT = 32;
+
+const monthAndDay = (day: Day): string => `${Number(day.slice(5, 7))}/${Number(day.slice(8))}`;
+
+interface Props {
+  target: TargetSchool;
+  /** In date order. */
+  dates: readonly TargetDate[];
+  now: number;
+}
+
+/** Stops are evenly spaced, not to scale, so that February's run of dates is as readable as December's. */
+export function DateSlider({ target, dates, now }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const words = useDateWords();
+  const [width, onLayout] = useWidth();
+  const { fontScale } = useWindowDimensions();
+  const [pickedId, setPickedId] = useState<string | null>(null);
+
+  const isOver = (date: TargetDate): boolean => isPast(date, now) || isSettled(date, target);
+  const today = koreaDay(now);
+  const todayAt = dates.filter((date) => date.date < today || isPast(date, now)).length;
+  const picked =
+    dates.find(({ id }) => id === pickedId) ?? dates.find((date) => !isOver(date)) ?? dates.at(-1);
+  const index = dates.findIndex((date) => date === picked);
+
+  const labelWidth = LABEL_WIDTH * fontScale;
+  const labelHeight = LABEL_HEIGHT * fontScale;
+  const step = (width - labelWidth) / dates.length;
+  const xOf = (slot: number): number => labelWidth / 2 + slot * step;
+  const stops = dates.map((_, at) => xOf(at < todayAt ? at : at + 1));
+  // Labels that would touch are thinned, counting from the picked stop so that it always has its own.
+  const every = Math.ceil(labelWidth / step);
+  const centred = (x: number, size: number): { left: number; width: number } => ({
+    left: x - size / 2,
+    width: size,
+  });
+
+  const standing =
+    picked && (isSettled(picked, target) ? t('goals.dates.settled') : words.countdown(picked, now));
+  const summary = picked ? [words.name(picked), words.when(picked)] : [];
+
+  return (
+    <Column gap="sm" onLayout={onLayout}>
+      <Column gap="none" aria-hidden>
+        <Highlight variant="title">{standing ?? ''}</Highlight>
+        <Text variant="strong" numberOfLines={1}>
+          {summary[0]}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {summary[1]}
+        </Text>
+      </Column>
+      <Scrubber
+        label={t('goals.dates.slider')}
+        stops={stops}
+        index={index}
+        valueText={joined([...summary, standing], ', ')}
+        onChange={(at) => setPickedId(dates[at]?.id ?? null)}
+      >
+        <View style={{ height: labelHeight }}>
+          <Text
+            variant="caption"
+            tone="onAccent"
+            centred
+            style={[styles.today, centred(xOf(todayAt), labelWidth)]}
+          >
+            {t('common.today')}
+          </Text>
+        </View>
+        <View style={styles.track}>
+          <View style={styles.line} />
+          <View style={[styles.needle, centred(xOf(todayAt), 2)]} />
+          <View style={[styles.thumb, centred(stops[index] ?? 0, THUMB)]} />
+          {dates.map((date, at) => (
+            <DateMark
+              key={date.id}
+              kind={date.kind}
+              colour={isOver(date) ? null : target.themeColor}
+              style={{ position: 'absolute', ...centred(stops[at] ?? 0, MARK_SIZE) }}
+            />
+          ))}
+        </View>
+        <View style={{ height: labelHeight }}>
+          {dates.map(
+            (date, at) =>
+              (at - index) % every === 0 && (
+                <Text
+                  key={date.id}
+                  centred
+                  variant="caption"
+                  tone={isOver(date) ? 'muted' : 'ink'}
+                  style={[styles.label, at === index && styles.picked, centred(stops[at] ?? 0, labelWidth)]}
+                >
+                  {monthAndDay(date.date)}
+                </Text>
+              ),
+          )}
+        </View>
+      </Scrubber>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  today: {
+    position: 'absolute',
+    borderRadius: radius.cell,
+    backgroundColor: colours.accent,
+    fontWeight: '600',
+  },
+  track: { height: TRACK_HEIGHT, justifyContent: 'center' },
+  line: { height: 4, borderRadius: 2, backgroundColor: colours.sunken },
+  needle: { position: 'absolute', top: -1, bottom: 6, backgroundColor: colours.accent },
+  thumb: {
+    position: 'absolute',
+    height: THUMB,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colours.ink,
+    backgroundColor: colours.surface,
+  },
+  label: { position: 'absolute' },
+  picked: { fontWeight: '700' },
+}));

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { TRACKS } from '@/domain/fit/schema';
+import type { DatedNote } from '@/domain/schools/school';
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useLanguage, useT } from '@/i18n';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Card, Column, Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+function Fact({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Column>
+  );
+}
+
+/** The student's own note, else the catalogue's under its 학년도. */
+function SchoolFact({ own, note }: { own: string; note: DatedNote | null | undefined }): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  if (own) return <Fact label={t('goals.school.ownNote')} text={own} />;
+  return note ? <Fact label={t('common.admissionYear', { year: note.year })} text={note[language]} /> : null;
+}
+
+export function FactsSection({ target }: { target: TargetSchool }): ReactElement {
+  const t = useT();
+  const { school } = useSchoolIdentity()(target);
+  return (
+    <>
+      {Boolean(target.selection || school?.selection) && (
+        <Section title={t('goals.school.selection')}>
+          <Card>
+            <SchoolFact own={target.selection} note={school?.selection} />
+          </Card>
+        </Section>
+      )}
+      <Section title={t('goals.school.eligibility')}>
+        <Card gap="lg">
+          <SchoolFact own={target.eligibility} note={school?.eligibility} />
+          {TRACKS.filter((track) => (target.track ?? track) === track).map((track) => (
+            <Fact key={track} label={t(`goals.school.${track}Title`)} text={t(`goals.school.${track}`)} />
+          ))}
+          <Text variant="caption" tone="muted">
+            {t('goals.school.extraConditions')}
+          </Text>
+        </Card>
+      </Section>
+    </>
+  );
+}

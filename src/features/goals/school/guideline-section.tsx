@@ -1,0 +1,69 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { openPage } from '@/platform/browser';
+import { copyText } from '@/platform/clipboard';
+import { showNotice } from '@/store/notice';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Button, IconButton } from '@/ui/button';
+import { Card, Column, Row, Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { openOrTell } from '../open-or-tell';
+
+export function GuidelineSection({
+  target,
+  onAddLink,
+}: {
+  target: TargetSchool;
+  onAddLink: () => void;
+}): ReactElement {
+  const t = useT();
+  const { school } = useSchoolIdentity()(target);
+  const url = target.guidelineUrl ?? school?.guidelineUrl;
+  const office = target.admissionHomeUrl ?? school?.admissionHomeUrl;
+
+  const copy = async (text: string): Promise<void> => {
+    if (await copyText(text)) showNotice(t('goals.school.copied'));
+    else showNotice(t('goals.school.notCopied'), 'refusal');
+  };
+
+  return (
+    <Section title={t('goals.school.guideline')} caption={t('goals.school.checkGuideline')}>
+      <Card gap="sm">
+        {url ? (
+          <Row>
+            <Column grow>
+              <Text selectable variant="caption" tone="muted">
+                {url}
+              </Text>
+            </Column>
+            <IconButton label={t('goals.school.copyLink')} icon={Copy} onPress={() => void copy(url)} />
+          </Row>
+        ) : (
+          <Text tone="muted">{t('goals.school.noLink')}</Text>
+        )}
+        <Row wrap>
+          <Button
+            grow
+            small
+            icon={url ? ExternalLink : undefined}
+            label={t(url ? 'goals.school.openGuideline' : 'goals.school.addLink')}
+            onPress={url ? () => openOrTell(openPage(url)) : onAddLink}
+          />
+          {office && (
+            <Button
+              grow
+              small
+              label={t('goals.school.office')}
+              onPress={() => openOrTell(openPage(office))}
+            />
+          )}
+        </Row>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Swatch } from '@/ui/marks';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+import { StatusSheet, statusText } from '../targets/status';
+import { useTargetLine } from '../targets/use-target-line';
+import { joined } from '../use-date-words';
+import { useWon } from '../use-won';
+
+export function TargetSummary({
+  target,
+  onEdit,
+}: {
+  target: TargetSchool;
+  onEdit: () => void;
+}): ReactElement {
+  const t = useT();
+  const won = useWon();
+  const line = useTargetLine()(target);
+  const [changing, setChanging] = useState(false);
+  const status = statusText(target, t);
+  const details = joined([
+    target.fee !== null && t('goals.school.fee', { fee: won(target.fee) }),
+    target.applicantNumber && t('goals.school.applicantNumber', { number: target.applicantNumber }),
+  ]);
+
+  return (
+    <Row wrap>
+      <Touchable onPress={onEdit} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
+        <Row gap="md">
+          <Swatch colour={target.themeColor} size={24} />
+          <Column gap="none" grow>
+            <Text variant={line ? 'strong' : 'body'} tone={line ? 'ink' : 'muted'}>
+              {line || t('goals.school.addDetails')}
+            </Text>
+            {details !== '' && (
+              <Text variant="caption" tone="muted">
+                {details}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      <Button
+        small
+        icon={ChevronDown}
+        label={status}
+        aria-label={t('goals.status.change', { status })}
+        onPress={() => setChanging(true)}
+      />
+      {changing && <StatusSheet target={target} onClose={() => setChanging(false)} />}
+    </Row>
+  );
+}
