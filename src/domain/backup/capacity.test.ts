@@ -1,0 +1,48 @@
+import { accepted } from '@tests/support/backups';
+import { apply, NOW } from '@tests/support/data';
+
+import { type Change, removeRows } from '../data/change';
+import { type Data, EMPTY_DATA } from '../data/data';
+import { allRows } from '../data/table';
+import { LIMITS } from '../limits';
+import { isProblem } from '../problem';
+import { addTask } from '../tasks/add-task';
+import { bytesAtMostFor, checkCapacity, countRecords } from './capacity';
+import { writeBackup } from './write-backup';
+
+jest.mock('../limits', () => ({
+  LIMITS: { ...jest.requireActual('../limits').LIMITS, rows: 100, backupBytes: 40_000 },
+}));
+
+const removeOne: Change = (data) => removeRows(data, 'tasks', [allRows(data.tasks)[0].id]);
+
+function fill(title: string) {
+  let data: Data = EMPTY_DATA;
+  let ceiling = bytesAtMostFor(0);
+  for (;;) {
+    const next = apply(data, addTask({ date: '2026-11-10', title }));
+    const size = checkCapacity(data, next, ceiling);
+    if (isProblem(size)) return { data, ceiling, code: size.code };
+    [data, ceiling] = [next, size];
+  }
+}
+
+test('a planner takes exactly as many records as an import does', async () => {
+  const { data, code } = fill('a');
+  expect([countRecords(data), code]).toEqual([LIMITS.rows, 'tooManyRows']);
+  expect(countRecords((await accepted(await writeBackup(data, NOW))).data)).toBe(LIMITS.rows);
+});
+
+test('a planner fills up just short of the largest backup, in bytes and not characters', async () => {
+  const { data, ceiling, code } = fill('가'.repeat(200));
+  const text = await writeBackup(data, NOW);
+  expect(code).toBe('plannerTooLarge');
+  expect(Buffer.byteLength(text)).toBeGreaterThan(LIMITS.backupBytes - 5000);
+  expect(countRecords((await accepted(text)).data)).toBe(countRecords(data));
+  expect(checkCapacity(data, apply(data, removeOne), ceiling)).toEqual(expect.any(Number));
+});
+
+test('a ceiling that has only drifted up refuses nothing', () => {
+  const next = apply(EMPTY_DATA, addTask({ date: '2026-11-10', title: 'a' }));
+  expect(checkCapacity(EMPTY_DATA, next, LIMITS.backupBytes)).toBeLessThan(5000);
+});
