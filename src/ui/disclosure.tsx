@@ -13,17 +13,19 @@ interface Props {
   /** "More" unless given. */
   label?: string;
   startOpen?: boolean;
+  /** Reads as a row of a list, with its arrow at the far end. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-export function Disclosure({ label, startOpen = false, children }: Props): ReactElement {
+export function Disclosure({ label, startOpen = false, wide, children }: Props): ReactElement {
   const t = useT();
   const [open, setOpen] = useState(startOpen);
   return (
     <Column gap="xs">
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
-        <Row gap="xs">
-          <Text variant="label">{label ?? t('common.more')}</Text>
+        <Row gap="xs" spread={wide}>
+          <Text variant={wide ? 'body' : 'label'}>{label ?? t('common.more')}</Text>
           <Icon glyph={open ? ChevronUp : ChevronDown} size={16} />
         </Row>
       </Touchable>
