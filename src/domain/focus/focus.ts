@@ -2,9 +2,9 @@ import { sum } from 'd3-array';
 
 import type { Data } from '../data/data';
 import { compareText } from '../data/order';
-import { bucketRows, rowById } from '../data/table';
-import { addDays, type Day, dayRange, monthOf } from '../day';
-import { studyDay } from '../instant';
+import { rowById } from '../data/table';
+import { addDays, type Day } from '../day';
+import { isWithin, monthsWithin, spanOf } from '../mistakes/period';
 import type { Mistake } from '../mistakes/schema';
 import { percentOf } from '../progress/roll-up';
 import type { ProgressNode } from '../progress/schema';
@@ -72,11 +72,9 @@ export function focusOf(data: FocusData, level: FocusLevel, today: Day, dayStart
   for (const studied of studiedBetween(data.studySessions, from, today, dayStartHour)) {
     add(studied.session, 'minutes', minutesIn([studied]));
   }
-  for (const month of new Set(dayRange(from, addDays(today, 1)).map(monthOf))) {
-    for (const mistake of bucketRows(data.mistakes, month)) {
-      const day = studyDay(mistake.createdAt, dayStartHour);
-      if (day >= from && day <= today) add(mistake, 'mistakes', 1);
-    }
+  const span = spanOf(FOCUS_DAYS, today, dayStartHour);
+  for (const month of monthsWithin(data.mistakes, span)) {
+    month.forEach((mistake) => isWithin(mistake.createdAt, span) && add(mistake, 'mistakes', 1));
   }
 
   const minutes = sum(loads.values(), (load) => load.minutes);

@@ -15,6 +15,16 @@ export interface OutlineItem {
   readonly collapsed?: boolean;
 }
 
+export interface OutlineRow {
+  readonly item: OutlineItem;
+  readonly depth: number;
+}
+
+/** Every item, in reading order. */
+export function outlineRows(outline: readonly OutlineItem[], depth = 0): OutlineRow[] {
+  return outline.flatMap((item) => [{ item, depth }, ...outlineRows(item.children, depth + 1)]);
+}
+
 /** Only leaves hold a tick, and a parent that gains a child opens to show it. */
 export function asOpenParent(node: ProgressNode): ProgressNode {
   return { ...node, done: false, doneOn: null, collapsed: false };

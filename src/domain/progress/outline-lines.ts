@@ -11,9 +11,11 @@ export interface OutlineLine {
 
 const TAB_WIDTH = 4;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const INVISIBLE = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
+const INVISIBLE = /[\0-\x08\x0E-\x1F\u200B\u200E\u200F\u2060\uFEFF]/g;
 const HEADING = /^(#{1,6})\s+/;
-const RULE = /^[-–—_=*~\s]*$/;
+const RULE_OR_FENCE = /^(?:[-–—_=*~\s]*|```\w*)$/;
+// A spreadsheet puts quotes around a cell that holds a quote, a tab or a line break.
+const QUOTED_CELL = /(^|\t)"((?:[^"]|"")*)"(?=\t|$)/gm;
 const CHECKBOX = /^(?:\[[ xX]?\]|[☐☑☒✅])\uFE0F?\s*/;
 
 // A dash needs no space before Hangul or a capital, but `-ing` and `-1` are text.
@@ -51,11 +53,9 @@ function splitMarker(text: string): [marker: string, rest: string] {
 
 function readLine(line: string, number: number): OutlineLine[] {
   const text = line.trim();
-  if (RULE.test(text)) return [];
+  if (RULE_OR_FENCE.test(text)) return [];
   const heading = HEADING.exec(text)?.[1];
   const [marker, rest] = heading ? ['#', text.replace(HEADING, '')] : splitMarker(text);
-  // Headings stand left of the margin, so that all else falls under them.
-  const indent = heading ? heading.length - 7 : widthOf(line.slice(0, line.search(/\S/)));
 
   // A cell that is only a number, such as a chapter or a page, belongs to its neighbour.
   const cells = rest
@@ -63,6 +63,11 @@ function readLine(line: string, number: number): OutlineLine[] {
     .replace(/^(\d+)\t/, '$1 ')
     .replace(/\t(?=\d+(?:\t|$))/g, ' ')
     .split('\t');
+  const margin = line.slice(0, line.search(/\S/));
+  // Headings stand left of the margin, so that all else falls under them. In a row of cells only tabs count.
+  const indent = heading
+    ? heading.length - 7
+    : widthOf(cells.length > 1 ? margin.replace(/[^\t]/g, '') : margin);
   return cells
     .map((cell, column) => ({
       number,
@@ -77,10 +82,16 @@ function readLine(line: string, number: number): OutlineLine[] {
     .filter(({ title }) => title !== '');
 }
 
-export function outlineLines(text: string): OutlineLine[] {
-  return text
-    .normalize('NFC')
-    .replace(INVISIBLE, '')
+function unquoteCells(text: string): string {
+  return text.replace(
+    QUOTED_CELL,
+    (_, tab: string, cell: string) => tab + cell.replaceAll('""', '"').replace(/\s+/g, ' '),
+  );
+}
+
+export function outlineLines(pasted: string): OutlineLine[] {
+  const text = pasted.normalize('NFC').replace(INVISIBLE, '');
+  return (/\S\t/.test(text) ? unquoteCells(text) : text)
     .split(LINE_BREAK)
     .flatMap((line, index) => readLine(line, index + 1));
 }

@@ -10,7 +10,7 @@ export interface SubjectHistory {
   readonly mistakes: number;
   readonly reasons: number;
   readonly minutes: number;
-  readonly timer: boolean;
+  readonly timers: number;
   readonly exams: number;
   readonly weights: number;
 }
@@ -23,7 +23,7 @@ export function subjectHistory(data: Data, id: string): SubjectHistory {
     mistakes: own(data.mistakes).length,
     reasons: own(data.mistakeReasons).length - borrowedReasons(data, id).length,
     minutes: own(data.studySessions).reduce((sum, { blocks }) => sum + blocks * BLOCK_MINUTES, 0),
-    timer: own(data.timers).length > 0,
+    timers: own(data.timers).length,
     exams: allRows(data.examRecords).filter(({ subjectScores }) => Object.hasOwn(subjectScores, id)).length,
     weights: allRows(data.targetSchools).filter(({ weights }) => Object.hasOwn(weights, id)).length,
   };

@@ -1,0 +1,165 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import {
+  type Focus,
+  FOCUS_DAYS,
+  FOCUS_MIN_HOURS,
+  FOCUS_MIN_MISTAKES,
+  type FocusArea,
+  type FocusLevel,
+  focusOf,
+} from '@/domain/focus/focus';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { useToday } from '@/store/use-clock';
+import { useData, useSetting } from '@/store/use-data';
+import { Button, IconButton } from '@/ui/button';
+import { Meter } from '@/ui/charts/meter';
+import { Card, Column, Row, Section } from '@/ui/layout';
+import { Swatch } from '@/ui/marks';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { themedStyles } from '@/ui/theme';
+
+import { useTodayTasks } from '../use-today-tasks';
+import { TooLittle } from './too-little';
+
+const LEVELS = ['subjects', 'topics'] as const;
+const AREAS_AT_FIRST = 5;
+
+function ShareBar({
+  label,
+  percent,
+  colour,
+}: {
+  label: string;
+  percent: number;
+  colour?: string;
+}): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <Row>
+      <Text variant="caption" tone="muted" style={styles.barLabel}>
+        {label}
+      </Text>
+      <Column grow>
+        <Meter share={percent / 100} colour={colour} />
+      </Column>
+      <Text variant="label" style={styles.barValue}>
+        {t('progress.percent', { percent })}
+      </Text>
+    </Row>
+  );
+}
+
+function AreaRow({
+  area: { name, subject, timePercent, mistakePercent },
+}: {
+  area: FocusArea;
+}): ReactElement {
+  const t = useT();
+  const tasks = useTodayTasks();
+  const title = t('progress.focus.taskTitle', { name });
+  const planned = tasks.unfinished.some((task) => task.title === title);
+  return (
+    <Row>
+      <Column gap="none" grow>
+        <Row>
+          <Swatch colour={subject.colour} />
+          <Text variant="strong">{name}</Text>
+        </Row>
+        <ShareBar label={t('progress.focus.hours')} percent={timePercent} colour={subject.colour} />
+        <ShareBar label={t('progress.focus.mistakes')} percent={mistakePercent} />
+      </Column>
+      <IconButton
+        label={t(planned ? 'progress.focus.planned' : 'progress.focus.makeTask', { name })}
+        icon={planned ? CalendarCheck : CalendarPlus}
+        disabled={planned}
+        // Not tied to the node: finishing a review must not tick a whole topic.
+        onPress={() => tasks.add({ title, subArea: name })}
+      />
+    </Row>
+  );
+}
+
+function Comparison({ focus, level }: { focus: Focus; level: FocusLevel }): ReactElement {
+  const t = useT();
+  const duration = useFormats().duration(focus.minutes);
+  const [showAll, setShowAll] = useState(false);
+  const { areas, neglected } = focus;
+  return (
+    <>
+      <Text variant="heading">
+        {neglected
+          ? t('progress.focus.headline', {
+              name: neglected.name,
+              time: neglected.timePercent,
+              mistakes: neglected.mistakePercent,
+            })
+          : t('progress.focus.balanced')}
+      </Text>
+      {(showAll ? areas : areas.slice(0, AREAS_AT_FIRST)).map((area) => (
+        <AreaRow key={area.id} area={area} />
+      ))}
+      {!showAll && areas.length > AREAS_AT_FIRST && (
+        <Button
+          small
+          label={t('progress.focus.showAll', { count: areas.length })}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+      <Text variant="caption" tone="muted">
+        {t(`progress.focus.${level}Basis`, { duration, count: focus.mistakes })}
+      </Text>
+    </>
+  );
+}
+
+export function FocusSection(): ReactElement {
+  const t = useT();
+  const today = useToday();
+  const dayStartHour = useSetting('dayStartHour');
+  const subjects = useData((data) => data.subjects);
+  const progressNodes = useData((data) => data.progressNodes);
+  const studySessions = useData((data) => data.studySessions);
+  const mistakes = useData((data) => data.mistakes);
+  const byLevel = useMemo(() => {
+    const data = { subjects, progressNodes, studySessions, mistakes };
+    return {
+      subjects: focusOf(data, 'subjects', today, dayStartHour),
+      topics: focusOf(data, 'topics', today, dayStartHour),
+    };
+  }, [subjects, progressNodes, studySessions, mistakes, today, dayStartHour]);
+  const [chosen, setChosen] = useState<FocusLevel | null>(null);
+  const level = chosen ?? (byLevel.subjects && !byLevel.topics ? 'subjects' : 'topics');
+  const focus = byLevel[level];
+
+  return (
+    <Section title={t('progress.focus.title')} caption={t('progress.focus.period', { days: FOCUS_DAYS })}>
+      <Card gap="lg">
+        <Segmented
+          label={t('progress.focus.by')}
+          options={LEVELS.map((value) => ({ value, label: t(`progress.focus.${value}`) }))}
+          value={level}
+          onChange={setChosen}
+        />
+        {focus ? (
+          <Comparison focus={focus} level={level} />
+        ) : (
+          <TooLittle
+            title={t('progress.focus.tooLittle')}
+            needs={t(`progress.focus.${level}Need`, { hours: FOCUS_MIN_HOURS, count: FOCUS_MIN_MISTAKES })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  barLabel: { minWidth: 56 },
+  barValue: { minWidth: 38, textAlign: 'right' },
+}));

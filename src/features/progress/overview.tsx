@@ -1,0 +1,57 @@
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { type ReactElement, use } from 'react';
+
+import { overallTally, percentOf } from '@/domain/progress/roll-up';
+import { activeSubjects } from '@/domain/subjects/subjects';
+import { useT } from '@/i18n';
+import { useData } from '@/store/use-data';
+import { Ring } from '@/ui/charts/ring';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row, Rule } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Highlight } from '@/ui/marks';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+
+import { OpenSheetContext } from './open-sheet';
+
+export function Overview({ withInsightsLink }: { withInsightsLink: boolean }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const openSheet = use(OpenSheetContext);
+  const nodes = useData((data) => data.progressNodes);
+  const tally = overallTally(nodes, useData(activeSubjects));
+  const percent = percentOf(tally);
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <Row gap="lg" style={styles.figures}>
+        <Column gap="none" grow>
+          <Text variant="label" tone="muted">
+            {t('progress.overall')}
+          </Text>
+          <Highlight>{t('progress.percent', { percent })}</Highlight>
+          <Text variant="caption" tone="muted">
+            {t('progress.overallCount', { done: tally.done, total: tally.total })}
+          </Text>
+        </Column>
+        <Ring label={t('progress.overall')} percent={percent} />
+      </Row>
+      {withInsightsLink && (
+        <>
+          <Rule />
+          <ListRow
+            title={t('progress.insights')}
+            leading={<Icon glyph={TrendingUp} />}
+            onPress={() => openSheet({ kind: 'insights' })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  card: { paddingBottom: 0 },
+  figures: { paddingBottom: space.lg },
+}));
