@@ -72,7 +72,7 @@ export function Screen({ title, actions, aside, footer, fill, scrollRef, childre
           </View>
         </View>
         {Boolean(footer) && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, twoColumns && styles.underFirstColumn]}>
             {footer}
           </Column>
         )}
@@ -104,4 +104,5 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  underFirstColumn: { width: '50%', alignSelf: 'flex-start', paddingRight: space.xl / 2 },
 }));

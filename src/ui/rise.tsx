@@ -9,14 +9,21 @@ export function Rise({ style, children }: Pick<ViewProps, 'style' | 'children'>)
   const [translateY] = useState(() => new Animated.Value(DISTANCE));
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
-      Animated.timing(translateY, {
-        toValue: 0,
-        duration: reduced ? 0 : DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+    const rising = Animated.timing(translateY, {
+      toValue: 0,
+      duration: DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (reduced) translateY.setValue(0);
+      else if (mounted) rising.start();
+    });
+    return () => {
+      mounted = false;
+      rising.stop();
+    };
   }, [translateY]);
 
   return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
