@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { NOW } from '../support/data';
+import { NOTEBOOK } from '../support/mistakes';
+import { button, expect, openApp, test } from './support/app';
+import { countTaps } from './support/taps';
+
+const rows = {
+  ...NOTEBOOK,
+  targetSchools: [{ id: 'target', schoolId: 'hanyang', themeColor: '#0E4A84', createdAt: NOW }],
+};
+const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const question = (page: Page, number: number) =>
+  page.getByRole('checkbox', { name: new RegExp(`^Question ${number}\\b`) });
+
+async function pickPaper(page: Page) {
+  await button(page, 'Paper review').tap();
+  await radio(page, 'Hanyang').tap();
+  await radio(page, '2024').tap();
+  await radio(page, '40').tap();
+  await button(page, 'Next').tap();
+}
+
+test('forty questions with ten wrong take at most 30 taps', async ({ page }) => {
+  await openApp(page, '/mistakes', { rows });
+  const taps = await countTaps(page);
+  const wrong = [2, 5, 9, 12, 18, 23, 27, 31, 36, 40];
+
+  await pickPaper(page);
+  for (const number of wrong) await question(page, number).tap();
+  await expect(page.getByText('30 / 40')).toBeVisible();
+  await button(page, 'Next').tap();
+  for (const number of wrong) await radio(page, number < 30 ? '단어 모름' : '시간 부족').tap();
+  await button(page, 'Save').tap();
+
+  await expect(page.getByText('Score and 10 mistakes saved')).toBeVisible();
+  expect(await taps()).toBeLessThanOrEqual(30);
+  await expect(button(page, '1. 단어 모름: 7 mistakes')).toBeVisible();
+  await expect(button(page, '2. 시간 부족: 3 mistakes')).toBeVisible();
+  await expect(page.getByText('Hanyang 2024 Q2', { exact: true })).toBeVisible();
+
+  await button(page, 'Undo').tap();
+  await expect(page.getByText('No mistakes logged yet')).toBeVisible();
+});
+
+for (const way of ['the arrow', 'the browser'] as const) {
+  test(`going back by ${way} keeps a half-filled review until it is discarded`, async ({ page }) => {
+    const back = () =>
+      way === 'the arrow' ? button(page, 'Back').tap() : page.evaluate(() => history.back());
+    await openApp(page, '/mistakes', { rows });
+    await pickPaper(page);
+    await question(page, 7).tap();
+
+    await back();
+    await expect(radio(page, '2024')).toBeChecked();
+    await expect(page).toHaveURL('/exams/review');
+    await back();
+    await button(page, 'Keep editing').tap();
+    await button(page, 'Next').tap();
+    await expect(question(page, 7)).toBeChecked();
+
+    await back();
+    await expect(radio(page, '2024')).toBeChecked();
+    await expect(page).toHaveURL('/exams/review');
+    await back();
+    await button(page, 'Discard').tap();
+    await expect(page.getByText('No mistakes logged yet')).toBeVisible();
+    await expect(page).toHaveURL('/mistakes');
+  });
+}
