@@ -1,5 +1,6 @@
 import { group } from 'd3-array';
 
+import { byOrder } from '../data/order';
 import { perObject, type Table } from '../data/table';
 import type { Day } from '../day';
 import { examsInOrder } from './records';
@@ -29,4 +30,11 @@ export function attemptsAt(table: Table<ExamRecord>, schoolId: string, year: num
 /** The exams of December belong to the next 학년도. */
 export function latestPaperYear(today: Day): number {
   return Number(today.slice(0, 4)) + (today.slice(5, 7) === '12' ? 1 : 0);
+}
+
+/** Which attempt a paper sat on this day would be, leaving aside the record that is being edited. */
+export function attemptNumber(attempts: readonly Paper[], date: Day, stored?: ExamRecord): number {
+  const comesFirst = (other: Paper): boolean =>
+    other.date === date ? !stored || byOrder(other, stored) < 0 : other.date < date;
+  return attempts.filter((other) => other.id !== stored?.id && comesFirst(other)).length + 1;
 }

@@ -1,8 +1,79 @@
-import type { ReactElement, ReactNode } from 'react';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { countRows } from '@/domain/data/table';
+import { mocksInOrder } from '@/domain/exams/records';
+import type { ExamKind } from '@/domain/exams/schema';
 import { useT } from '@/i18n';
+import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
+import { useData } from '@/store/use-data';
+import { useFits } from '@/store/use-fits';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { Segmented } from '@/ui/segmented';
+
+import { FitPanel } from './fit/fit-panel';
+import { MockGraph } from './mocks/mock-graph';
+import { PaperBars } from './papers/paper-bars';
+import { PaperGrid } from './papers/paper-grid';
+import { ScoreForm, useKindOptions } from './scores/score-form';
+import { ScoreList } from './scores/score-list';
+
+function Actions({ kind, onSaved }: { kind: ExamKind; onSaved: (kind: ExamKind) => void }): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const [adding, setAdding] = useState(false);
+  return (
+    <Row wrap>
+      <Button
+        icon={ListChecks}
+        label={t('exams.reviewPaper')}
+        onPress={() => navigation.navigate('paperReview')}
+      />
+      <Button grow kind="primary" icon={Plus} label={t('exams.addScore')} onPress={() => setAdding(true)} />
+      {adding && <ScoreForm start={{ kind }} onSaved={onSaved} onClose={() => setAdding(false)} />}
+    </Row>
+  );
+}
 
 export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactElement {
-  return <Screen title={useT()('exams.title')}>{pasteButton}</Screen>;
+  const t = useT();
+  const fits = useFits();
+  const kinds = useKindOptions();
+  const hasScores = useData((data) => countRows(data.examRecords) > 0);
+  const hasMocks = useData((data) => mocksInOrder(data.examRecords).length > 0);
+  const [chosenKind, setKind] = useState<ExamKind>();
+  const kind = chosenKind ?? (hasScores && !hasMocks ? 'past' : 'mock');
+  const blank = !hasScores && fits.length === 0;
+
+  const scores = (
+    <>
+      <Column>
+        <Segmented label={t('exams.view')} options={kinds} value={kind} onChange={setKind} />
+        {kind === 'mock' ? <MockGraph fits={fits} /> : <PaperBars fits={fits} />}
+      </Column>
+      {kind === 'past' && <PaperGrid />}
+      <ScoreList kind={kind} />
+      {pasteButton}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('exams.title')}
+      aside={!blank && scores}
+      footer={<Actions kind={kind} onSaved={setKind} />}
+    >
+      {blank && (
+        <EmptyState icon={ChartLine} title={t('exams.empty.title')} hint={t('exams.empty.hint')}>
+          {pasteButton}
+        </EmptyState>
+      )}
+      <FitPanel fits={fits} />
+    </Screen>
+  );
 }

@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Fit } from '@/domain/fit/fit';
+import { isComputed } from '@/domain/fit/reading';
+import { zText } from '@/domain/fit/z-score';
+import { useT } from '@/i18n';
+import { FitBadge } from '@/parts/fit-badge';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { SchoolName } from '../school-name';
+import { BandPlot } from './band-plot';
+import { useFitWords } from './fit-words';
+import { Needs } from './needs';
+
+export const FitRow = memo(function FitRow({
+  fit,
+  onOpen,
+}: {
+  fit: Fit;
+  onOpen: (fit: Fit) => void;
+}): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const words = useFitWords();
+  const { name, colour } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
+  const { headline, target, readings } = fit;
+  const others = readings.flatMap((reading) =>
+    isComputed(reading) && reading !== headline ? [reading] : [],
+  );
+  // The mock reading is the one to ask for, unless a line is all that the school has.
+  const awaited = readings[target || fit.references.length > 0 ? 0 : 2];
+  // Once figures are in, what keeps them from counting is said even under another headline.
+  const needs = !isComputed(awaited) && (!headline || fit.references.length > 0) ? awaited.needs : [];
+  const next = headline && words.next(headline);
+  const warnings = headline
+    ? [words.disagreement(fit), words.caveats(headline)].filter(Boolean).join(' ')
+    : '';
+
+  return (
+    <Column gap="none" style={styles.row}>
+      <Touchable onPress={() => onOpen(fit)} style={styles.summary}>
+        <Row spread>
+          <SchoolName
+            name={name}
+            colour={colour}
+            department={target ? target.department : t('exams.fit.notTargeted')}
+          />
+          <FitBadge label={headline?.label} />
+        </Row>
+        {headline && (
+          <>
+            <Row gap="md">
+              <Text variant="heading" style={styles.figure}>
+                {zText(headline.value, headline.scale)}
+              </Text>
+              <Column grow>
+                <BandPlot reading={headline} />
+              </Column>
+            </Row>
+            <Text variant="caption" tone="muted">
+              {next && <Text variant="caption">{`${next} · `}</Text>}
+              {[words.basis(headline), ...others.map(words.brief)].join('\n')}
+            </Text>
+            {warnings !== '' && (
+              <Text variant="caption" tone="caution">
+                {warnings}
+              </Text>
+            )}
+          </>
+        )}
+      </Touchable>
+      {needs.length > 0 && <Needs fit={fit} needs={needs} />}
+    </Column>
+  );
+});
+
+const useStyles = themedStyles(() => ({
+  row: { paddingTop: space.xs, paddingBottom: space.md },
+  summary: { gap: space.xs, paddingTop: space.sm },
+  figure: { minWidth: 104 },
+}));

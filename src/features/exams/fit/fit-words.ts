@@ -1,0 +1,87 @@
+import { rowById } from '@/domain/data/table';
+import type { Fit } from '@/domain/fit/fit';
+import { bandOf, type Caveat, type ComputedReading, type Need } from '@/domain/fit/reading';
+import { zText } from '@/domain/fit/z-score';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { dotted, useReferenceWords } from '@/parts/reference-words';
+import { useData } from '@/store/use-data';
+
+interface FitWords {
+  /** What the figure is made of. */
+  basis(reading: ComputedReading): string;
+  /** What it takes to reach the next label. */
+  next(reading: ComputedReading): string | null;
+  /** A reading that stands under the headline. */
+  brief(reading: ComputedReading): string;
+  caveats(reading: ComputedReading): string;
+  disagreement(fit: Fit): string;
+  need(need: Need): string;
+  subject(id: string): string;
+}
+
+export function useFitWords(): FitWords {
+  const t = useT();
+  const { number } = useFormats();
+  const references = useReferenceWords();
+  const subjects = useData((data) => data.subjects);
+  const subject = (id: string): string => rowById(subjects, id)?.name ?? id;
+  const labelOf = ({ label }: ComputedReading): string => t(`exams.fit.labels.${label}`);
+  const caveat = ({ what, ...figures }: Caveat): string =>
+    t(`exams.fit.caveats.${what}`, { replace: figures });
+
+  return {
+    subject,
+    caveats: (reading) => dotted(...reading.caveats.map(caveat)),
+    brief: (reading) =>
+      `${t(`exams.fit.readings.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
+
+    basis: (reading) => {
+      const { count } = reading;
+      if (reading.kind === 'papers') return t('exams.fit.basis.papers', { count });
+      if (reading.kind === 'percentile') {
+        return dotted(
+          t('exams.fit.basis.percentile', { count, percentile: reading.percentile }),
+          references.line(reading.line),
+        );
+      }
+      const { maxScore, year } = reading.reference;
+      return dotted(
+        t('exams.fit.basis.mocks', { count, score: number(reading.score), max: number(maxScore) }),
+        t('exams.fit.basis.figures', { year }),
+      );
+    },
+
+    next: (reading) => {
+      const next = reading.scale.labels[bandOf(reading) + 1];
+      if (!next) return null;
+      const label = t(`exams.fit.labels.${next}`);
+      if (reading.kind === 'percentile') {
+        const percentile = reading.percentileForNext;
+        return percentile === null ? null : t('exams.fit.percentileTo', { percentile, label });
+      }
+      return reading.pointsToNext === null
+        ? null
+        : t('exams.fit.pointsTo', { count: reading.pointsToNext, label });
+    },
+
+    disagreement: ({ headline, dissent }) =>
+      headline && dissent.length > 0
+        ? t('exams.fit.disagree', {
+            views: [headline, ...dissent]
+              .map((reading) => t(`exams.fit.says.${reading.kind}`, { label: labelOf(reading) }))
+              .join(', '),
+          })
+        : '',
+
+    need: (need) => {
+      if (need.what === 'subject') return t('exams.fit.needs.subject', { name: subject(need.subjectId) });
+      if (need.what !== 'sd') return t(`exams.fit.needs.${need.what}`);
+      const { gap, reference } = need;
+      const lack = t('exams.fit.needs.sd');
+      if (gap === null) return lack;
+      const side = gap === 0 ? 'level' : gap > 0 ? 'over' : 'under';
+      return `${t(`exams.fit.gap.${side}`, { count: Number(Math.abs(gap).toFixed(2)), year: reference.year })} ${lack}`;
+    },
+  };
+}

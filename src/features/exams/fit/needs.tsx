@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Fit } from '@/domain/fit/fit';
+import type { Need } from '@/domain/fit/reading';
+import { addCatalogueTarget } from '@/domain/targets/changes';
+import { useT } from '@/i18n';
+import { ReferenceForm } from '@/parts/reference-form';
+import { LineForm } from '@/parts/reference-line-form';
+import { newId } from '@/platform/ids';
+import { commitOrTell } from '@/store/commit';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { ScoreForm } from '../scores/score-form';
+import { StudentProfile } from '../track-settings';
+import { useFitWords } from './fit-words';
+
+function NeedForm({
+  fit,
+  need,
+  onClose,
+}: {
+  fit: Fit;
+  need: Need;
+  onClose: () => void;
+}): ReactElement | null {
+  switch (need.what) {
+    case 'figures':
+    case 'sd':
+      return (
+        fit.target && (
+          <ReferenceForm
+            target={fit.target}
+            stat={need.what === 'sd' ? need.reference : undefined}
+            onClose={onClose}
+          />
+        )
+      );
+    case 'line':
+      return <LineForm schoolKey={fit.schoolKey} onClose={onClose} />;
+    case 'paper':
+      return <ScoreForm start={{ kind: 'past', schoolId: fit.schoolKey }} onClose={onClose} />;
+    default:
+      return (
+        <ScoreForm
+          start={{ kind: 'mock', bySubject: need.what === 'subject' || undefined }}
+          onClose={onClose}
+        />
+      );
+  }
+}
+
+/** Says what a reading lacks, with a way to supply each thing. */
+export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): ReactElement {
+  const t = useT();
+  const words = useFitWords();
+  const { school, shortName } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
+  const [open, setOpen] = useState<Need | null>(null);
+  const actions = new Map(needs.map((need) => [need.what, need]));
+
+  // Figures are kept on a target, so a school that is not one yet becomes one first.
+  const addTarget = (): void => {
+    if (school) commitOrTell(addCatalogueTarget(newId(), school), t('exams.fit.targetAdded'));
+  };
+
+  return (
+    <Column gap="sm">
+      <Text variant="caption" tone="muted">
+        {needs.map(words.need).join(' ')}
+      </Text>
+      <Row wrap>
+        {[...actions].map(([what, need]) => {
+          if (what === 'profile') return <StudentProfile key={what} />;
+          const needsTarget = !fit.target && (what === 'figures' || what === 'sd');
+          const label = t(needsTarget ? 'exams.fit.addAsTarget' : `exams.fit.supply.${what}`);
+          return (
+            <Button
+              key={what}
+              small
+              label={label}
+              aria-label={`${label}: ${shortName}`}
+              onPress={needsTarget ? addTarget : () => setOpen(need)}
+            />
+          );
+        })}
+      </Row>
+      {open && <NeedForm fit={fit} need={open} onClose={() => setOpen(null)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { PERCENTILE_LINES } from '@/catalogue/percentile-lines';
+import { mockEvidence } from '@/domain/fit/evidence';
+import { appliesTo, awaitsProfile, placeInBand } from '@/domain/fit/lines';
+import { recentPercentile } from '@/domain/fit/percentile-reading';
+import { useLanguage, useT } from '@/i18n';
+import { useReferenceWords } from '@/parts/reference-words';
+import { useData } from '@/store/use-data';
+import { useStudentProfile } from '@/store/use-fits';
+import { Card, Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/marks';
+import { Heading, Text } from '@/ui/text';
+
+import { StudentProfile } from '../track-settings';
+
+/** The published ranges for groups of schools, once the student has a percentile to hold against them. */
+export function PublishedBands(): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  const words = useReferenceWords();
+  const profile = useStudentProfile();
+  const percentile = useData((data) => recentPercentile(mockEvidence(data.examRecords)));
+  const { bands, source } = PERCENTILE_LINES;
+
+  if (percentile === null) return null;
+  if (bands.some((band) => awaitsProfile(profile, band))) {
+    return (
+      <Card>
+        <Text>{t('exams.profile.ask')}</Text>
+        <StudentProfile />
+      </Card>
+    );
+  }
+  const own = bands.filter((band) => appliesTo(profile, band));
+  if (own.length === 0) {
+    return (
+      <Text variant="caption" tone="muted">
+        {t('exams.fit.bands.none')}
+      </Text>
+    );
+  }
+  return (
+    <Card gap="sm">
+      <Heading level={3}>{t('exams.fit.bands.title', { percentile })}</Heading>
+      {own.map((band) => (
+        <Row key={band.name.en} spread>
+          <Column grow>
+            <Text variant="caption">{band.name[language]}</Text>
+          </Column>
+          <Text variant="label">{[...new Set([band.from, band.to])].join('–')}</Text>
+          <Badge label={t(`exams.fit.bands.${placeInBand(percentile, band)}`)} />
+        </Row>
+      ))}
+      <Text variant="caption" tone="muted">
+        {t('exams.fit.bands.source', { publisher: words.publisher(source) })}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { rowById } from '@/domain/data/table';
+import { addDays, type Day, monthOf } from '@/domain/day';
+import type { ExamRecord } from '@/domain/exams/schema';
+import { type Measure, type Period, trendPage } from '@/domain/exams/trend';
+import type { Fit } from '@/domain/fit/fit';
+import { useT } from '@/i18n';
+import { type Formats, useFormats } from '@/i18n/formats';
+import { useData } from '@/store/use-data';
+import { LineChart } from '@/ui/charts/line-chart';
+import { Chip } from '@/ui/chips';
+import { Disclosure } from '@/ui/disclosure';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { Pager } from '../pager';
+import { useGuides } from './use-guides';
+
+function namesOf(start: Day, period: Period, formats: Formats): { label: string; tick: string } {
+  if (period === 'month')
+    return { label: formats.month(monthOf(start)), tick: formats.shortMonth(monthOf(start)) };
+  const tick = formats.shortDay(start);
+  return {
+    tick,
+    label: period === 'day' ? formats.fullDay(start) : `${tick} – ${formats.shortDay(addDays(start, 6))}`,
+  };
+}
+
+interface Props {
+  mocks: readonly ExamRecord[];
+  fits: readonly Fit[];
+  measure: Measure;
+  period: Period;
+}
+
+/** One measure over one length of period, a page at a time. */
+export function MockTrend({ mocks, fits, measure, period }: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const subject = useData((data) =>
+    typeof measure === 'object' ? rowById(data.subjects, measure.subjectId) : undefined,
+  );
+  const [pagesBack, setPagesBack] = useState<readonly Day[]>([]);
+  const until = pagesBack.at(-1);
+  const { points, earlier } = useMemo(
+    () => trendPage(mocks, measure, period, until),
+    [mocks, measure, period, until],
+  );
+  const [guides, toggle] = useGuides(fits, measure, points.at(-1)?.value ?? 0);
+
+  const scale = measure === 'percentile' ? 'percentile' : 'percent';
+  const format = (value: number): string => `${formats.number(value, 1)}${scale === 'percent' ? '%' : ''}`;
+  const drawn = guides.filter((guide) => guide.drawn);
+  const months = new Set(
+    [points[0], points.at(-1)].flatMap((point) => (point ? formats.month(monthOf(point.start)) : [])),
+  );
+
+  return (
+    <Column gap="xs">
+      <LineChart
+        label={t(`exams.mocks.axis.${scale}`)}
+        colour={subject?.colour}
+        format={format}
+        guides={drawn}
+        points={points.map(({ start, value, count }) => ({
+          ...namesOf(start, period, formats),
+          value,
+          detail: count > 1 ? t('exams.mocks.meanOf', { total: count }) : undefined,
+        }))}
+      />
+      <Row spread>
+        <Text variant="caption" tone="muted">
+          {`${t(`exams.mocks.axis.${scale}`)}\n${[...months].join(' – ')}`}
+        </Text>
+        {(earlier !== null || until !== undefined) && (
+          <Pager
+            onEarlier={earlier === null ? null : () => setPagesBack([...pagesBack, earlier])}
+            onLater={until === undefined ? null : () => setPagesBack(pagesBack.slice(0, -1))}
+          />
+        )}
+      </Row>
+      {guides.length > 0 && (
+        <Disclosure label={t(`exams.mocks.guides.${scale}`, { drawn: drawn.length, total: guides.length })}>
+          <Row wrap gap="none" style={{ columnGap: 6 }}>
+            {guides.map((guide) => (
+              <Chip
+                key={guide.id}
+                role="checkbox"
+                label={`${guide.label} ${format(guide.value)}`}
+                colour={guide.colour}
+                selected={guide.drawn}
+                onPress={() => toggle(guide)}
+              />
+            ))}
+          </Row>
+        </Disclosure>
+      )}
+    </Column>
+  );
+}

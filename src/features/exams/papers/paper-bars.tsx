@@ -1,0 +1,87 @@
+import { range, sort } from 'd3-array';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactElement } from 'react';
+
+import { type Attempts, papersBySchool } from '@/domain/exams/papers';
+import { percentOf, totalOf } from '@/domain/exams/records';
+import type { Fit } from '@/domain/fit/fit';
+import type { Reference } from '@/domain/fit/references';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { dotted } from '@/parts/reference-words';
+import { useData } from '@/store/use-data';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { type Bar, BarChart } from '@/ui/charts/bar-chart';
+import { EmptyState } from '@/ui/empty-state';
+import { Card, Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { SchoolName } from '../school-name';
+import { useFirstFew } from '../use-first-few';
+
+interface SchoolProps {
+  schoolKey: string;
+  papers: Attempts;
+  references: readonly Reference[];
+}
+
+function SchoolBars({ schoolKey, papers, references }: SchoolProps): ReactElement {
+  const t = useT();
+  const { number } = useFormats();
+  const { name, colour } = useSchoolIdentity()(schoolKey);
+  const percent = (value: number): string => `${number(value, 1)}%`;
+
+  const bars = range(Math.min(...papers.keys()), Math.max(...papers.keys()) + 1).map((year): Bar => {
+    const [value = null, ...marks] = (papers.get(year) ?? []).map((paper) => percentOf(totalOf(paper)));
+    const reference = references.find((other) => other.year === year);
+    const level = reference ? percentOf({ score: reference.meanScore, max: reference.maxScore }) : null;
+    const description = dotted(
+      value !== null && t('exams.papers.first', { year, percent: percent(value) }),
+      marks.length > 0 && t('exams.papers.repeats', { percents: marks.map(percent).join(', ') }),
+      level !== null && t('exams.papers.mean', { percent: percent(level) }),
+    );
+    return { tick: String(year), value, marks, level, description };
+  });
+
+  return (
+    <Card gap="sm">
+      <SchoolName name={name} colour={colour} />
+      <BarChart label={t('exams.papers.chart', { name })} bars={bars} colour={colour} />
+    </Card>
+  );
+}
+
+function lastSat(papers: Attempts): number {
+  return Math.max(...[...papers.values()].map((attempts) => Date.parse(attempts.at(-1)?.date ?? '')));
+}
+
+/** A bar graph for each school, the one last worked on first. */
+export function PaperBars({ fits }: { fits: readonly Fit[] }): ReactElement {
+  const t = useT();
+  const schools = useData((data) => papersBySchool(data.examRecords));
+  const [shown, toggle] = useFirstFew(
+    sort(schools, ([, papers]) => -lastSat(papers)),
+    2,
+  );
+
+  if (schools.size === 0)
+    return <EmptyState icon={ChartColumn} title={t('exams.papers.none')} hint={t('exams.papers.noneHint')} />;
+  return (
+    <Column gap="sm">
+      <Text variant="caption" tone="muted">
+        {t('exams.papers.legend')}
+      </Text>
+      {shown.map(([key, papers]) => (
+        <SchoolBars
+          key={key}
+          schoolKey={key}
+          papers={papers}
+          references={
+            fits.find((fit) => fit.schoolKey === key && fit.references.length > 0)?.references ?? []
+          }
+        />
+      ))}
+      {toggle}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Paper } from '@/domain/exams/papers';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { dotted } from '@/parts/reference-words';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { type ScoreStart, USUAL_MAX } from '../scores/score-values';
+
+interface Props {
+  schoolId: string;
+  schoolName: string;
+  year: number;
+  attempts: readonly Paper[] | undefined;
+  onEnter: (start: ScoreStart) => void;
+}
+
+export const PaperCell = memo(function PaperCell({
+  schoolId,
+  schoolName,
+  year,
+  attempts = [],
+  onEnter,
+}: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const { number } = useFormats();
+  const [first] = attempts;
+  const minutes = first?.minutes ? t('common.minutes', { minutes: first.minutes }) : null;
+  const state = first
+    ? dotted(
+        `${number(first.score)} / ${number(first.maxScore)}`,
+        t('exams.papers.attempts', { count: attempts.length }),
+        minutes,
+      )
+    : t('exams.papers.unseen');
+  const notes = [
+    first && first.maxScore !== USUAL_MAX && `/${number(first.maxScore)}`,
+    attempts.length > 1 && `×${attempts.length}`,
+    minutes,
+  ];
+
+  return (
+    <Touchable
+      aria-label={t('exams.papers.cell', { name: schoolName, year, state })}
+      onPress={() => onEnter({ kind: 'past', schoolId, year })}
+      style={[styles.cell, first ? styles.sat : styles.unseen]}
+    >
+      <Text variant="label" tone={first ? 'ink' : 'muted'} centred>
+        {first ? number(first.score) : '+'}
+      </Text>
+      {notes.some(Boolean) && (
+        <Text tone="muted" centred style={styles.notes}>
+          {notes.filter(Boolean).join(' ')}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  cell: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingVertical: space.xs,
+    borderRadius: radius.cell,
+    borderWidth: 1,
+  },
+  sat: { backgroundColor: colours.accentSoft, borderColor: colours.accentSoft },
+  unseen: { borderStyle: 'dashed', borderColor: colours.line },
+  notes: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,92 @@
+import { range } from 'd3-array';
+import { type ReactElement, useState } from 'react';
+
+import { latestPaperYear, papersBySchool } from '@/domain/exams/papers';
+import { FIRST_YEAR } from '@/domain/fit/schema';
+import { schoolKey } from '@/domain/schools/identity';
+import { allTargets } from '@/domain/targets/list';
+import { useT } from '@/i18n';
+import { useToday } from '@/store/use-clock';
+import { useData } from '@/store/use-data';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Card, Column, Row, Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { Pager } from '../pager';
+import { SchoolName } from '../school-name';
+import { ScoreForm } from '../scores/score-form';
+import type { ScoreStart } from '../scores/score-values';
+import { useFirstFew } from '../use-first-few';
+import { PaperCell } from './paper-cell';
+
+// Five cells stay a thumb wide on the smallest phone.
+const COLUMNS = 5;
+
+/** 회독표: each target and each school with a paper, by 학년도. */
+export function PaperGrid(): ReactElement | null {
+  const t = useT();
+  const identify = useSchoolIdentity();
+  const papers = useData((data) => papersBySchool(data.examRecords));
+  const targets = useData(allTargets);
+  const latest = latestPaperYear(useToday());
+  const [yearsBack, setYearsBack] = useState(0);
+  const [entering, setEntering] = useState<ScoreStart | null>(null);
+  const [schools, toggle] = useFirstFew([...new Set([...targets.map(schoolKey), ...papers.keys()])], 5);
+
+  if (schools.length === 0) return null;
+  const first = Math.max(FIRST_YEAR, latest - yearsBack - COLUMNS + 1);
+  const years = range(first, first + COLUMNS);
+
+  return (
+    <Section
+      title={t('exams.papers.grid')}
+      caption={t('exams.papers.gridHint')}
+      action={
+        <Pager
+          onEarlier={first > FIRST_YEAR ? () => setYearsBack(yearsBack + COLUMNS) : null}
+          onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - COLUMNS) : null}
+        />
+      }
+    >
+      <Card>
+        <Row gap="xs">
+          {years.map((year) => (
+            <Column key={year} grow>
+              <Text variant="label" tone="muted" centred>
+                {year}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+        {schools.map((key) => {
+          const { shortName, colour } = identify(key);
+          const unseen = years.filter((year) => !papers.get(key)?.has(year)).length;
+          return (
+            <Column key={key} gap="xs">
+              <Row spread>
+                <SchoolName name={shortName} colour={colour} />
+                <Text variant="caption" tone="muted">
+                  {unseen > 0 ? t('exams.papers.unseenCount', { total: unseen }) : t('exams.papers.allSeen')}
+                </Text>
+              </Row>
+              <Row gap="xs">
+                {years.map((year) => (
+                  <PaperCell
+                    key={year}
+                    schoolId={key}
+                    schoolName={shortName}
+                    year={year}
+                    attempts={papers.get(key)?.get(year)}
+                    onEnter={setEntering}
+                  />
+                ))}
+              </Row>
+            </Column>
+          );
+        })}
+      </Card>
+      {toggle}
+      {entering && <ScoreForm start={entering} onClose={() => setEntering(null)} />}
+    </Section>
+  );
+}

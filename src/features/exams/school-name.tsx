@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/ui/layout';
+import { Swatch } from '@/ui/marks';
+import { Text } from '@/ui/text';
+
+export function SchoolName({
+  name,
+  colour,
+  department,
+}: {
+  name: string;
+  colour: string;
+  department?: string;
+}): ReactElement {
+  return (
+    <Row style={{ flexShrink: 1 }}>
+      <Swatch colour={colour} />
+      <Text variant="strong">
+        {name}
+        {Boolean(department) && <Text variant="caption" tone="muted">{`  ${department}`}</Text>}
+      </Text>
+    </Row>
+  );
+}

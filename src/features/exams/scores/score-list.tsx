@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { attemptsAt, isPaper } from '@/domain/exams/papers';
+import { examsInOrder } from '@/domain/exams/records';
+import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
+import { useT } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { dotted } from '@/parts/reference-words';
+import { useData } from '@/store/use-data';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Button } from '@/ui/button';
+import { Rule, RuledList, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Swatch } from '@/ui/marks';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+import { ScoreForm } from './score-form';
+
+const LATEST = 4;
+
+function ScoreRow({ exam, onEdit }: { exam: ExamRecord; onEdit: (exam: ExamRecord) => void }): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const identify = useSchoolIdentity();
+  const attempt = useData((data) =>
+    isPaper(exam) ? attemptsAt(data.examRecords, exam.schoolId, exam.year).indexOf(exam) + 1 : 0,
+  );
+  const school = isPaper(exam) ? identify(exam.schoolId) : null;
+  const date = formats.fullDay(exam.date);
+  const title = school ? dotted(`${school.shortName} ${exam.year}`, exam.name) : exam.name;
+
+  return (
+    <ListRow
+      title={title || date}
+      detail={dotted(
+        title && date,
+        attempt > 0 && t('exams.papers.attempt', { attempt }),
+        exam.percentile !== null &&
+          t('exams.list.percentile', { percentile: formats.number(exam.percentile) }),
+        exam.minutes !== null && t('common.minutes', { minutes: exam.minutes }),
+        exam.leftOutOfFit && t('exams.list.leftOut'),
+      )}
+      leading={school && <Swatch colour={school.colour} />}
+      trailing={
+        <Text variant="strong">
+          {formats.number(exam.score)}
+          <Text variant="caption" tone="muted">{` / ${formats.number(exam.maxScore)}`}</Text>
+        </Text>
+      }
+      onPress={() => onEdit(exam)}
+    />
+  );
+}
+
+/** The latest scores of one kind, with all of them a tap away. A row opens its form. */
+export function ScoreList({ kind }: { kind: ExamKind }): ReactElement {
+  const t = useT();
+  const inOrder = useData((data) => examsInOrder(data.examRecords));
+  const exams = useMemo(() => inOrder.filter((exam) => exam.kind === kind).reverse(), [inOrder, kind]);
+  const [showingAll, setShowingAll] = useState(false);
+  const [editing, setEditing] = useState<ExamRecord | null>(null);
+  const form = editing && (
+    <ScoreForm start={{ kind: editing.kind }} exam={editing} onClose={() => setEditing(null)} />
+  );
+  const title = t(`exams.list.${kind}`);
+
+  return (
+    <>
+      {exams.length > 0 && (
+        <Section
+          title={title}
+          action={
+            exams.length > LATEST && (
+              <Button
+                small
+                kind="quiet"
+                label={t('exams.list.seeAll', { total: exams.length })}
+                onPress={() => setShowingAll(true)}
+              />
+            )
+          }
+        >
+          <RuledList>
+            {exams.slice(0, LATEST).map((exam) => (
+              <ScoreRow key={exam.id} exam={exam} onEdit={setEditing} />
+            ))}
+          </RuledList>
+        </Section>
+      )}
+      {showingAll ? (
+        <Sheet fill title={title} onClose={() => setShowingAll(false)}>
+          <FlashList
+            data={exams}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <ScoreRow exam={item} onEdit={setEditing} />}
+            ItemSeparatorComponent={Rule}
+          />
+          {form}
+        </Sheet>
+      ) : (
+        form
+      )}
+    </>
+  );
+}

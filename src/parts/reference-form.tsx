@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { admissionCycle } from '@/domain/day';
+import { deleteYearlyStat, saveYearlyStat } from '@/domain/fit/changes';
+import { estimateSd } from '@/domain/fit/references';
+import type { YearlyStat } from '@/domain/fit/schema';
+import { readNumber } from '@/domain/numbers';
+import { isProblem, Problem } from '@/domain/problem';
+import type { TargetSchool } from '@/domain/targets/schema';
+import { useT } from '@/i18n';
+import { problemText } from '@/i18n/problem-text';
+import { commit, commitOrTell } from '@/store/commit';
+import { useToday } from '@/store/use-clock';
+import { useSchoolIdentity } from '@/store/use-school-identity';
+import { Button } from '@/ui/button';
+import { Disclosure } from '@/ui/disclosure';
+import { TextField } from '@/ui/field';
+import { FormNumber } from '@/ui/form/fields';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+function SdEstimate({ mean, onUse }: { mean: number | null; onUse: (sd: number) => void }): ReactElement {
+  const t = useT();
+  const [typed, setTyped] = useState('');
+  const cutOff = readNumber(typed);
+  const sd = Number.isNaN(cutOff)
+    ? new Problem('notANumber')
+    : cutOff !== null && mean !== null && !Number.isNaN(mean) && estimateSd(mean, cutOff);
+  return (
+    <>
+      <TextField
+        label={t('exams.references.cutOff')}
+        hint={t('exams.references.cutOffHint')}
+        error={isProblem(sd) ? problemText(sd) : undefined}
+        inputMode="decimal"
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {typeof sd === 'number' && (
+        <Button label={t('exams.references.useEstimate', { sd })} onPress={() => onUse(sd)} />
+      )}
+    </>
+  );
+}
+
+interface Props {
+  target: TargetSchool;
+  /** The year to edit. A catalogue year is saved as the student's own. */
+  stat?: YearlyStat;
+  onClose: () => void;
+}
+
+/** One year's mean, SD and maximum. */
+export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
+  const t = useT();
+  const { shortName } = useSchoolIdentity()(target);
+  const cycle = admissionCycle(useToday());
+  const earliest = Math.min(cycle, ...target.yearlyStats.map(({ year }) => year));
+  const form = useForm({
+    defaultValues: {
+      year: String(stat?.year ?? earliest - 1),
+      meanScore: String(stat?.meanScore ?? ''),
+      sdScore: String(stat?.sdScore ?? ''),
+      maxScore: String(stat?.maxScore ?? target.yearlyStats.at(-1)?.maxScore ?? 100),
+    },
+  });
+  const { control } = form;
+  const [mean, sd] = useWatch({ control, name: ['meanScore', 'sdScore'] });
+  const [estimate, setEstimate] = useState(stat?.sdEstimated ? stat.sdScore : null);
+  const sdEstimated = estimate !== null && estimate === readNumber(sd);
+  const own = target.yearlyStats.find(({ year }) => year === stat?.year);
+
+  return (
+    <FormSheet
+      title={t('exams.references.figuresOf', { name: shortName })}
+      form={form}
+      onClose={onClose}
+      onSave={(values) => {
+        const draft = {
+          year: readNumber(values.year),
+          meanScore: readNumber(values.meanScore),
+          sdScore: readNumber(values.sdScore),
+          maxScore: readNumber(values.maxScore),
+          ...(sdEstimated && { sdEstimated }),
+        };
+        return commit(saveYearlyStat(target.id, draft, own?.year), t('common.saved'));
+      }}
+      onDelete={
+        own && (() => commitOrTell(deleteYearlyStat(target.id, own.year), t('common.deleted')) && onClose())
+      }
+    >
+      <Text tone="muted">{t('exams.references.admittedOnly')}</Text>
+      <Row>
+        <FormNumber grow control={control} name="year" inputMode="numeric" label={t('exams.form.year')} />
+        <FormNumber grow control={control} name="maxScore" label={t('exams.form.max')} />
+      </Row>
+      <Row>
+        <FormNumber grow control={control} name="meanScore" label={t('exams.references.mean')} />
+        <FormNumber
+          grow
+          control={control}
+          name="sdScore"
+          label={t('exams.references.sd')}
+          hint={t(sdEstimated ? 'exams.references.isEstimate' : 'exams.references.sdOptional')}
+        />
+      </Row>
+      <Disclosure label={t('exams.references.noSd')} startOpen={stat !== undefined && !stat.sdScore}>
+        <SdEstimate
+          mean={readNumber(mean)}
+          onUse={(value) => {
+            setEstimate(value);
+            form.setValue('sdScore', String(value), { shouldDirty: true });
+          }}
+        />
+      </Disclosure>
+    </FormSheet>
+  );
+}
