@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+
+import { allRows } from '@/domain/data/table';
+import { ENGLISH, MATHS, type Rows } from '@tests/support/data';
+import { mock, paper, stat, subjectMock, target, THREE_EIGHTIES } from '@tests/support/exams';
+import { currentData, openTab, press, renderApp, type } from '@tests/support/render-app';
+
+const HANYANG = target('hanyang', { yearlyStats: [stat(2026, 70, 10)] });
+const shows = (text: string | RegExp) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+
+async function openExams(rows: Rows) {
+  await renderApp(rows);
+  await openTab('Exams');
+}
+
+test('one percentile gives a humanities student the published lines, with their source', async () => {
+  await openExams({});
+  await press('Add a score');
+  await type('Score', '７２,５점');
+  await type('Percentile', '92');
+  await press('General', 'radio');
+  await press('Humanities', 'radio');
+  await press('Save');
+  expect(screen.getAllByText('Near the line')).toHaveLength(3);
+  shows(/line 92.6 \(Kim Young academy, 2018–2022\)/);
+  shows('56.3–64.1');
+  shows(/No school is Safe yet/);
+  expect(allRows(currentData().examRecords)).toMatchObject([{ score: 72.5 }]);
+});
+
+test('a mean alone gives the gap, and an estimated SD completes the reading', async () => {
+  await openExams({ examRecords: THREE_EIGHTIES.slice(1), targetSchools: [target('hanyang')] });
+  await press('Enter its figures: Hanyang');
+  await type('Admitted mean', '78');
+  await press('Save');
+  shows('Not enough data');
+  shows(/You are 2 points above the 2026 mean/);
+
+  await press('Add the SD: Hanyang');
+  await type('Score that 70% of the admitted reached', '72');
+  await press('Use SD 11.44 (estimate)');
+  await press('Save');
+  shows('z = 0.17');
+  shows(/3.8 points to Safe.*from 2 mocks/);
+  shows(/Thin evidence.*The SD is an estimate/);
+});
+
+test('a missing weighted subject is named, and the form adds subjects up', async () => {
+  await openExams({
+    subjects: [ENGLISH, MATHS],
+    examRecords: [subjectMock('2026-11-01', 'english', 84)],
+    targetSchools: [
+      target('konkuk', { yearlyStats: [stat(2026, 66, 8)], weights: { english: 40, maths: 60 } }),
+    ],
+  });
+  shows(/Needs a mock score in 수학/);
+  await press('Add subject scores: Konkuk');
+  await type('영어 score', '84');
+  await type('수학 score', '23');
+  await type('수학 maximum', '50');
+  expect(screen.getByLabelText('Score')).toHaveDisplayValue('107');
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('150');
+  await press('Save');
+  shows('z = −0.6');
+
+  await press('수학', 'radio');
+  expect(screen.getByRole('img', { name: /: 46%$/ })).toBeOnTheScreen();
+});
+
+test('a grid cell enters a paper, and the disagreement is said in words', async () => {
+  await openExams({
+    examRecords: [...THREE_EIGHTIES, paper('2026-10-10', 2025, 55, { minutes: 70 })],
+    targetSchools: [HANYANG],
+  });
+  shows(/mocks say Safe, its own papers say Reach/);
+  await press('Past papers', 'radio');
+  await press(/^Hanyang 2025: 55 \/ 100 · 1 attempt · 70m/);
+  shows('Attempt 2');
+  await type('Score', '90');
+  await press('Save');
+  shows('4 unseen');
+  shows('2025: first attempt 55% · then 90%');
+  shows(/Its own papers: z = −1.5, Reach/);
+});
+
+test('a score can be left out, deleted and brought back', async () => {
+  await openExams({
+    examRecords: [...THREE_EIGHTIES, mock('2026-11-05', 20, { name: 'Flu' })],
+    targetSchools: [HANYANG],
+  });
+  shows('z = −1.0');
+  await press(/^Flu/);
+  await press('Leave out of fit', 'checkbox');
+  await press('Save');
+  shows('z = 1.0');
+  await press(/^Flu/);
+  await press('Delete');
+  expect(screen.queryByText('Flu')).toBeNull();
+  await press('Undo');
+  shows(/left out of fit/);
+});
+
+test('the student’s own line ranks a school that is not a target', async () => {
+  await openExams({ examRecords: [mock('2026-11-01', 70, { percentile: 90 })] });
+  await press('Add my academy’s line');
+  await type('Search schools', 'ㅈㅇㄷ');
+  await press('Chung-Ang', 'radio');
+  await type('Percentile', '80');
+  await press('Save');
+  shows('Δz = 0.44');
+  shows('Above the line');
+});
+
+test('of a dozen targets, the graph draws the four nearest means until asked for more', async () => {
+  const ids = 'snu yonsei korea sogang skku hanyang cau khu hufs uos ewha konkuk'.split(' ');
+  const targetSchools = ids.map((id, index) => target(id, { yearlyStats: [stat(2026, 90 - 3 * index, 10)] }));
+  await openExams({ examRecords: [mock('2026-11-01', 82)], targetSchools });
+  expect(
+    screen.getByRole('img', { name: /82%; Yonsei: 87%; Korea: 84%; Sogang: 81%; Sungkyunkwan: 78%$/ }),
+  ).toBeOnTheScreen();
+  await press('Admitted means: 4 of 12 drawn');
+  await press('Konkuk 57%', 'checkbox');
+  expect(screen.getByRole('img', { name: /Konkuk: 57%$/ })).toBeOnTheScreen();
+});
