@@ -52,14 +52,19 @@ export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElemen
               <Text variant="caption" tone="muted">
                 {t('mistakes.top.rank', { rank })}
               </Text>
-              <Text variant="strong" style={styles.label}>
+              <Text variant="label" style={styles.label}>
                 {label}
               </Text>
-              {rank === 1 ? (
-                <Highlight variant="title">{formats.number(count)}</Highlight>
-              ) : (
-                <Text variant="title">{formats.number(count)}</Text>
-              )}
+              <Row gap="xs" style={styles.count}>
+                {rank === 1 ? (
+                  <Highlight variant="title">{formats.number(count)}</Highlight>
+                ) : (
+                  <Text variant="title">{formats.number(count)}</Text>
+                )}
+                <Text variant="caption" tone="muted">
+                  {t('mistakes.top.times', { count })}
+                </Text>
+              </Row>
             </Touchable>
           );
         })}
@@ -71,12 +76,14 @@ const useStyles = themedStyles((colours) => ({
   cards: { alignItems: 'stretch' },
   card: {
     flexGrow: 1,
-    padding: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: 10,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
   selected: { borderColor: colours.ink },
-  label: { flexGrow: 1, paddingBottom: space.xs, fontSize: 15, lineHeight: 21 },
+  label: { flexGrow: 1, paddingBottom: space.xs },
+  count: { alignItems: 'baseline' },
 }));

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import type { ScrollViewInstance } from 'react-native';
 
@@ -53,12 +53,14 @@ export default function PaperReviewScreen(): ReactElement {
   const [refusal, setRefusal] = useState<string | null>(null);
   const [paperRefusals, setPaperRefusals] = useState(0);
   const scroller = useRef<ScrollViewInstance>(null);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   const current = questions.find(({ number }) => number === openNumber) ?? questions[0];
 
   const goTo = (next: Step): void => {
     setRefusal(null);
     setStep(next);
-    scroller.current?.scrollTo({ y: 0, animated: false });
   };
   const previous = STEPS[STEPS.indexOf(step) - 1];
   const guard = useLeaveGuard(review.started, previous ? () => goTo(previous) : null);

@@ -3,8 +3,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
-import { useAskBeforeUnload } from '@/platform/leaving';
+import { useAskBeforeUnload, useBackCloses } from '@/platform/leaving';
 import { Confirm } from '@/ui/confirm';
+import { useAnySheetOpen } from '@/ui/sheet-stack';
 
 interface LeaveGuard {
   /** Closes the screen without asking. */
@@ -19,8 +20,14 @@ export function useLeaveGuard(unsaved: boolean, stepBack: (() => void) | null): 
   const [asking, setAsking] = useState(false);
   const [leaving, setLeaving] = useState(false);
 
+  const covered = useAnySheetOpen();
+  const guarded = (unsaved || stepBack !== null) && !leaving;
+  const onBack = stepBack ?? ((): void => setAsking(true));
+
+  usePreventRemove(guarded, onBack);
+  // The router would undo the browser's Back by itself, but the question's sheet would take that for another Back.
+  useBackCloses(guarded && !covered, onBack);
   useAskBeforeUnload(unsaved && !leaving);
-  usePreventRemove((unsaved || stepBack !== null) && !leaving, stepBack ?? (() => setAsking(true)));
   useEffect(() => {
     if (leaving) navigation.goBack();
   }, [leaving, navigation]);

@@ -29,6 +29,8 @@ export const mistakes = {
   top: {
     title: 'Top reasons',
     card: '{{rank}}. {{label}}: {{mistakes}}',
+    times_one: 'time',
+    times_other: 'times',
     rank: 'No. {{rank}}',
     none: 'No mistakes in this period. Choose a longer one to see earlier ones.',
     hint: 'Shows these mistakes in the list',

@@ -10,7 +10,7 @@ export const mistakes: Translation<typeof en.mistakes> = {
   emptyHint: '왜 틀렸는지 적어 두면 자주 틀리는 이유를 맨 위에 모아 드려요.',
   bySubject: '과목별 보기',
   count_other: '오답 {{count, number}}개',
-  countOver: '오답 {{total, number}}개 이상',
+  countOver: '오답 {{total, number}}개+',
   reason: '틀린 이유',
   newReason: '새 이유',
   newReasonExample: '예: 문제 잘못 읽음',
@@ -31,6 +31,7 @@ export const mistakes: Translation<typeof en.mistakes> = {
   top: {
     title: '자주 틀리는 이유',
     card: '{{rank}}위 {{label}}: {{mistakes}}',
+    times_other: '회',
     rank: '{{rank}}위',
     none: '이 기간에는 오답이 없어요. 기간을 늘리면 이전 오답을 볼 수 있어요.',
     hint: '목록에서 이 오답만 보여 줘요',
