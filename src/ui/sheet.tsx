@@ -43,6 +43,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={!inFront}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>

@@ -14,7 +14,7 @@ import { CheckOption } from '../checkbox';
 import { ChipGroup, type Option } from '../chips';
 import { DateField } from '../date-field';
 import { Field, type FieldProps, TextField, type TextFieldProps } from '../field';
-import { ShownFieldsContext } from './form-sheet';
+import { SaveContext, ShownFieldsContext } from './form-sheet';
 
 interface Bound<Values extends FieldValues, Name extends Path<Values> = Path<Values>> {
   control: Control<Values>;
@@ -51,16 +51,24 @@ function useBinding<Values extends FieldValues, Name extends Path<Values>>({
   };
 }
 
+interface TextProps extends TextFieldProps {
+  /** For the one field that a form needs. Elsewhere a phone's Return key only puts the keyboard away. */
+  savesOnEnter?: boolean;
+}
+
 /** Holds the text as typed. Numbers and times are read on save, so that nothing typed is lost. */
 export function FormText<Values extends FieldValues>({
   control,
   name,
+  savesOnEnter,
   ...props
-}: Bound<Values> & TextFieldProps): ReactElement {
+}: Bound<Values> & TextProps): ReactElement {
   const { value, onChange, error, focusRef } = useBinding({ control, name });
+  const save = use(SaveContext);
   return (
     <TextField
       ref={focusRef}
+      onSubmitEditing={savesOnEnter ? save : undefined}
       value={value}
       onChangeText={onChange as (text: string) => void}
       error={error}
@@ -69,7 +77,7 @@ export function FormText<Values extends FieldValues>({
   );
 }
 
-export function FormNumber<Values extends FieldValues>(props: Bound<Values> & TextFieldProps): ReactElement {
+export function FormNumber<Values extends FieldValues>(props: Bound<Values> & TextProps): ReactElement {
   return <FormText inputMode="decimal" selectTextOnFocus {...props} />;
 }
 

@@ -14,6 +14,7 @@ import { Sheet } from '../sheet';
 
 /** The names of the fields on view. A problem with any other field is shown above Save. */
 export const ShownFieldsContext = createContext(new Set<string>());
+export const SaveContext = createContext<(() => void) | undefined>(undefined);
 
 interface Props<Values extends FieldValues> {
   title: string;
@@ -65,7 +66,9 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <Sheet title={title} footer={footer} onClose={isDirty ? () => setLeaving(true) : onClose}>
       <FormProvider {...form}>
-        <ShownFieldsContext value={shownFields}>{children}</ShownFieldsContext>
+        <ShownFieldsContext value={shownFields}>
+          <SaveContext value={save}>{children}</SaveContext>
+        </ShownFieldsContext>
       </FormProvider>
       {leaving && (
         <Confirm
