@@ -12,4 +12,5 @@ export type BackupProblem =
   | 'newerBackup'
   | 'repeatedKey'
   | 'tableMissing'
+  | 'badInstant'
   | 'duplicateId';

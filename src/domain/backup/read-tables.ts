@@ -15,6 +15,8 @@ export interface RowPlace {
   /** Counted from 1 within its table. */
   readonly row: number;
   readonly id: string | null;
+  /** What the problem's field holds. */
+  readonly value: unknown;
 }
 
 /** Why a whole set of records was refused, and the row that is the cause, if one is. */
@@ -31,7 +33,13 @@ export function isObject(value: unknown): value is Readonly<Record<string, unkno
 
 function refusalAt(problem: Problem, table: TableName, index: number, row: unknown): Refusal {
   const id = isObject(row) && typeof row.id === 'string' ? row.id : null;
-  return new Refusal(problem, { table, row: index + 1, id });
+  const value = problem.field
+    ?.split('.')
+    .reduce<unknown>(
+      (part, key) => (typeof part === 'object' && part ? Reflect.get(part, key) : undefined),
+      row,
+    );
+  return new Refusal(problem, { table, row: index + 1, id, value });
 }
 
 function firstRepeat(keys: readonly string[]): number {
@@ -86,7 +94,7 @@ export async function readTables(tables: RawTables, pace: Pace = UNPACED): Promi
   const fault = checkTree(rowsOf('progressNodes'));
   if (fault) {
     const index = rowsOf('progressNodes').findIndex(({ id }) => id === fault.id);
-    return refusalAt(fault.problem, 'progressNodes', index, fault);
+    return refusalAt(fault.problem, 'progressNodes', index, rowsOf('progressNodes')[index]);
   }
   const reasons = rowsOf('mistakeReasons');
   const repeat = firstRepeat(

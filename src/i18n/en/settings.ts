@@ -151,5 +151,6 @@ export const settingsProblems = {
   newerBackup: 'The backup is from a newer version of the app (format {{version}}). Update the app first.',
   repeatedKey: 'The file names the same list twice, so one of them would be lost',
   tableMissing: 'The list “{{table}}” is missing, or is not a list',
+  badInstant: 'This needs a date and a time, such as 2026-12-04T17:00:00+09:00',
   duplicateId: 'An earlier row has the same id',
 };

@@ -147,5 +147,6 @@ export const settingsProblems: Translation<typeof en.settingsProblems> = {
   newerBackup: '더 새로운 버전의 백업 파일이에요(형식 {{version}}). 먼저 앱을 업데이트해 주세요.',
   repeatedKey: '같은 목록이 두 번 들어 있어 한쪽이 사라질 수 있어요',
   tableMissing: '“{{table}}” 목록이 없거나 목록 형식이 아니에요',
+  badInstant: '2026-12-04T17:00:00+09:00처럼 날짜와 시각이 필요해요',
   duplicateId: '앞에 같은 id를 쓰는 행이 있어요',
 };

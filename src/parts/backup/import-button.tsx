@@ -22,11 +22,16 @@ import { useJob } from './use-job';
 const NAMES_SHOWN = 5;
 const NAME_LENGTH = 60;
 
+function quoted(value: unknown): string {
+  const text = JSON.stringify(value);
+  return text.length > NAME_LENGTH ? `${text.slice(0, NAME_LENGTH)}…` : text;
+}
+
 function refusalText({ problem, place }: Refusal, t: TFunction): string {
   const where = [
     place && t('settings.import.row', { table: place.table, row: place.row }),
-    place?.id && `id "${place.id.slice(0, NAME_LENGTH)}"`,
-    problem.field,
+    place?.id && `id ${quoted(place.id)}`,
+    place?.value === undefined ? problem.field : `${problem.field} = ${quoted(place.value)}`,
   ].filter(Boolean);
   return [t('settings.import.refused'), where.join(' · '), problemText(problem)].filter(Boolean).join('\n');
 }
