@@ -23,11 +23,11 @@ const Insights = lazy(() => import('./insights/insights'));
 function Syllabus(): ReactElement {
   const styles = useStyles();
   const wide = useIsWide();
-  const hasNodes = useData((data) => data.progressNodes.size > 0);
+  const hasInsights = useData((data) => data.progressNodes.size > 0 || data.mistakes.size > 0);
   return (
     <Row grow gap="none" style={styles.columns}>
       <Column grow>
-        <TreeList header={<Overview withInsightsLink={hasNodes && !wide} />} />
+        <TreeList header={<Overview withInsightsLink={hasInsights && !wide} />} />
       </Column>
       {wide && (
         <ScrollView tabIndex={0} style={styles.aside} contentContainerStyle={styles.asideContent}>

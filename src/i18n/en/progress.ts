@@ -27,7 +27,7 @@ export const progress = {
     humanitiesDetail: 'English syllabus and mistake reasons',
     science: 'Science template',
     scienceDetail: 'English and maths syllabus and mistake reasons',
-    caption: 'A starting point: change anything afterwards.',
+    caption: 'You can change anything afterwards.',
     added: 'Template added',
     nothingNew: 'You already have everything in this template',
   },
@@ -140,6 +140,7 @@ export const progress = {
     subjectsNeed: 'It takes {{hours}} hours of study and {{count}} mistakes, across two subjects or more.',
     topicsNeed:
       'It takes {{hours}} hours of study and {{count}} mistakes marked with a topic, across two topics or more.',
+    task: 'Task',
     taskTitle: 'Review {{name}}',
     makeTask: 'Make a task for {{name}}',
     planned: '{{name}} is on today’s list',

@@ -9,7 +9,7 @@ export const progress: Translation<typeof en.progress> = {
   overallCount: '{{total, number}}개 중 {{done, number}}개 완료',
   figuresOf: '{{name}}: {{percent}}%, {{total}}개 중 {{done}}개',
   emptyTitle: '첫 과목을 추가해 보세요',
-  emptyHint: '단원을 나누고 하나씩 체크하면 진도율이 바로 보여요.',
+  emptyHint: '단원을 나누고 하나씩 체크하면\n진도율이 바로 보여요.',
   addSubject: '과목 추가',
   addItems: '항목 추가',
   addItemsTo: '{{name}}에 항목 추가',
@@ -23,7 +23,7 @@ export const progress: Translation<typeof en.progress> = {
   archived: '보관한 과목',
   reorder: '순서 바꾸기',
   reordered: '순서를 바꿨어요',
-  deleteTitle: '‘{{name}}’ 삭제할까요?',
+  deleteTitle: '‘{{name}}’ 삭제',
   template: {
     title: '기본 목차 불러오기',
     humanities: '인문 기본 목차 불러오기',
@@ -59,7 +59,7 @@ export const progress: Translation<typeof en.progress> = {
     nextPass: '{{pass}}회독 시작',
     nextPassHint: '체크를 지우고 처음부터 다시 봐요',
     passStarted: '{{pass}}회독을 시작했어요',
-    deleteCount_other: '하위 항목 {{count, number}}개도 함께 삭제돼요.',
+    deleteCount_other: '하위 항목 {{count, number}}개도 함께 삭제돼요. 삭제할까요?',
     recordsStay: '오답과 공부 기록은 지워지지 않고 한 단계 위로 옮겨져요.',
   },
   subject: {
@@ -133,6 +133,7 @@ export const progress: Translation<typeof en.progress> = {
     subjectsNeed: '두 과목 이상에 걸쳐 순공 {{hours}}시간, 오답 {{count}}개가 쌓이면 보여 드려요.',
     topicsNeed:
       '두 단원 이상에 걸쳐, 단원을 지정한 순공 {{hours}}시간과 오답 {{count}}개가 쌓이면 보여 드려요.',
+    task: '할 일',
     taskTitle: '{{name}} 복습',
     makeTask: '{{name}} 할 일로 추가',
     planned: '{{name}}: 오늘 할 일에 있어요',

@@ -1,6 +1,6 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import {
   type Focus,
@@ -15,7 +15,7 @@ import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Meter } from '@/ui/charts/meter';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
@@ -65,23 +65,26 @@ function AreaRow({
   const title = t('progress.focus.taskTitle', { name });
   const planned = tasks.unfinished.some((task) => task.title === title);
   return (
-    <Row>
-      <Column gap="none" grow>
-        <Row>
-          <Swatch colour={subject.colour} />
+    <Column gap="none">
+      <Row>
+        <Swatch colour={subject.colour} />
+        <Column grow>
           <Text variant="strong">{name}</Text>
-        </Row>
-        <ShareBar label={t('progress.focus.hours')} percent={timePercent} colour={subject.colour} />
-        <ShareBar label={t('progress.focus.mistakes')} percent={mistakePercent} />
-      </Column>
-      <IconButton
-        label={t(planned ? 'progress.focus.planned' : 'progress.focus.makeTask', { name })}
-        icon={planned ? CalendarCheck : CalendarPlus}
-        disabled={planned}
-        // Not tied to the node: finishing a review must not tick a whole topic.
-        onPress={() => tasks.add({ title, subArea: name })}
-      />
-    </Row>
+        </Column>
+        <Button
+          small
+          kind="quiet"
+          icon={planned ? Check : Plus}
+          label={t('progress.focus.task')}
+          aria-label={t(planned ? 'progress.focus.planned' : 'progress.focus.makeTask', { name })}
+          disabled={planned}
+          // Not tied to the node: finishing a review must not tick a whole topic.
+          onPress={() => tasks.add({ title, subArea: name })}
+        />
+      </Row>
+      <ShareBar label={t('progress.focus.hours')} percent={timePercent} colour={subject.colour} />
+      <ShareBar label={t('progress.focus.mistakes')} percent={mistakePercent} />
+    </Column>
   );
 }
 
@@ -123,7 +126,7 @@ export function FocusSection(): ReactElement {
   const today = useToday();
   const dayStartHour = useSetting('dayStartHour');
   const subjects = useData((data) => data.subjects);
-  const progressNodes = useData((data) => data.progressNodes);
+  const progressNodes = useDeferredValue(useData((data) => data.progressNodes));
   const studySessions = useData((data) => data.studySessions);
   const mistakes = useData((data) => data.mistakes);
   const byLevel = useMemo(() => {
@@ -139,7 +142,7 @@ export function FocusSection(): ReactElement {
 
   return (
     <Section title={t('progress.focus.title')} caption={t('progress.focus.period', { days: FOCUS_DAYS })}>
-      <Card gap="lg">
+      <Card>
         <Segmented
           label={t('progress.focus.by')}
           options={LEVELS.map((value) => ({ value, label: t(`progress.focus.${value}`) }))}

@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { type Day, daysBetween } from '@/domain/day';
 import { forecast, type Pace, PACE_MIN_TICK_DAYS, trend, weeklyPaceFor } from '@/domain/progress/pace';
 import { overallTally, percentOf, weightedLeaves } from '@/domain/progress/roll-up';
+import { seasonEvents } from '@/domain/season/events';
 import { activeSubjects } from '@/domain/subjects/subjects';
 import { allTargets } from '@/domain/targets/list';
 import { useT } from '@/i18n';
@@ -20,10 +21,9 @@ import { TooLittle } from './too-little';
 function AgainstExam({ pace: { finishOn, left }, today }: { pace: Pace; today: Day }): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const exam = useData(allTargets)
-    .flatMap(({ dates }) => dates)
-    .sort((a, b) => daysBetween(b.date, a.date))
-    .find(({ kind, date }) => kind === 'exam' && date >= today);
+  const exam = seasonEvents(useData(allTargets), []).find(
+    ({ kind, date }) => kind === 'exam' && date >= today,
+  );
   if (!exam) return <Callout text={t('progress.pace.noExam')} />;
 
   const day = formats.shortDay(exam.date);
@@ -64,7 +64,8 @@ export function PaceSection(): ReactElement {
   const t = useT();
   const formats = useFormats();
   const today = useToday();
-  const nodes = useData((data) => data.progressNodes);
+  // Beside the tree on a wide window, this must not hold up a tick.
+  const nodes = useDeferredValue(useData((data) => data.progressNodes));
   const subjects = useData(activeSubjects);
   const { outlook, points } = useMemo(() => {
     const leaves = weightedLeaves(nodes, subjects);

@@ -117,4 +117,4 @@ export function AddItemsSheet({ place, onClose }: { place: Place; onClose: () =>
   );
 }
 
-const useStyles = themedStyles(() => ({ outline: { minHeight: 128, maxHeight: 200 } }));
+const useStyles = themedStyles(() => ({ outline: { minHeight: 160, maxHeight: 240 } }));

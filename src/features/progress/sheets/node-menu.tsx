@@ -76,47 +76,49 @@ export function NodeMenu({ node, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={node.title} onClose={onClose}>
-      <Column gap="none">
-        <Text variant="caption" tone="muted">
-          {names.join(' › ')}
-        </Text>
-        {leaf && (
+      {step === null && (
+        <Column gap="none">
+          <Text variant="caption" tone="muted">
+            {names.join(' › ')}
+          </Text>
+          {leaf && (
+            <MenuRow
+              icon={CalendarPlus}
+              label={t(planned ? 'progress.node.alreadyTask' : 'progress.node.makeTask')}
+              disabled={planned}
+              onPress={makeTask}
+            />
+          )}
+          {names.length < LIMITS.treeDepth && (
+            <MenuRow icon={ListPlus} label={t('progress.node.addInside')} onPress={() => setStep('add')} />
+          )}
+          <MenuRow icon={Pencil} label={t('progress.node.rename')} onPress={() => setStep('rename')} />
+          {siblings.length > 1 && (
+            <MenuRow icon={ArrowUpDown} label={t('progress.reorder')} onPress={() => setStep('reorder')} />
+          )}
+          <MenuRow icon={CornerDownRight} label={t('progress.node.move')} onPress={() => setStep('move')} />
+          {nodeTally(nodes, node).done > 0 && pass <= MAX_PASS && (
+            <MenuRow
+              icon={Repeat}
+              label={t('progress.node.nextPass', { pass })}
+              hint={t('progress.node.nextPassHint')}
+              onPress={() => act(startNextPass(node.id), t('progress.node.passStarted', { pass }))}
+            />
+          )}
           <MenuRow
-            icon={CalendarPlus}
-            label={t(planned ? 'progress.node.alreadyTask' : 'progress.node.makeTask')}
-            disabled={planned}
-            onPress={makeTask}
+            icon={node.outOfScope ? Eye : EyeOff}
+            label={t(node.outOfScope ? 'progress.node.markInScope' : 'progress.node.markOutOfScope')}
+            hint={node.outOfScope ? undefined : t('progress.node.outOfScopeHint')}
+            onPress={() => act(editNode(node.id, { outOfScope: !node.outOfScope }), t('common.saved'))}
           />
-        )}
-        {names.length < LIMITS.treeDepth && (
-          <MenuRow icon={ListPlus} label={t('progress.node.addInside')} onPress={() => setStep('add')} />
-        )}
-        <MenuRow icon={Pencil} label={t('progress.node.rename')} onPress={() => setStep('rename')} />
-        {siblings.length > 1 && (
-          <MenuRow icon={ArrowUpDown} label={t('progress.reorder')} onPress={() => setStep('reorder')} />
-        )}
-        <MenuRow icon={CornerDownRight} label={t('progress.node.move')} onPress={() => setStep('move')} />
-        {nodeTally(nodes, node).done > 0 && pass <= MAX_PASS && (
           <MenuRow
-            icon={Repeat}
-            label={t('progress.node.nextPass', { pass })}
-            hint={t('progress.node.nextPassHint')}
-            onPress={() => act(startNextPass(node.id), t('progress.node.passStarted', { pass }))}
+            danger
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={leaf ? remove : () => setStep('delete')}
           />
-        )}
-        <MenuRow
-          icon={node.outOfScope ? Eye : EyeOff}
-          label={t(node.outOfScope ? 'progress.node.markInScope' : 'progress.node.markOutOfScope')}
-          hint={node.outOfScope ? undefined : t('progress.node.outOfScopeHint')}
-          onPress={() => act(editNode(node.id, { outOfScope: !node.outOfScope }), t('common.saved'))}
-        />
-        <MenuRow
-          danger
-          icon={Trash}
-          label={t('common.delete')}
-          onPress={leaf ? remove : () => setStep('delete')}
-        />
-      </Column>
+        </Column>
+      )}
 
       {step === 'add' && <AddItemsSheet place={inside(node)} onClose={onClose} />}
       {step === 'rename' && <RenameSheet node={node} onClose={onClose} />}

@@ -53,28 +53,30 @@ export function SubjectMenu({ subject, onClose }: { subject: Subject; onClose: (
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <Column gap="none">
-        <MenuRow icon={Pencil} label={t('progress.subject.edit')} onPress={() => setStep('edit')} />
-        {!archived && subjects.length > 1 && (
+      {step === null && (
+        <Column gap="none">
+          <MenuRow icon={Pencil} label={t('progress.subject.edit')} onPress={() => setStep('edit')} />
+          {!archived && subjects.length > 1 && (
+            <MenuRow
+              icon={ArrowUpDown}
+              label={t('progress.subject.reorder')}
+              onPress={() => setStep('reorder')}
+            />
+          )}
           <MenuRow
-            icon={ArrowUpDown}
-            label={t('progress.subject.reorder')}
-            onPress={() => setStep('reorder')}
+            icon={archived ? ArchiveRestore : Archive}
+            label={t(archived ? 'progress.subject.restore' : 'progress.subject.archive')}
+            hint={archived ? undefined : t('progress.subject.archiveHint')}
+            onPress={turnArchived}
           />
-        )}
-        <MenuRow
-          icon={archived ? ArchiveRestore : Archive}
-          label={t(archived ? 'progress.subject.restore' : 'progress.subject.archive')}
-          hint={archived ? undefined : t('progress.subject.archiveHint')}
-          onPress={turnArchived}
-        />
-        <MenuRow
-          danger
-          icon={Trash}
-          label={t('common.delete')}
-          onPress={Object.values(history).some(Boolean) ? () => setStep('delete') : remove}
-        />
-      </Column>
+          <MenuRow
+            danger
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={Object.values(history).some(Boolean) ? () => setStep('delete') : remove}
+          />
+        </Column>
+      )}
 
       {step === 'edit' && <SubjectForm subject={subject} onClose={onClose} />}
       {step === 'reorder' && (
