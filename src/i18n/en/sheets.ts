@@ -7,7 +7,8 @@ export const sheets = {
     time: 'Export study time',
     rows_one: '{{count, number}} row',
     rows_other: '{{count, number}} rows',
-    done: 'Exported {{name}}',
+    saved: 'Exported {{name}}',
+    downloading: 'Downloading {{name}}',
     failed: 'The file could not be saved. Try again',
   },
   paste: {

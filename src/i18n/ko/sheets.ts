@@ -9,7 +9,8 @@ export const sheets: Translation<typeof en.sheets> = {
     mistakes: '오답 내보내기',
     time: '순공시간 내보내기',
     rows_other: '{{count, number}}건',
-    done: '{{name}} 파일을 내보냈어요',
+    saved: '{{name}} 파일을 내보냈어요',
+    downloading: '{{name}} 파일을 내려받고 있어요',
     failed: '파일을 저장하지 못했어요. 다시 시도해 주세요',
   },
   paste: {

@@ -1,0 +1,72 @@
+import Papa from 'papaparse';
+
+import { Problem } from '../problem';
+import { cleanText } from '../text';
+import { type Column, readColumn } from './columns';
+import { unguarded } from './guard';
+
+/** The bar is for Notion, which copies a table as Markdown. */
+const DELIMITERS = ['\t', ',', ';', '|'];
+const ROWS_ABOVE_HEADER = 30;
+const RULE_OR_EMPTY = /^:?-*:?$/;
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it, counted from the first row pasted. */
+  readonly number: number;
+  readonly cells: readonly string[];
+}
+
+export interface ScoreTable {
+  readonly columns: readonly Column[];
+  readonly rows: readonly SheetRow[];
+}
+
+function split(text: string, delimiter: string): string[][] {
+  const quoted = Papa.parse<string[]>(text, { delimiter });
+  // A quote that never closes is part of the text, and must not swallow the rows below it.
+  const { data } =
+    quoted.errors.length > 0 ? Papa.parse<string[]>(text, { delimiter, fastMode: true }) : quoted;
+  return data.map((cells) => cells.map((cell) => unguarded(cleanText(cell))));
+}
+
+function isHeader(columns: readonly Column[]): boolean {
+  return ['date', 'score'].every((needed) => columns.some(({ field }) => field === needed));
+}
+
+function twinColumns(columns: readonly Column[]): Problem | undefined {
+  for (const second of columns) {
+    const first = columns.find(({ field, subject }) => field === second.field && subject === second.subject);
+    if (second.field && first && first !== second) {
+      return new Problem('twinColumns', undefined, { first: first.header, second: second.header });
+    }
+  }
+  return undefined;
+}
+
+/** Only the first name is read: Notion adds a title column of its own. */
+function withOneName(columns: readonly Column[]): Column[] {
+  const name = columns.find(({ field }) => field === 'name');
+  return columns.map((column) =>
+    column.field === 'name' && column !== name ? { header: column.header } : column,
+  );
+}
+
+/** Finds the header, under any title rows, with whichever delimiter gives one. */
+export function readTable(pasted: string, subjects: readonly string[]): ScoreTable | Problem {
+  const text = pasted.replace(/\r\n?/g, '\n');
+  for (const delimiter of DELIMITERS) {
+    const filled = split(text, delimiter)
+      .map((cells, index) => ({ number: index + 1, cells }))
+      .filter(({ cells }) => !cells.every((cell) => RULE_OR_EMPTY.test(cell)));
+    const columnsOf = ({ cells }: SheetRow): Column[] => cells.map((cell) => readColumn(cell, subjects));
+    const header = filled.slice(0, ROWS_ABOVE_HEADER).find((row) => isHeader(columnsOf(row)));
+    if (!header) continue;
+
+    const columns = withOneName(columnsOf(header));
+    const rows = filled.filter(
+      (row) => row.number > header.number && row.cells.join() !== header.cells.join(),
+    );
+    return twinColumns(columns) ?? { columns, rows };
+  }
+  return new Problem('noHeaderRow');
+}
