@@ -24,6 +24,8 @@ export const GestureRows = memo(function GestureRows({ ids, actions }: RowsProps
         data={[...ids]}
         renderItem={renderRow}
         dragActivationDelay={0}
+        // A finger on the grip means to drag, however fast it sets off.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         enableActiveItemSnap={false}
         overDrag="vertical"

@@ -82,5 +82,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     userSelect: 'none',
+    // For the web, where the page would scroll under a quick drag.
+    touchAction: 'none',
   },
 }));
