@@ -58,7 +58,7 @@ export const AreaCard = memo(function AreaCard({ day, area, onEdit, onLayout }: 
 }, sameTasks);
 
 const useStyles = themedStyles(() => ({
-  card: { paddingHorizontal: 0, paddingTop: space.md, paddingBottom: 6 },
+  card: { paddingHorizontal: 0, paddingTop: space.md, paddingBottom: 6, overflow: 'hidden' },
   header: { paddingHorizontal: space.lg, paddingBottom: 2 },
   count: { flexShrink: 0 },
 }));

@@ -9,14 +9,16 @@ import { wasStudied } from '@/domain/tasks/studied';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useData } from '@/store/use-data';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
+import { Chip } from '@/ui/chips';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { CalendarSheet } from './calendar-sheet';
+import { StudyCalendar } from './study-calendar';
 import { StudiedMark } from './studied-mark';
 
 interface Props {
@@ -69,14 +71,7 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
             <Text variant="heading">{date}</Text>
             <Icon glyph={ChevronDown} size={18} tone="muted" />
           </Touchable>
-          {day !== today && (
-            <Button
-              small
-              label={t('common.today')}
-              aria-label={t('today.backToToday')}
-              onPress={() => onPick(today)}
-            />
-          )}
+          {day !== today && <Chip label={t('common.today')} onPress={() => onPick(today)} />}
         </Row>
         <IconButton
           label={t('today.previousWeek')}
@@ -96,7 +91,18 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
           <WeekDay key={weekday(other)} day={other} today={today} selected={other === day} onPick={onPick} />
         ))}
       </View>
-      {picking && <CalendarSheet day={day} today={today} onPick={onPick} onClose={() => setPicking(false)} />}
+      {picking && (
+        <Sheet title={t('common.pickDate')} onClose={() => setPicking(false)}>
+          <StudyCalendar
+            day={day}
+            today={today}
+            onPick={(picked) => {
+              onPick(picked);
+              setPicking(false);
+            }}
+          />
+        </Sheet>
+      )}
     </Column>
   );
 }

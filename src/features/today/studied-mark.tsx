@@ -10,6 +10,6 @@ export function StudiedMark({ studied }: { studied: boolean }): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  mark: { width: 6, height: 6, borderRadius: 1.5 },
+  mark: { width: 5, height: 5, marginTop: 1, borderRadius: 1.5 },
   studied: { backgroundColor: colours.ink },
 }));

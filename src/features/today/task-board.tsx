@@ -39,7 +39,7 @@ export function TaskBoard({ day, onAdd, onAreaLayout }: Props): ReactElement {
       ))}
       {areas.length === 0 && (
         <EmptyState icon={ListChecks} title={t('today.empty')} hint={t('today.emptyHint')}>
-          <Button kind="primary" icon={Plus} label={t('today.addTask')} onPress={onAdd} />
+          <Button icon={Plus} label={t('today.addTask')} onPress={onAdd} />
         </EmptyState>
       )}
       <Suspense>{editing && <TaskSheet task={editing} onClose={() => setEditing(null)} />}</Suspense>

@@ -1,15 +1,16 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 
-import type { Day } from '@/domain/day';
+import { type Day, monthOf } from '@/domain/day';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useToday } from '@/store/use-clock';
-import { Column } from '@/ui/layout';
-import { useIsWide } from '@/ui/theme';
+import { Card, Column } from '@/ui/layout';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
 
 import { Composer } from './composer';
 import { DayPicker } from './day-picker';
+import { StudyCalendar } from './study-calendar';
 import { TaskBoard } from './task-board';
 import { TaskTools } from './task-tools';
 import { useReveal } from './use-reveal';
@@ -25,6 +26,7 @@ interface Props {
 
 export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElement {
   const t = useT();
+  const styles = useStyles();
   const wide = useIsWide();
   const today = useToday();
   // Null follows today as it rolls over.
@@ -34,11 +36,12 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
   const input = useRef<TextInputInstance>(null);
   const { scrollRef, revealNext, onAreaLayout } = useReveal();
 
+  const pick = (next: Day): void => setPicked(next === today ? null : next);
   const standing = (
-    <>
+    <Column style={styles.standing}>
       {renderSummary(day)}
       {isToday && due}
-    </>
+    </Column>
   );
 
   return (
@@ -50,13 +53,16 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
           <Column>
             {standing}
             {isToday && prompts}
+            <Card>
+              <StudyCalendar key={monthOf(day)} day={day} today={today} onPick={pick} />
+            </Card>
           </Column>
         )
       }
       footer={<Composer day={day} inputRef={input} onAdded={revealNext} />}
     >
       <Column>
-        <DayPicker day={day} today={today} onPick={(next) => setPicked(next === today ? null : next)} />
+        <DayPicker day={day} today={today} onPick={pick} />
         {!wide && standing}
         <TaskBoard day={day} onAdd={() => input.current?.focus()} onAreaLayout={onAreaLayout} />
         <TaskTools day={day} today={today} />
@@ -65,3 +71,5 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
     </Screen>
   );
 }
+
+const useStyles = themedStyles(() => ({ standing: { paddingVertical: space.xs } }));

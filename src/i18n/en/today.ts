@@ -3,7 +3,6 @@ export const today = {
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   pickDay: '{{day}}: pick a date',
-  backToToday: 'Back to today',
   studiedDay: '{{day}}, studied',
   studiedLegend: 'Days with study time or a ticked task',
   empty: 'No tasks for this day',

@@ -6,7 +6,6 @@ export const today: Translation<typeof en.today> = {
   previousWeek: '이전 주',
   nextWeek: '다음 주',
   pickDay: '{{day}}: 날짜 선택',
-  backToToday: '오늘로 돌아가기',
   studiedDay: '{{day}}, 공부한 날',
   studiedLegend: '순공 기록이나 끝낸 할 일이 있는 날',
   empty: '이 날은 할 일이 없어요',
