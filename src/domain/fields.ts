@@ -68,7 +68,9 @@ const ISO_TIME = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+
 /** A time in UTC or with no zone has no wall clock of its own, so it takes the device's. */
 export const instant = v.pipe(
   v.string(),
-  v.check((value) => ISO_TIME.test(value) && isDay(value.slice(0, 10)), refusal('badDate')),
+  // Python and SQL tools write a space for the T, and +0900 for +09:00.
+  v.transform((value) => value.replace(/^(.{10}) /, '$1T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')),
+  v.check((value) => ISO_TIME.test(value) && isDay(value.slice(0, 10)), refusal('badInstant')),
   v.transform((value) => (/[+-]\d\d:\d\d$/.test(value) ? value : toInstant(Date.parse(value)))),
 );
 
