@@ -4,7 +4,7 @@ import { ALL_TIME, isWithin, monthsWithin, type Span } from './period';
 import type { Mistake } from './schema';
 
 // One paper's mistakes share an instant. Shorter sources first puts question 9 before question 10.
-function byRecency(a: Mistake, b: Mistake): number {
+export function byRecency(a: Mistake, b: Mistake): number {
   return (
     compareText(b.createdAt, a.createdAt) ||
     a.source.length - b.source.length ||

@@ -7,10 +7,11 @@ import type { Data } from '../data/data';
 import { rowById } from '../data/table';
 import { addDays, type Day } from '../day';
 import { type Answer, answerMistake } from './answer';
-import { countQueue, resolveQueue } from './queue';
+import { queueOn } from './queue';
 
 const TODAY = '2026-11-10';
-const on = (data: Data, today: Day, cap = 20, dayStartHour = 0) => ({ ...data, today, cap, dayStartHour });
+const on = (data: Data, today: Day, cap = 20, dayStartHour = 0) =>
+  queueOn(today, dayStartHour, data.subjects)(data.mistakes, cap);
 const answer = (data: Data, id: string, given: Answer, day: Day) =>
   apply(data, answerMistake(id, given), `${day}T09:00:00+09:00`);
 
@@ -31,9 +32,9 @@ test('a mistake first comes back on the study day after it was logged', () => {
     ...NOTEBOOK,
     mistakes: [mistake('a', { createdAt: '2026-11-10T01:00:00+09:00' })],
   });
-  expect(countQueue(on(data, TODAY)).left).toBe(0);
-  expect(countQueue(on(data, TODAY, 20, 4)).left).toBe(1);
-  expect(countQueue(on(data, '2026-11-11')).left).toBe(1);
+  expect(on(data, TODAY).left).toBe(0);
+  expect(on(data, TODAY, 20, 4).left).toBe(1);
+  expect(on(data, '2026-11-11').left).toBe(1);
 });
 
 test('resolved mistakes and those of an archived subject stay away', () => {
@@ -42,7 +43,7 @@ test('resolved mistakes and those of an archived subject stay away', () => {
     subjects: [ENGLISH, { ...MATHS, archived: true }],
     mistakes: [mistake('a', { resolved: true }), mistake('b', { subjectId: 'maths', reasonId: 'slip' })],
   });
-  expect(resolveQueue(on(data, TODAY))).toEqual([]);
+  expect(on(data, TODAY).inOrder()).toEqual([]);
 });
 
 test('three solves, at widening gaps, resolve a mistake', () => {
@@ -73,12 +74,12 @@ test('whatever the answers, it returns on a later day and resolves only on three
 
 test('a backlog is served a day’s cap at a time, and answering does not refill it', () => {
   let data = dataWith({ ...NOTEBOOK, mistakes: mistakes(500) });
-  expect(countQueue(on(data, TODAY))).toEqual({ answered: 0, left: 20, capped: true });
-  for (const { id } of resolveQueue(on(data, TODAY))) data = answer(data, id, 'solved', TODAY);
-  expect(countQueue(on(data, TODAY))).toEqual({ answered: 20, left: 0, capped: true });
-  expect(resolveQueue(on(data, TODAY, 25))).toHaveLength(5);
-  expect(resolveQueue(on(data, TODAY, 5))).toEqual([]);
-  expect(countQueue(on(data, addDays(TODAY, 8))).left).toBe(20);
+  expect(on(data, TODAY)).toMatchObject({ answered: 0, left: 20, capped: true });
+  for (const { id } of on(data, TODAY).inOrder()) data = answer(data, id, 'solved', TODAY);
+  expect(on(data, TODAY)).toMatchObject({ answered: 20, left: 0, capped: true });
+  expect(on(data, TODAY, 25).inOrder()).toHaveLength(5);
+  expect(on(data, TODAY, 5).inOrder()).toEqual([]);
+  expect(on(data, addDays(TODAY, 8)).left).toBe(20);
 });
 
 test('mistakes under way come first, then the newest', () => {
@@ -94,10 +95,9 @@ test('mistakes under way come first, then the newest', () => {
       mistake('later', { createdAt: old, review: { ...review, dueOn: '2026-11-11' } }),
     ],
   });
-  expect(resolveQueue(on(data, TODAY)).map(({ id }) => id)).toEqual([
-    'overdue',
-    'due',
-    'yesterday',
-    'imported',
-  ]);
+  expect(
+    on(data, TODAY)
+      .inOrder()
+      .map(({ id }) => id),
+  ).toEqual(['overdue', 'due', 'yesterday', 'imported']);
 });

@@ -2,13 +2,15 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { type Answer, answerMistake, reviewAfter } from '@/domain/mistakes/answer';
-import { type QueueCount, resolveQueue } from '@/domain/mistakes/queue';
+import type { Queue } from '@/domain/mistakes/queue';
 import { type Mistake, SOLVES_TO_RESOLVE } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
 import { commitOrTell } from '@/store/commit';
+import { useToday } from '@/store/use-clock';
+import { useSetting } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Meter } from '@/ui/charts/meter';
 import { EmptyState } from '@/ui/empty-state';
@@ -20,7 +22,7 @@ import { MistakeSheet } from './mistake-sheet';
 import { ResolveCard } from './resolve-card';
 import { useQueue } from './use-queue';
 
-function NothingLeft({ answered, capped, cap }: QueueCount & { cap: number }): ReactElement {
+function NothingLeft({ answered, capped, cap }: Queue & { cap: number }): ReactElement {
   const t = useT();
   if (answered === 0) {
     return (
@@ -47,12 +49,14 @@ export default function ResolveScreen(): ReactElement {
   const formats = useFormats();
   const navigation = useAppNavigation();
   const queue = useQueue();
-  const { answered, left, cap, today } = queue;
+  const { answered, left } = queue;
+  const cap = useSetting('dailyReviewCap');
+  const today = useToday();
   const [putOff, setPutOff] = useState<readonly string[]>([]);
   const [editing, setEditing] = useState<Mistake | null>(null);
   const [changingCap, setChangingCap] = useState(false);
 
-  const due = useMemo(() => resolveQueue(queue), [queue]);
+  const due = useMemo(() => queue.inOrder(), [queue]);
   const [mistake] = [...due].sort((a, b) => putOff.lastIndexOf(a.id) - putOff.lastIndexOf(b.id));
 
   const give = (current: Mistake, answer: Answer): void => {
@@ -112,7 +116,7 @@ export default function ResolveScreen(): ReactElement {
           <ResolveCard mistake={mistake} onEdit={() => setEditing(mistake)} />
         </Column>
       ) : (
-        <NothingLeft {...queue} />
+        <NothingLeft {...queue} cap={cap} />
       )}
       {editing && <MistakeSheet mistake={editing} onClose={() => setEditing(null)} />}
       {changingCap && <CapSheet onClose={() => setChangingCap(false)} />}

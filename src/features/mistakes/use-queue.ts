@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
 
-import { countQueue, type QueueCount, type QueueInput } from '@/domain/mistakes/queue';
+import { type Queue, queueOn } from '@/domain/mistakes/queue';
 import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 
-export function useQueue(): QueueInput & QueueCount {
+export function useQueue(): Queue {
   const mistakes = useData((data) => data.mistakes);
   const subjects = useData((data) => data.subjects);
   const today = useToday();
   const dayStartHour = useSetting('dayStartHour');
   const cap = useSetting('dailyReviewCap');
-  return useMemo(() => {
-    const input = { mistakes, subjects, today, dayStartHour, cap };
-    return { ...input, ...countQueue(input) };
-  }, [mistakes, subjects, today, dayStartHour, cap]);
+  const read = useMemo(() => queueOn(today, dayStartHour, subjects), [today, dayStartHour, subjects]);
+  return useMemo(() => read(mistakes, cap), [read, mistakes, cap]);
 }
