@@ -1,7 +1,9 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ScrollViewInstance, View } from 'react-native';
 
 import { countRows } from '@/domain/data/table';
 import { mocksInOrder } from '@/domain/exams/records';
@@ -15,6 +17,8 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
+import { Heading } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
 
 import { FitPanel } from './fit/fit-panel';
 import { MockGraph } from './mocks/mock-graph';
@@ -30,7 +34,8 @@ function Actions({ kind, onSaved }: { kind: ExamKind; onSaved: (kind: ExamKind) 
   return (
     <Row wrap>
       <Button
-        icon={ListChecks}
+        small
+        style={{ alignSelf: 'stretch' }}
         label={t('exams.reviewPaper')}
         onPress={() => navigation.navigate('paperReview')}
       />
@@ -50,6 +55,19 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
   const kind = chosenKind ?? (hasScores && !hasMocks ? 'past' : 'mock');
   const blank = !hasScores && fits.length === 0;
 
+  const scroller = useRef<ScrollViewInstance>(null);
+  const panelHeight = useRef(0);
+  // On a phone, a few schools are enough to push the graphs off the screen.
+  const toGraphs = !useIsWide() && hasScores && fits.length > 2 && (
+    <Button
+      small
+      kind="quiet"
+      icon={ArrowDown}
+      label={t('exams.toGraphs')}
+      onPress={() => scroller.current?.scrollTo({ y: panelHeight.current + space.xl })}
+    />
+  );
+
   const scores = (
     <>
       <Column>
@@ -65,6 +83,7 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
   return (
     <Screen
       title={t('exams.title')}
+      scrollRef={scroller}
       aside={!blank && scores}
       footer={<Actions kind={kind} onSaved={setKind} />}
     >
@@ -73,7 +92,15 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
           {pasteButton}
         </EmptyState>
       )}
-      <FitPanel fits={fits} />
+      <View onLayout={({ nativeEvent }) => (panelHeight.current = nativeEvent.layout.height)}>
+        <Row spread>
+          <Heading variant="label" tone="muted">
+            {t('exams.fit.title')}
+          </Heading>
+          {toGraphs}
+        </Row>
+        <FitPanel fits={fits} />
+      </View>
     </Screen>
   );
 }

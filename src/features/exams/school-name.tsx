@@ -18,7 +18,9 @@ export function SchoolName({
       <Swatch colour={colour} />
       <Text variant="strong">
         {name}
-        {Boolean(department) && <Text variant="caption" tone="muted">{`  ${department}`}</Text>}
+        {Boolean(department) && (
+          <Text variant="caption" tone="muted" style={{ fontWeight: '400' }}>{`  ${department}`}</Text>
+        )}
       </Text>
     </Row>
   );

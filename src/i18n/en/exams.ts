@@ -8,6 +8,7 @@ export const exams = {
   editScore: 'Edit score',
   reviewPaper: 'Review a paper',
   showAllSchools: 'Show all {{total}} schools',
+  toGraphs: 'Graphs',
   showFewer: 'Show fewer',
   earlier: 'Earlier',
   later: 'Later',

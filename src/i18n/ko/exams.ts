@@ -10,6 +10,7 @@ export const exams: Translation<typeof en.exams> = {
   editScore: '성적 수정',
   reviewPaper: '시험지 채점',
   showAllSchools: '{{total}}개 학교 모두 보기',
+  toGraphs: '그래프',
   showFewer: '접기',
   earlier: '이전 기간',
   later: '다음 기간',

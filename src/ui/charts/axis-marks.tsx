@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text, type Tone } from '../text';
-import { themedStyles } from '../theme';
+import { type Colours, themedStyles, useColours } from '../theme';
 import { LABEL_HEIGHT, LABEL_SIZE, type PlacedLabel } from './axis';
 
 interface LabelProps extends PlacedLabel {
@@ -10,6 +10,8 @@ interface LabelProps extends PlacedLabel {
   middle: number;
   align?: 'left' | 'center' | 'right';
   tone?: Tone;
+  /** Hides the rules that would run through the text. */
+  ground?: keyof Colours;
 }
 
 /** It keeps its size, so that labels stay apart. The value above the chart follows the reader's text size. */
@@ -20,13 +22,19 @@ export function ChartLabel({
   middle,
   align = 'center',
   tone = 'muted',
+  ground,
 }: LabelProps): ReactElement {
+  const colours = useColours();
+  const backgroundColor = ground && colours[ground];
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={1}
       tone={tone}
-      style={[useStyles().label, { left, width, top: middle - LABEL_HEIGHT / 2, textAlign: align }]}
+      style={[
+        useStyles().label,
+        { left, width, top: middle - LABEL_HEIGHT / 2, textAlign: align, backgroundColor },
+      ]}
     >
       {text}
     </Text>

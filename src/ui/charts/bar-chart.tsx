@@ -65,16 +65,15 @@ export function BarChart({
     <Column gap="xs">
       <View onLayout={onLayout}>
         <View accessible role="img" aria-label={`${label}. ${spelledOut.join('; ')}`} style={styles.plot}>
-          {picked && drawn.length > 1 && (
+          {picked && (
             <View style={[styles.picked, { left: picked.x - barWidth / 2 - 4, width: barWidth + 8 }]} />
           )}
           <ValueAxis ticks={TICKS} left={LEFT} right={width} />
           {drawn.map(({ tick, value, marks, level, x }) => {
-            // Rounded down, so that only full marks read 100.
-            const text = String(Math.floor(value + 1e-9));
-            const textWidth = labelWidth(text);
-            const levelAbove =
-              level !== null && y(value) - y(level) > 0 && y(value) - y(level) < LABEL_HEIGHT + 2;
+            // Cut and not rounded, so that only full marks read 100.
+            const text = [10, 1]
+              .map((parts) => String(Math.floor(value * parts + 1e-9) / parts))
+              .find((digits) => labelWidth(digits) <= slot);
             return (
               <Fragment key={tick}>
                 <View
@@ -92,8 +91,18 @@ export function BarChart({
                   <View
                     style={[
                       styles.level,
-                      { left: x - barWidth / 2 - 3, width: barWidth + 6, top: y(level) - 2 },
+                      { left: x - barWidth / 2 - 5, width: barWidth + 10, top: y(level) - 2 },
                     ]}
+                  />
+                )}
+                {text !== undefined && (
+                  <ChartLabel
+                    text={text}
+                    tone="ink"
+                    left={x - labelWidth(text) / 2}
+                    width={labelWidth(text)}
+                    middle={y(value) - LABEL_HEIGHT / 2}
+                    ground={tick === picked?.tick ? 'accentSoft' : 'surface'}
                   />
                 )}
                 {marks.map((mark, index) => (
@@ -105,15 +114,6 @@ export function BarChart({
                     ]}
                   />
                 ))}
-                {textWidth <= slot && (
-                  <ChartLabel
-                    text={text}
-                    tone="ink"
-                    left={x - textWidth / 2}
-                    width={textWidth}
-                    middle={y(levelAbove ? level : value) - 9}
-                  />
-                )}
               </Fragment>
             );
           })}

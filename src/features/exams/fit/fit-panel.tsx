@@ -11,7 +11,8 @@ import { useAppNavigation } from '@/parts/routes';
 import { Button } from '@/ui/button';
 import { Card, Column, Row, RuledList } from '@/ui/layout';
 import { Highlight } from '@/ui/marks';
-import { Heading, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
 
 import { useFirstFew } from '../use-first-few';
 import { FitRow } from './fit-row';
@@ -29,17 +30,18 @@ function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | null {
         .reverse()
         .map((label) => totalOf(label) > 0 && t(`exams.fit.tally.${label}`, { total: totalOf(label) })),
     );
-  const [scores, lines] = [tally(SCORE_SCALE), tally(LINE_SCALE)];
+  const scores = tally(SCORE_SCALE);
+  const lines = tally(LINE_SCALE) && t('exams.fit.tally.ofLines', { tally: tally(LINE_SCALE) });
 
   if (!scores && !lines) return null;
   return (
-    <>
+    <Column gap="none">
       <Highlight variant="title">{scores || lines}</Highlight>
       {Boolean(scores && lines) && <Text tone="muted">{t('exams.fit.byPercentile', { tally: lines })}</Text>}
       {totalOf('safe') === 0 && (
         <Text tone="muted">{t(scores ? 'exams.fit.noneSafe' : 'exams.fit.noneSafeByLine')}</Text>
       )}
-    </>
+    </Column>
   );
 }
 
@@ -57,7 +59,7 @@ function AddLine(): ReactElement {
 export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] }): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
-  const [shown, toggle] = useFirstFew(fits, 5);
+  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 5);
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
   const open =
@@ -66,13 +68,8 @@ export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] 
   if (tapped && !open) setTapped(null);
 
   return (
-    <Column gap="sm">
-      <Column gap="xs">
-        <Heading variant="label" tone="muted">
-          {t('exams.fit.title')}
-        </Heading>
-        <Standing fits={fits} />
-      </Column>
+    <Column gap="sm" style={{ paddingTop: space.xs }}>
+      <Standing fits={fits} />
       {fits.length > 0 ? (
         <RuledList>
           {shown.map((fit) => (

@@ -5,6 +5,7 @@ import { isComputed } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
+import { dotted } from '@/parts/reference-words';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -36,19 +37,12 @@ export const FitRow = memo(function FitRow({
   // Once figures are in, what keeps them from counting is said even under another headline.
   const needs = !isComputed(awaited) && (!headline || fit.references.length > 0) ? awaited.needs : [];
   const next = headline && words.next(headline);
-  const warnings = headline
-    ? [words.disagreement(fit), words.caveats(headline)].filter(Boolean).join(' ')
-    : '';
 
   return (
     <Column gap="none" style={styles.row}>
       <Touchable onPress={() => onOpen(fit)} style={styles.summary}>
         <Row spread>
-          <SchoolName
-            name={name}
-            colour={colour}
-            department={target ? target.department : t('exams.fit.notTargeted')}
-          />
+          <SchoolName name={name} colour={colour} department={target?.department} />
           <FitBadge label={headline?.label} />
         </Row>
         {headline && (
@@ -61,15 +55,25 @@ export const FitRow = memo(function FitRow({
                 <BandPlot reading={headline} />
               </Column>
             </Row>
-            <Text variant="caption" tone="muted">
-              {next && <Text variant="caption">{`${next} · `}</Text>}
-              {[words.basis(headline), ...others.map(words.brief)].join('\n')}
-            </Text>
-            {warnings !== '' && (
-              <Text variant="caption" tone="caution">
-                {warnings}
+            <Column gap="none">
+              {next && <Text variant="label">{next}</Text>}
+              <Text variant="caption" tone="muted">
+                {dotted(!target && t('exams.fit.notTargeted'), words.basis(headline))}
               </Text>
-            )}
+              {others.map((reading) => {
+                const disagrees = fit.dissent.includes(reading);
+                return (
+                  <Text key={reading.kind} variant="caption" tone={disagrees ? 'caution' : 'muted'}>
+                    {words.brief(reading, disagrees)}
+                  </Text>
+                );
+              })}
+              {headline.caveats.length > 0 && (
+                <Text variant="caption" tone="caution">
+                  {words.caveats(headline)}
+                </Text>
+              )}
+            </Column>
           </>
         )}
       </Touchable>

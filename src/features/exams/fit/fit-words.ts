@@ -13,7 +13,7 @@ interface FitWords {
   /** What it takes to reach the next label. */
   next(reading: ComputedReading): string | null;
   /** A reading that stands under the headline. */
-  brief(reading: ComputedReading): string;
+  brief(reading: ComputedReading, disagrees: boolean): string;
   caveats(reading: ComputedReading): string;
   disagreement(fit: Fit): string;
   need(need: Need): string;
@@ -33,8 +33,8 @@ export function useFitWords(): FitWords {
   return {
     subject,
     caveats: (reading) => dotted(...reading.caveats.map(caveat)),
-    brief: (reading) =>
-      `${t(`exams.fit.readings.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
+    brief: (reading, disagrees) =>
+      `${t(`exams.fit.${disagrees ? 'dissenting' : 'readings'}.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
 
     basis: (reading) => {
       const { count } = reading;
@@ -58,7 +58,9 @@ export function useFitWords(): FitWords {
       const label = t(`exams.fit.labels.${next}`);
       if (reading.kind === 'percentile') {
         const percentile = reading.percentileForNext;
-        return percentile === null ? null : t('exams.fit.percentileTo', { percentile, label });
+        return percentile === null
+          ? null
+          : t(`exams.fit.percentileTo.${next === 'above' ? next : 'near'}`, { percentile });
       }
       return reading.pointsToNext === null
         ? null

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Fit } from '@/domain/fit/fit';
 import type { Need } from '@/domain/fit/reading';
@@ -10,7 +11,7 @@ import { newId } from '@/platform/ids';
 import { commitOrTell } from '@/store/commit';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { ScoreForm } from '../scores/score-form';
@@ -66,11 +67,13 @@ export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): Rea
   };
 
   return (
-    <Column gap="sm">
-      <Text variant="caption" tone="muted">
+    <Row wrap>
+      {' '}
+      <Text variant="caption" tone="muted" style={styles.text}>
         {needs.map(words.need).join(' ')}
       </Text>
-      <Row wrap>
+      <Row wrap style={styles.actions}>
+        {' '}
         {[...actions].map(([what, need]) => {
           if (what === 'profile') return <StudentProfile key={what} />;
           const needsTarget = !fit.target && (what === 'figures' || what === 'sd');
@@ -87,6 +90,8 @@ export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): Rea
         })}
       </Row>
       {open && <NeedForm fit={fit} need={open} onClose={() => setOpen(null)} />}
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexBasis: 150 }, actions: { flexShrink: 1 } });

@@ -43,19 +43,14 @@ export function MockGraph({ fits }: { fits: readonly Fit[] }): ReactElement {
     <Card gap="sm">
       {measures.length > 1 && (
         <ChipGroup
+          oneLine
           label={t('exams.mocks.measure')}
           options={measures}
           value={shown.value}
           onChange={setMeasure}
         />
       )}
-      <MockTrend
-        key={`${shown.value} ${period}`}
-        mocks={mocks}
-        fits={fits}
-        measure={shown.measure}
-        period={period}
-      />
+      <MockTrend mocks={mocks} fits={fits} measure={shown.measure} period={period} />
       <Segmented
         label={t('exams.mocks.period')}
         options={PERIODS.map((value) => ({ value, label: t(`exams.mocks.periods.${value}`) }))}

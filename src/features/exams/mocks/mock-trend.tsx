@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
 import { addDays, type Day, monthOf } from '@/domain/day';
@@ -41,12 +41,12 @@ export function MockTrend({ mocks, fits, measure, period }: Props): ReactElement
   const subject = useData((data) =>
     typeof measure === 'object' ? rowById(data.subjects, measure.subjectId) : undefined,
   );
-  const [pagesBack, setPagesBack] = useState<readonly Day[]>([]);
+  const [paging, setPaging] = useState({ measure, period, untils: [] as readonly Day[] });
+  // Another measure or period starts again from its latest page.
+  const pagesBack = paging.measure === measure && paging.period === period ? paging.untils : [];
+  const setPagesBack = (untils: readonly Day[]): void => setPaging({ measure, period, untils });
   const until = pagesBack.at(-1);
-  const { points, earlier } = useMemo(
-    () => trendPage(mocks, measure, period, until),
-    [mocks, measure, period, until],
-  );
+  const { points, earlier } = trendPage(mocks, measure, period, until);
   const [guides, toggle] = useGuides(fits, measure, points.at(-1)?.value ?? 0);
 
   const scale = measure === 'percentile' ? 'percentile' : 'percent';

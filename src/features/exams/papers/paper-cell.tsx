@@ -37,11 +37,7 @@ export const PaperCell = memo(function PaperCell({
         minutes,
       )
     : t('exams.papers.unseen');
-  const notes = [
-    first && first.maxScore !== USUAL_MAX && `/${number(first.maxScore)}`,
-    attempts.length > 1 && `×${attempts.length}`,
-    minutes,
-  ];
+  const notes = [attempts.length > 1 && `×${attempts.length}`, minutes].filter(Boolean).join(' ');
 
   return (
     <Touchable
@@ -51,10 +47,13 @@ export const PaperCell = memo(function PaperCell({
     >
       <Text variant="label" tone={first ? 'ink' : 'muted'} centred>
         {first ? number(first.score) : '+'}
+        {first && first.maxScore !== USUAL_MAX && (
+          <Text style={styles.notes}>{`/${number(first.maxScore)}`}</Text>
+        )}
       </Text>
-      {notes.some(Boolean) && (
-        <Text tone="muted" centred style={styles.notes}>
-          {notes.filter(Boolean).join(' ')}
+      {notes !== '' && (
+        <Text centred style={styles.notes}>
+          {notes}
         </Text>
       )}
     </Touchable>
@@ -71,5 +70,5 @@ const useStyles = themedStyles((colours) => ({
   },
   sat: { backgroundColor: colours.accentSoft, borderColor: colours.accentSoft },
   unseen: { borderStyle: 'dashed', borderColor: colours.line },
-  notes: { fontSize: 11, lineHeight: 14 },
+  notes: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
 }));

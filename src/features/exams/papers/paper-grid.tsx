@@ -31,7 +31,7 @@ export function PaperGrid(): ReactElement | null {
   const latest = latestPaperYear(useToday());
   const [yearsBack, setYearsBack] = useState(0);
   const [entering, setEntering] = useState<ScoreStart | null>(null);
-  const [schools, toggle] = useFirstFew([...new Set([...targets.map(schoolKey), ...papers.keys()])], 5);
+  const [schools, toggle] = useFirstFew([...new Set([...papers.keys(), ...targets.map(schoolKey)])], 5);
 
   if (schools.length === 0) return null;
   const first = Math.max(FIRST_YEAR, latest - yearsBack - COLUMNS + 1);
@@ -65,7 +65,8 @@ export function PaperGrid(): ReactElement | null {
             <Column key={key} gap="xs">
               <Row spread>
                 <SchoolName name={shortName} colour={colour} />
-                <Text variant="caption" tone="muted">
+                <Text variant="caption" tone="muted" style={{ flexShrink: 0 }}>
+                  {' '}
                   {unseen > 0 ? t('exams.papers.unseenCount', { total: unseen }) : t('exams.papers.allSeen')}
                 </Text>
               </Row>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { inSequence } from '@/domain/data/change';
@@ -25,7 +25,14 @@ import { Column, Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 
 import { ProfileChips } from '../track-settings';
-import { examsLike, readEntry, type ScoreStart, type ScoreValues, startingValues } from './score-values';
+import {
+  examsLike,
+  readEntry,
+  type ScoreStart,
+  type ScoreValues,
+  startingValues,
+  usualMax,
+} from './score-values';
 import { SubjectFields } from './subject-fields';
 
 export function useKindOptions(): Option<ExamKind>[] {
@@ -113,7 +120,14 @@ export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElemen
   }));
   const form = useForm({ defaultValues });
   const { control } = form;
-  const kind = useWatch({ control, name: 'kind' });
+  const [kind, schoolId] = useWatch({ control, name: ['kind', 'schoolId'] });
+
+  // Until something is typed, the maximum follows the kind of exam and its school.
+  const expectedMax = usualMax(data, { kind, schoolId: (kind === 'past' && schoolId) || undefined });
+  useEffect(() => {
+    if (exam || form.getFieldState('maxScore').isDirty || form.getValues('score') !== '') return;
+    form.resetField('maxScore', { defaultValue: expectedMax });
+  }, [exam, expectedMax, form]);
 
   const save = (values: ScoreValues): Problem | null => {
     const answered = form.getFieldState('profile').isDirty ? [changeSettings(values.profile)] : [];

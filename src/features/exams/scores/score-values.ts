@@ -43,6 +43,10 @@ export function examsLike(data: Data, { kind, schoolId }: ScoreStart): ExamRecor
     .reverse();
 }
 
+export function usualMax(data: Data, start: ScoreStart): string {
+  return String(examsLike(data, start)[0]?.maxScore ?? USUAL_MAX);
+}
+
 const typed = (value: number | null | undefined): string => String(value ?? '');
 
 export function startingValues(
@@ -66,7 +70,7 @@ export function startingValues(
     schoolId: exam?.schoolId ?? start.schoolId ?? lastPaper?.schoolId ?? null,
     year: typed(exam?.year ?? start.year ?? latestPaperYear(today)),
     score: typed(exam?.score),
-    maxScore: typed(exam?.maxScore ?? earlier[0]?.maxScore ?? USUAL_MAX),
+    maxScore: exam ? typed(exam.maxScore) : usualMax(data, start),
     percentile: typed(exam?.percentile),
     minutes: typed(exam?.minutes),
     name: exam?.name ?? '',
