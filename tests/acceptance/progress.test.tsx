@@ -64,6 +64,15 @@ test('a refused series keeps what was typed, and adds once it is put right', asy
   expect(row('영어').getByText('0 of 60')).toBeOnTheScreen();
 });
 
+test('a range typed as one title can be added as a series', async () => {
+  await openProgress({ subjects: [ENGLISH] });
+  await press('Add items to 영어');
+  await type('New item', 'Day 1 to Day 60');
+  await press('Make one item for each number');
+  await press('Add 60 items');
+  expect(countRows(currentData().progressNodes)).toBe(60);
+});
+
 test('deleting a subject states what goes with it, and offers to archive it', async () => {
   await openProgress({
     subjects: [ENGLISH, MATHS],

@@ -7,7 +7,7 @@ import { countRows } from '../data/table';
 import { isProblem, type Problem } from '../problem';
 import { addOutline, matchOutline, type OutlineItem, outlineRows } from './add-nodes';
 import { readOutline } from './read-outline';
-import { readSeries } from './read-series';
+import { rangeIn, readSeries } from './read-series';
 
 /** Titles in reading order, with a `>` for each level. */
 function shape(outline: OutlineItem[] | Problem): string[] {
@@ -116,4 +116,14 @@ describe('a numbered series', () => {
   ])('from %s to %s is refused', (first, last, code, field) => {
     expect(readSeries(first, last)).toMatchObject({ code, field });
   });
+});
+
+test.each([
+  ['Day 1 to Day 60', { first: 'Day 1', last: 'Day 60' }],
+  ['Day 1 ~ 60', { first: 'Day 1', last: '60' }],
+  ['1강부터 30강까지', { first: '1강', last: '30강' }],
+  ['to 부정사 2', null],
+  ['Day 9~2', null],
+])('the range in the title %s', (title, range) => {
+  expect(rangeIn(title)).toEqual(range);
 });

@@ -1,4 +1,5 @@
-import { Problem } from '../problem';
+import { LIMITS } from '../limits';
+import { isProblem, Problem } from '../problem';
 import { cleanText } from '../text';
 import type { OutlineItem } from './add-nodes';
 import { MAX_AT_ONCE } from './schema';
@@ -31,4 +32,12 @@ export function readSeries(first: string, last: string): OutlineItem[] | Problem
     const number = String(Number(start) + index).padStart(start.length, '0');
     return { title: parts.map((part, at) => (at === place ? number : part)).join(''), children: [] };
   });
+}
+
+const RANGE = /^(.*\d.*?)(?:\s+to\s+|\s*(?:[~～〜]|부터)\s*)(.*\d.*?)(?:\s*까지)?$/i;
+
+/** The two ends of a title that may mean a series: `Day 1 to Day 60`, `1강~30강`, `1강부터 30강까지`. */
+export function rangeIn(title: string): { first: string; last: string } | null {
+  const [, first, last] = (title.length <= LIMITS.title && RANGE.exec(cleanText(title))) || [];
+  return first && last && !isProblem(readSeries(first, last)) ? { first, last } : null;
 }

@@ -15,28 +15,35 @@ import { space, themedStyles } from '@/ui/theme';
 
 import { OpenSheetContext } from './open-sheet';
 
+function OverallFigures(): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const nodes = useData((data) => data.progressNodes);
+  const tally = overallTally(nodes, useData(activeSubjects));
+  const percent = percentOf(tally);
+  return (
+    <Row gap="lg" style={styles.figures}>
+      <Column gap="none" grow>
+        <Text variant="label" tone="muted">
+          {t('progress.overall')}
+        </Text>
+        <Highlight>{t('progress.percent', { percent })}</Highlight>
+        <Text variant="caption" tone="muted">
+          {t('progress.overallCount', { done: tally.done, total: tally.total })}
+        </Text>
+      </Column>
+      <Ring label={t('progress.overall')} percent={percent} />
+    </Row>
+  );
+}
+
 export function Overview({ withInsightsLink }: { withInsightsLink: boolean }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
-  const nodes = useData((data) => data.progressNodes);
-  const tally = overallTally(nodes, useData(activeSubjects));
-  const percent = percentOf(tally);
-
   return (
     <Card gap="none" style={styles.card}>
-      <Row gap="lg" style={styles.figures}>
-        <Column gap="none" grow>
-          <Text variant="label" tone="muted">
-            {t('progress.overall')}
-          </Text>
-          <Highlight>{t('progress.percent', { percent })}</Highlight>
-          <Text variant="caption" tone="muted">
-            {t('progress.overallCount', { done: tally.done, total: tally.total })}
-          </Text>
-        </Column>
-        <Ring label={t('progress.overall')} percent={percent} />
-      </Row>
+      <OverallFigures />
       {withInsightsLink && (
         <>
           <Rule />

@@ -93,6 +93,7 @@ export const progress = {
     newItem: 'New item',
     singleHint: 'Press Enter to add it and type the next',
     justAdded: 'Added: {{titles}}',
+    asSeries: 'Make one item for each number',
     first: 'First item',
     last: 'Last item',
     firstExample: 'Day 1',

@@ -90,6 +90,7 @@ export const progress: Translation<typeof en.progress> = {
     newItem: '새 항목',
     singleHint: '엔터를 누르면 추가되고 이어서 입력할 수 있어요',
     justAdded: '추가한 항목: {{titles}}',
+    asSeries: '번호마다 항목 하나씩 만들기',
     first: '첫 항목',
     last: '마지막 항목',
     firstExample: 'Day 1',

@@ -11,8 +11,10 @@ import {
   type FocusLevel,
   focusOf,
 } from '@/domain/focus/focus';
+import { addTask } from '@/domain/tasks/add-task';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { commitOrTell } from '@/store/commit';
 import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 import { Button } from '@/ui/button';
@@ -23,7 +25,7 @@ import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 
-import { useTodayTasks } from '../use-today-tasks';
+import { useIsPlanned } from '../use-is-planned';
 import { TooLittle } from './too-little';
 
 const LEVELS = ['subjects', 'topics'] as const;
@@ -61,9 +63,9 @@ function AreaRow({
   area: FocusArea;
 }): ReactElement {
   const t = useT();
-  const tasks = useTodayTasks();
+  const date = useToday();
   const title = t('progress.focus.taskTitle', { name });
-  const planned = tasks.unfinished.some((task) => task.title === title);
+  const planned = useIsPlanned(date, (task) => task.title === title);
   return (
     <Column gap="none">
       <Row>
@@ -79,7 +81,7 @@ function AreaRow({
           aria-label={t(planned ? 'progress.focus.planned' : 'progress.focus.makeTask', { name })}
           disabled={planned}
           // Not tied to the node: finishing a review must not tick a whole topic.
-          onPress={() => tasks.add({ title, subArea: name })}
+          onPress={() => commitOrTell(addTask({ date, title, subArea: name }), t('progress.node.taskMade'))}
         />
       </Row>
       <ShareBar label={t('progress.focus.hours')} percent={timePercent} colour={subject.colour} />

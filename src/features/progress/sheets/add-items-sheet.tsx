@@ -4,12 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { isProblem, type Problem } from '@/domain/problem';
 import { addNode, addOutline, matchOutline, outlineRows } from '@/domain/progress/add-nodes';
 import { readOutline } from '@/domain/progress/read-outline';
-import { readSeries } from '@/domain/progress/read-series';
+import { rangeIn, readSeries } from '@/domain/progress/read-series';
 import { nodesAt, type Place } from '@/domain/progress/tree';
 import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
 import { commit } from '@/store/commit';
 import { useData } from '@/store/use-data';
+import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Row } from '@/ui/layout';
@@ -32,7 +33,7 @@ export function AddItemsSheet({ place, onClose }: { place: Place; onClose: () =>
   const [countAtFirst] = useState(nodesAt(nodes, place).length);
   const form = useForm({ defaultValues: { title: '', first: '', last: '', outline: '' } });
   const { control } = form;
-  const [first, last, text] = useWatch({ control, name: ['first', 'last', 'outline'] });
+  const [typed, first, last, text] = useWatch({ control, name: ['title', 'first', 'last', 'outline'] });
 
   const outline = useMemo(() => {
     const read = mode === 'series' ? readSeries(first, last) : readOutline(text, levelsAbove);
@@ -41,6 +42,7 @@ export function AddItemsSheet({ place, onClose }: { place: Place; onClose: () =>
   const rows = isProblem(outline) ? [] : outlineRows(outline);
   const count = rows.filter(({ item }) => item.existingId === undefined).length;
   const latest = nodesAt(nodes, place).slice(countAtFirst).slice(-LATEST_SHOWN);
+  const range = mode === 'single' ? rangeIn(typed) : null;
 
   const addTyped = (): Problem | null => {
     const title = form.getValues('title');
@@ -84,6 +86,16 @@ export function AddItemsSheet({ place, onClose }: { place: Place; onClose: () =>
           // The web build does not know submitBehavior.
           blurOnSubmit={false}
           enterKeyHint="next"
+        />
+      )}
+      {range && (
+        <Button
+          small
+          label={t('progress.add.asSeries')}
+          onPress={() => {
+            form.reset({ ...range, title: '', outline: text }, { keepDefaultValues: true });
+            setMode('series');
+          }}
         />
       )}
       {mode === 'series' && (

@@ -16,15 +16,17 @@ import { nodeTally } from '@/domain/progress/roll-up';
 import { MAX_PASS, type ProgressNode } from '@/domain/progress/schema';
 import { startNextPass } from '@/domain/progress/ticks';
 import { descendantsOf, inside, isLeaf, nodesAt } from '@/domain/progress/tree';
+import { addTaskFromLeaf } from '@/domain/tasks/syllabus';
 import { useT } from '@/i18n';
 import { commitOrTell } from '@/store/commit';
+import { useToday } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
 import { Confirm } from '@/ui/confirm';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-import { useTodayTasks } from '../use-today-tasks';
+import { useIsPlanned } from '../use-is-planned';
 import { AddItemsSheet } from './add-items-sheet';
 import { MenuRow } from './menu-row';
 import { MoveSheet } from './move-sheet';
@@ -58,21 +60,17 @@ export function NodeMenu({ node, onClose }: Props): ReactElement {
   const t = useT();
   const nodes = useData((data) => data.progressNodes);
   const names = usePlaceNames(node);
-  const tasks = useTodayTasks();
+  const today = useToday();
+  const planned = useIsPlanned(today, ({ nodeId }) => nodeId === node.id);
   const [step, setStep] = useState<'add' | 'rename' | 'reorder' | 'move' | 'delete' | null>(null);
 
   const leaf = isLeaf(nodes, node);
   const siblings = nodesAt(nodes, node);
-  const planned = tasks.unfinished.some(({ nodeId }) => nodeId === node.id);
   const pass = node.pass + 1;
   const act = (change: Change, notice: string): void => {
     if (commitOrTell(change, notice)) onClose();
   };
   const remove = (): void => act(deleteNode(node.id), t('common.deleted'));
-  const makeTask = (): void => {
-    const [subjectName, topicTitle] = names;
-    if (tasks.add({ title: node.title, subArea: topicTitle ?? subjectName, nodeId: node.id })) onClose();
-  };
 
   return (
     <Sheet title={node.title} onClose={onClose}>
@@ -86,7 +84,7 @@ export function NodeMenu({ node, onClose }: Props): ReactElement {
               icon={CalendarPlus}
               label={t(planned ? 'progress.node.alreadyTask' : 'progress.node.makeTask')}
               disabled={planned}
-              onPress={makeTask}
+              onPress={() => act(addTaskFromLeaf(node.id, today), t('progress.node.taskMade'))}
             />
           )}
           {names.length < LIMITS.treeDepth && (

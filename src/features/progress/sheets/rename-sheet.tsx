@@ -18,7 +18,7 @@ export function RenameSheet({ node, onClose }: { node: ProgressNode; onClose: ()
       onSave={(fields) => commit(editNode(node.id, fields), t('common.saved'))}
       onClose={onClose}
     >
-      <FormText autoFocus control={form.control} name="title" label={t('progress.node.name')} />
+      <FormText autoFocus savesOnEnter control={form.control} name="title" label={t('progress.node.name')} />
     </FormSheet>
   );
 }

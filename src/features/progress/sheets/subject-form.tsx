@@ -29,7 +29,13 @@ export function SubjectForm({ subject, onClose }: { subject?: Subject; onClose: 
       }
       onClose={onClose}
     >
-      <FormText autoFocus={!subject} control={form.control} name="name" label={t('common.subjectName')} />
+      <FormText
+        savesOnEnter
+        autoFocus={!subject}
+        control={form.control}
+        name="name"
+        label={t('common.subjectName')}
+      />
       <FormControl control={form.control} name="colour" label={t('common.colour')}>
         {(colour, onChange) => <ColourPicker value={colour} onChange={onChange} own={subject?.colour} />}
       </FormControl>

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { editNode } from '@/domain/progress/arrange';
 import type { Tally } from '@/domain/progress/roll-up';
@@ -24,6 +25,11 @@ const ROOMY_WINDOW = 600;
 
 function stateOf({ done, total }: Tally): boolean | 'mixed' {
   return done > 0 && (done === total || 'mixed');
+}
+
+/** A tick recounts its whole subject, but most parents come out as they were. */
+function isSameRow({ tally, ...row }: Props, { tally: nextTally, ...nextRow }: Props): boolean {
+  return shallow(row, nextRow) && shallow(tally, nextTally);
 }
 
 export const NodeRow = memo(function NodeRow({
@@ -90,7 +96,7 @@ export const NodeRow = memo(function NodeRow({
       )}
     </View>
   );
-});
+}, isSameRow);
 
 const useStyles = themedStyles((colours) => ({
   row: {
