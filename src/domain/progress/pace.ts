@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween } from '../day';
 import { percentOf, type WeightedLeaf } from './roll-up';
 
-export const PACE_DAYS = 28;
+const PACE_DAYS = 28;
 export const PACE_MIN_TICK_DAYS = 3;
 const PACE_MIN_SPAN = 7;
 const HORIZON_DAYS = 730;

@@ -2,7 +2,7 @@ import type { Language } from '../settings/schema';
 
 export type Wording = Readonly<Record<Language, string>>;
 
-export interface TemplateTopic {
+interface TemplateTopic {
   readonly title: Wording;
   readonly types: readonly Wording[];
 }
