@@ -27,6 +27,17 @@ export function attachedSaveFile(): SaveFile | null {
   return file;
 }
 
+/** Gives way to the next change, which must not wait for it. The log holds everything, so nothing is lost. */
+function checkpointWhileIdle(target: SaveFile, turn: number): void {
+  const pace = paced(undefined, BACKGROUND_SLICE_MS);
+  target
+    .checkpoint(undefined, async (share) => {
+      await pace(share);
+      if (turn !== latestSave) throw new Error('The checkpoint gave way to a change');
+    })
+    .catch(() => undefined);
+}
+
 /** Never rejects: a failure raises the flag and is tried again by itself. */
 export async function save(data: Data): Promise<void> {
   const target = file;
@@ -45,11 +56,5 @@ export async function save(data: Data): Promise<void> {
 
   useSaveFailed.setState(failed, true);
   if (failed) followUp = setTimeout(() => void save(data), RETRY_MS);
-  else if (target.wantsCheckpoint) {
-    // The log already holds everything, so a checkpoint that fails loses nothing.
-    followUp = setTimeout(
-      () => target.checkpoint(undefined, paced(undefined, BACKGROUND_SLICE_MS)).catch(console.warn),
-      IDLE_MS,
-    );
-  }
+  else if (target.wantsCheckpoint) followUp = setTimeout(() => checkpointWhileIdle(target, turn), IDLE_MS);
 }

@@ -73,7 +73,7 @@ test('a second tab waits, and takes over with all that the first one saved', asy
   await addTask(page, '첫 탭');
   const second = await context.newPage();
   await second.goto('/today');
-  await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
+  await expect(second.getByRole('heading', { name: 'Already open in another tab' })).toBeVisible();
   await expect(second.getByRole('textbox')).toHaveCount(0);
 
   await addTask(page, '기다리는 동안');

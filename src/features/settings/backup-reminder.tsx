@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { countRecords } from '@/domain/backup/capacity';
 import { daysToRemindOf } from '@/domain/backup/reminder';
 import { useT } from '@/i18n';
 import { ExportButton } from '@/parts/backup/export-button';
 import { snoozeBackupReminder, useBackupNotes } from '@/store/backup-notes';
 import { useIsSample } from '@/store/planner';
 import { useMinute } from '@/store/use-clock';
+import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -14,7 +16,8 @@ export function BackupReminder(): ReactElement | null {
   const t = useT();
   const isSample = useIsSample();
   const days = daysToRemindOf(useBackupNotes(), useMinute());
-  if (days === null || isSample) return null;
+  const hasRecords = useData((data) => days !== null && countRecords(data) > 0);
+  if (!hasRecords || isSample) return null;
 
   return (
     <Card gap="sm">

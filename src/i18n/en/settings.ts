@@ -57,6 +57,7 @@ export const settings = {
     examRecords: 'Scores',
     targetSchools: 'Target schools',
     checklistItems: 'Checklist items',
+    other: 'Routines and others',
     all: 'All records',
   },
   copies: {
@@ -99,7 +100,7 @@ export const settings = {
   },
   blocked: {
     otherTab: {
-      title: 'Open in another tab',
+      title: 'Already open in another tab',
       message:
         'The planner runs in one tab at a time, so that none overwrites another. Close the other tab and this one takes over.',
     },

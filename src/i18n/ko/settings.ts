@@ -57,6 +57,7 @@ export const settings: Translation<typeof en.settings> = {
     examRecords: '성적',
     targetSchools: '목표 대학',
     checklistItems: '체크리스트',
+    other: '루틴 등 기타',
     all: '전체',
   },
   copies: {

@@ -11,6 +11,7 @@ import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
 import { pickTextFile } from '@/platform/files';
 import { noteBackup } from '@/store/backup-notes';
+import { dismissNotice } from '@/store/notice';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Column } from '@/ui/layout';
@@ -58,6 +59,7 @@ export function ImportButton({ current, replace }: Props): ReactElement {
     // Outside the job, since not every browser says when its file dialog was cancelled.
     const picking = pickTextFile();
     if ((await picking.catch(() => true)) === null) return;
+    dismissNotice();
     setResult(null);
     job.run(async (pace) => {
       const file = await picking;

@@ -18,14 +18,19 @@ import { JobProgress } from './job-progress';
 import { useJob } from './use-job';
 import { useMomentText } from './use-moment-text';
 
+function countOthers(data: Data): number {
+  return CORE_TABLES.reduce((rest, name) => rest - countRows(data[name]), countRecords(data));
+}
+
 function Counts({ current, incoming }: { current: Data; incoming: Data }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const formats = useFormats();
   const lines = [
     ...CORE_TABLES.map((name) => [name, (data: Data) => countRows(data[name])] as const),
+    ['other', countOthers] as const,
     ['all', countRecords] as const,
-  ];
+  ].filter(([name, count]) => name !== 'other' || count(current) + count(incoming) > 0);
 
   return (
     <Column gap="none" role="table" aria-label={t('settings.import.counts')}>
