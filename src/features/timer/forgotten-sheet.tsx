@@ -10,12 +10,12 @@ import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { commitOrTell } from '@/store/commit';
 import { ChipGroup, type Option } from '@/ui/chips';
-import { FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { useStopAndSave } from './actions';
+import { TimeField } from './time-field';
 
 const SUGGESTED_MINUTES = [60, 120, 180, 240];
 
@@ -89,13 +89,7 @@ export default function ForgottenSheet({ timer, nextSubjectId, onClose }: Props)
               form.clearErrors();
             }}
           />
-          <FormText
-            control={form.control}
-            name={`ends.${index}`}
-            label={t('timer.forgotten.stoppedAt')}
-            placeholder="HH:MM"
-            inputMode="numeric"
-          />
+          <TimeField control={form.control} name={`ends.${index}`} label={t('timer.forgotten.stoppedAt')} />
         </Column>
       ))}
     </FormSheet>

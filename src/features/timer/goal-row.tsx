@@ -25,8 +25,14 @@ function GoalSheet({ goal, onClose }: { goal: number; onClose: () => void }): Re
       onClose={onClose}
     >
       <Row gap="md">
-        <FormNumber grow control={form.control} name="hours" label={t('timer.settings.hours')} />
-        <FormNumber grow control={form.control} name="minutes" label={t('timer.settings.minutes')} />
+        <FormNumber grow savesOnEnter control={form.control} name="hours" label={t('timer.settings.hours')} />
+        <FormNumber
+          grow
+          savesOnEnter
+          control={form.control}
+          name="minutes"
+          label={t('timer.settings.minutes')}
+        />
       </Row>
       <Text variant="caption" tone="muted">
         {t('timer.settings.goalHint')}

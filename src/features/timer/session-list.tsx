@@ -18,6 +18,9 @@ import { Text } from '@/ui/text';
 import { SessionSheet } from './session-sheet';
 import { useStudied } from './use-studied';
 
+// A note can run to pages: its row shows the start of the first line.
+const BEYOND_PREVIEW = /^(.{60}|.*(?=[\r\n]))[^]+/u;
+
 function SessionRow({ part, onPress }: { part: Studied; onPress: () => void }): ReactElement | null {
   const formats = useFormats();
   const { subjectId, nodeId, note } = part.session;
@@ -28,7 +31,7 @@ function SessionRow({ part, onPress }: { part: Studied; onPress: () => void }): 
     <ListRow
       leading={<Swatch colour={subject.colour} />}
       title={topic ? `${subject.name} · ${topic.title}` : subject.name}
-      detail={[timesOf(part).join('–'), note].filter(Boolean).join(' · ')}
+      detail={[timesOf(part).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')].filter(Boolean).join(' · ')}
       trailing={<Text variant="label">{formats.duration(minutesIn([part]))}</Text>}
       onPress={onPress}
     />

@@ -22,6 +22,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { onSubject, useFillNotice } from './actions';
+import { TimeField } from './time-field';
 
 interface Values extends TypedTimes {
   subjectId: string | null;
@@ -107,16 +108,7 @@ export function SessionSheet({ day, session, onClose }: Props): ReactElement {
       <Column gap="xs">
         <Row gap="md">
           {(['start', 'end'] as const).map((name) => (
-            <FormText
-              key={name}
-              grow
-              selectTextOnFocus
-              control={control}
-              name={name}
-              label={t(`timer.sessions.${name}`)}
-              placeholder="HH:MM"
-              inputMode="numeric"
-            />
+            <TimeField key={name} grow control={control} name={name} label={t(`timer.sessions.${name}`)} />
           ))}
         </Row>
         <SpanPreview control={control} />

@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -57,7 +57,7 @@ export function TimerBar(): ReactElement | null {
         icon={running ? Pause : Play}
         onPress={() => commitOrTell(running ? pauseTimer : resumeTimer)}
       />
-      <IconButton label={t('timer.stop')} icon={Square} onPress={() => stop()} />
+      <IconButton label={t('timer.stop')} icon={CircleStop} onPress={() => stop()} />
       {running && keepAwake && <KeepAwake />}
       {question}
     </Row>

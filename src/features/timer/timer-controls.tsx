@@ -1,7 +1,7 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 
 import { isRunning, pauseTimer, resumeTimer, timerOf } from '@/domain/time/timer';
@@ -29,7 +29,7 @@ export function TimerControls({ onStart, onStop, onPaint }: Props): ReactElement
   return (
     <Row wrap>
       {timer ? (
-        <Button icon={Square} label={t('timer.stop')} onPress={onStop} />
+        <Button icon={CircleStop} label={t('timer.stop')} onPress={onStop} />
       ) : (
         <Button icon={Highlighter} label={t('timer.grid.paintCells')} onPress={onPaint} />
       )}

@@ -13,6 +13,7 @@ export const timer = {
   goalMet: 'Goal met',
   previousDay: 'Previous day',
   nextDay: 'Next day',
+  timeExample: 'e.g. 1430',
   clock: {
     idle: 'Time is saved in whole 10-minute blocks',
     toFirstBlock: '{{minutes}} min to the first block',
@@ -44,7 +45,7 @@ export const timer = {
     summary: 'Time grid: {{filled}} of 144 cells filled',
     openHint: 'Opens the grid for painting',
     paintCells: 'Paint cells',
-    howTo: 'Tap a cell, or drag sideways and on across rows. Swipe up or down to scroll.',
+    howTo: 'Tap a cell or drag sideways. Carry on down to take several rows.',
     cells: 'Cells',
     tool: 'Tool',
     paint: 'Paint',

@@ -16,6 +16,7 @@ export const timer: Translation<typeof en.timer> = {
   goalMet: '목표 달성',
   previousDay: '전날',
   nextDay: '다음 날',
+  timeExample: '예: 1430',
   clock: {
     idle: '10분을 채울 때마다 한 칸씩 기록돼요',
     toFirstBlock: '첫 칸까지 {{minutes}}분',
@@ -44,7 +45,7 @@ export const timer: Translation<typeof en.timer> = {
     summary: '타임테이블: 144칸 중 {{filled}}칸 채움',
     openHint: '칸을 칠하는 화면을 열어요',
     paintCells: '칸 칠하기',
-    howTo: '칸을 누르거나 옆으로 끌어서 칠해요. 끌다가 내리면 여러 줄도 칠할 수 있어요.',
+    howTo: '누르거나 옆으로 끌어 칠해요. 끌다가 내리면 여러 줄이 칠해져요.',
     cells: '칸',
     tool: '도구',
     paint: '칠하기',

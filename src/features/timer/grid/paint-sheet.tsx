@@ -24,6 +24,7 @@ import { TOUCH_TARGET, useColours } from '@/ui/theme';
 
 import { onSubject, useFillNotice } from '../actions';
 import { useStudied } from '../use-studied';
+import { EarnedMarks } from './earned-marks';
 import { StudiedMarks } from './marks';
 import { PaintSurface } from './paint-surface';
 import { MinuteScale, Paper } from './paper';
@@ -123,6 +124,7 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
           <Column onLayout={measure}>
             <Paper {...hours} rowHeight={TOUCH_TARGET}>
               <StudiedMarks studied={studied} gridStart={gridStart} />
+              <EarnedMarks gridStart={gridStart} />
               <PaintSurface
                 gridStart={gridStart}
                 studied={studied}

@@ -149,7 +149,7 @@ const useStyles = themedStyles((colours) => ({
   },
   small: { fontSize: 12, lineHeight: 16 },
   figure: { backgroundColor: colours.surface },
-  name: { paddingVertical: space.xs },
+  name: { fontSize: 11, paddingVertical: space.xs },
   tick: { position: 'absolute', left: 0, right: 0 },
   tickLabel: { position: 'absolute', top: -8 },
   gridline: { height: 1, marginLeft: 22, backgroundColor: colours.line },

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { type Cell, spansOf } from '@/domain/time/cells';
+import { freeCells } from '@/domain/time/sessions';
+import { currentSubject, earnedBlocks, earnedCells, isRunning, timerOf } from '@/domain/time/timer';
+import { useData } from '@/store/use-data';
+
+import { useTicking } from '../use-ticking';
+import { Mark } from './marks';
+
+/** The cells that Stop would fill. */
+export function EarnedMarks({ gridStart }: { gridStart: Cell }): ReactElement[] | null {
+  const timer = useData(timerOf);
+  const subject = useData(currentSubject);
+  const sessions = useData((data) => data.studySessions);
+  const blocks = useTicking(isRunning(timer), (nowMs) => (timer ? earnedBlocks(timer, nowMs) : 0));
+  if (!timer || !subject) return null;
+  return spansOf(freeCells(sessions, earnedCells(timer, blocks))).map((span) => (
+    <Mark key={span.first} pending span={span} gridStart={gridStart} colour={subject.colour} />
+  ));
+}
