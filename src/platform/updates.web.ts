@@ -18,8 +18,6 @@ async function startServiceWorker(): Promise<void> {
   const { Workbox } = await import('workbox-window');
   const worker = new Workbox(`${BASE_PATH}/sw.js`);
   worker.addEventListener('waiting', () => {
-    // The old version's files go when the new one takes over, so no tab can stay behind.
-    worker.addEventListener('controlling', () => location.reload());
     useWaitingUpdate.setState({ wouldLoseTyping, apply: () => worker.messageSkipWaiting() }, true);
   });
   await worker.register();
@@ -31,7 +29,14 @@ async function startServiceWorker(): Promise<void> {
 }
 
 export const keepOfflineCopy: typeof native.keepOfflineCopy = () => {
-  if (!__DEV__) setTimeout(() => startServiceWorker().catch(console.warn), START_DELAY_MS);
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+
+  // The old version's files go when a new one takes over, so no tab can stay behind.
+  const isFirstVisit = navigator.serviceWorker.controller === null;
+  navigator.serviceWorker.addEventListener('controllerchange', () => {
+    if (!isFirstVisit || useWaitingUpdate.getState()) location.reload();
+  });
+  setTimeout(() => startServiceWorker().catch(console.warn), START_DELAY_MS);
 };
 
 export const useUpdate: typeof native.useUpdate = () => useWaitingUpdate();
