@@ -101,6 +101,7 @@ export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
         <FormNumber
           grow
           control={control}
+          savesOnEnter
           name="sdScore"
           label={t('exams.references.sd')}
           hint={t(sdEstimated ? 'exams.references.isEstimate' : 'exams.references.sdOptional')}

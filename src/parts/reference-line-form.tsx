@@ -63,6 +63,7 @@ export function LineForm({ schoolKey, onClose }: Props): ReactElement {
       )}
       <FormNumber
         control={control}
+        savesOnEnter
         name="percentile"
         label={t('exams.form.percentile')}
         hint={t('exams.form.percentileHint')}

@@ -22,7 +22,7 @@ test('one percentile gives a humanities student the published lines, with their 
   await press('Humanities', 'radio');
   await press('Save');
   expect(screen.getAllByText('Near the line')).toHaveLength(3);
-  shows(/line 92.6 \(Kim Young academy, 2018–2022\)/);
+  shows(/Line 92.6 \(Kim Young academy, 2018–2022\)/);
   shows('56.3–64.1');
   shows(/No school is Safe yet/);
   expect(allRows(currentData().examRecords)).toMatchObject([{ score: 72.5 }]);

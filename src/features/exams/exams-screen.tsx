@@ -2,12 +2,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { type ScrollViewInstance, View } from 'react-native';
 
-import { countRows } from '@/domain/data/table';
+import { countRows, type Table } from '@/domain/data/table';
+import { papersBySchool } from '@/domain/exams/papers';
 import { mocksInOrder } from '@/domain/exams/records';
-import type { ExamKind } from '@/domain/exams/schema';
+import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
+import type { Fit } from '@/domain/fit/fit';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
@@ -45,14 +47,36 @@ function Actions({ kind, onSaved }: { kind: ExamKind; onSaved: (kind: ExamKind) 
   );
 }
 
+interface ScoresProps {
+  kind: ExamKind;
+  records: Table<ExamRecord>;
+  fits: readonly Fit[];
+}
+
+const Scores = memo(function Scores({ kind, records, fits }: ScoresProps): ReactElement {
+  return (
+    <Column gap="xl">
+      {kind === 'mock' ? (
+        <MockGraph mocks={mocksInOrder(records)} fits={fits} />
+      ) : (
+        <PaperBars schools={papersBySchool(records)} fits={fits} />
+      )}
+      {kind === 'past' && <PaperGrid papers={papersBySchool(records)} />}
+      <ScoreList kind={kind} records={records} />
+    </Column>
+  );
+});
+
 export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactElement {
   const t = useT();
-  const fits = useFits();
   const kinds = useKindOptions();
-  const hasScores = useData((data) => countRows(data.examRecords) > 0);
-  const hasMocks = useData((data) => mocksInOrder(data.examRecords).length > 0);
+  // A tap is painted first, and the panel and graphs follow it.
+  const fits = useDeferredValue(useFits());
+  const records = useDeferredValue(useData((data) => data.examRecords));
+  const hasScores = countRows(records) > 0;
   const [chosenKind, setKind] = useState<ExamKind>();
-  const kind = chosenKind ?? (hasScores && !hasMocks ? 'past' : 'mock');
+  const kind = chosenKind ?? (hasScores && mocksInOrder(records).length === 0 ? 'past' : 'mock');
+  const drawnKind = useDeferredValue<ExamKind | null>(kind, null);
   const blank = !hasScores && fits.length === 0;
 
   const scroller = useRef<ScrollViewInstance>(null);
@@ -69,15 +93,13 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
   );
 
   const scores = (
-    <>
+    <Column gap="xl">
       <Column>
         <Segmented label={t('exams.view')} options={kinds} value={kind} onChange={setKind} />
-        {kind === 'mock' ? <MockGraph fits={fits} /> : <PaperBars fits={fits} />}
+        {drawnKind && <Scores kind={drawnKind} records={records} fits={fits} />}
       </Column>
-      {kind === 'past' && <PaperGrid />}
-      <ScoreList kind={kind} />
       {pasteButton}
-    </>
+    </Column>
   );
 
   return (

@@ -23,7 +23,7 @@ export const fit = {
   noneSafeByLine: 'No school is Safe yet: that label takes its mean and SD.',
   noSchools: 'Needs a target school with its figures, or a mock percentile and a line to hold it against.',
   chooseTargets: 'Choose target schools',
-  notTargeted: 'Not in your list',
+  notTargeted: 'not\u00a0added',
   addAsTarget: 'Add to my targets',
   targetAdded: 'Added to your targets',
   addLine: 'Add my academy’s line',
@@ -55,13 +55,18 @@ export const fit = {
     papers: 'its own papers say {{label}}',
     percentile: 'your percentile says {{label}}',
   },
+  thin: {
+    mocks_one: 'Thin evidence, from {{count}} mock',
+    mocks_other: 'Thin evidence, from {{count}} mocks',
+    papers_one: 'Thin evidence, from {{count}} paper',
+    papers_other: 'Thin evidence, from {{count}} papers',
+  },
   caveats: {
-    thin: 'Thin evidence: under 3 results',
     estimatedSd: 'The SD is an estimate',
     staleScores: 'Old evidence: no new result for {{days}} days',
     oldScore: 'Includes a result that is {{days}} days old',
     oldFigures: 'Old figures, from {{year}}',
-    oldLine: 'Old line ({{year}})',
+    oldLine: 'An old line, up to {{year}}',
     skippedYear: 'Uses {{year}}, since {{skipped}} has no usable SD',
   },
   needs: {
@@ -96,7 +101,7 @@ export const fit = {
     'The percentile in that academy’s English mocks that 70% of admitted students reached ({{track}}, {{stream}}). Source:',
   otherScale: 'Δz is on the scale of everyone who sat the mock, so it does not compare with z.',
   bands: {
-    title: 'Your percentile, {{percentile}}, against groups of schools',
+    title: 'Percentile {{percentile}} against school groups',
     under: 'Under',
     within: 'Within',
     over: 'Over',
@@ -132,7 +137,7 @@ export const references = {
   lineOf: 'Percentile line for {{name}}',
   lineHint:
     'The mock percentile that your academy says admitted students reach. It takes the place of a published line.',
-  lineFrom: 'line {{percentile}} ({{source}})',
+  lineFrom: 'Line {{percentile}} ({{source}})',
   replacesLine: 'This replaces your line of {{percentile}}.',
   source: 'Academy and year',
   publisher: '{{academy}}, {{firstYear}}–{{lastYear}}',

@@ -26,7 +26,7 @@ export const fit: Translation<typeof en.fit> = {
   noneSafeByLine: '아직 안정권인 학교가 없어요. 안정권인지는 합격자 평균과 표준편차가 있어야 알 수 있어요.',
   noSchools: '목표 대학과 기준 점수, 또는 모의고사 백분위와 비교할 합격선이 필요해요.',
   chooseTargets: '목표 대학 고르기',
-  notTargeted: '목표에 없는 학교',
+  notTargeted: '목표\u00a0외',
   addAsTarget: '목표 대학에 추가',
   targetAdded: '목표 대학에 추가했어요',
   addLine: '학원 합격선 추가',
@@ -54,8 +54,11 @@ export const fit: Translation<typeof en.fit> = {
     papers: '이 학교 기출로는 {{label}}',
     percentile: '백분위로는 {{label}}',
   },
+  thin: {
+    mocks_other: '모의고사 {{count}}회뿐이라 근거가 적어요',
+    papers_other: '기출 {{count}}개뿐이라 근거가 적어요',
+  },
   caveats: {
-    thin: '성적이 3회 미만이라 근거가 적어요',
     estimatedSd: '표준편차가 추정값이에요',
     staleScores: '{{days}}일째 새 성적이 없어요',
     oldScore: '{{days}}일 전 성적이 들어 있어요',

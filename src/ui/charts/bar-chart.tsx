@@ -52,6 +52,8 @@ export function BarChart({
 
   const slot = (width - LEFT) / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.56);
+  // Wide enough to show on both sides of a value that stands on it.
+  const levelWidth = Math.min(slot, barWidth + 18);
   const centreOf = (index: number): number => LEFT + slot * (index + 0.5) - RING / 2;
   const drawn = bars.flatMap((bar, index) =>
     bar.value === null ? [] : [{ ...bar, value: bar.value, x: centreOf(index) }],
@@ -89,10 +91,7 @@ export function BarChart({
                 />
                 {level !== null && (
                   <View
-                    style={[
-                      styles.level,
-                      { left: x - barWidth / 2 - 5, width: barWidth + 10, top: y(level) - 2 },
-                    ]}
+                    style={[styles.level, { left: x - levelWidth / 2, width: levelWidth, top: y(level) - 2 }]}
                   />
                 )}
                 {text !== undefined && (

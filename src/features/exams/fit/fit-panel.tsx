@@ -45,6 +45,10 @@ function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | null {
   );
 }
 
+function targetsFirst({ headline, target }: Fit): number {
+  return headline ? Number(!target) : 2;
+}
+
 function AddLine(): ReactElement {
   const t = useT();
   const [adding, setAdding] = useState(false);
@@ -59,7 +63,7 @@ function AddLine(): ReactElement {
 export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] }): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
-  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 5);
+  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 3, targetsFirst);
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
   const open =
@@ -89,7 +93,7 @@ export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] 
           />
         </Card>
       )}
-      <PublishedBands />
+      <PublishedBands startOpen={!fits.some(({ headline }) => headline?.scale === SCORE_SCALE)} />
       <Row wrap spread gap="none">
         <AddLine />
         {fits.some(({ headline }) => headline) && (

@@ -29,20 +29,27 @@ export const FitRow = memo(function FitRow({
   const words = useFitWords();
   const { name, colour } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
   const { headline, target, readings } = fit;
-  const others = readings.flatMap((reading) =>
-    isComputed(reading) && reading !== headline ? [reading] : [],
-  );
+  const [dissent] = fit.dissent;
   // The mock reading is the one to ask for, unless a line is all that the school has.
   const awaited = readings[target || fit.references.length > 0 ? 0 : 2];
   // Once figures are in, what keeps them from counting is said even under another headline.
   const needs = !isComputed(awaited) && (!headline || fit.references.length > 0) ? awaited.needs : [];
-  const next = headline && words.next(headline);
+  const gist = headline && words.gist(headline);
+  // A published line's years are in the gist already.
+  const warning = dotted(
+    dissent && words.dissenting(dissent),
+    headline && words.caveats(headline, 'oldLine'),
+  );
 
   return (
     <Column gap="none" style={styles.row}>
       <Touchable onPress={() => onOpen(fit)} style={styles.summary}>
         <Row spread>
-          <SchoolName name={name} colour={colour} department={target?.department} />
+          <SchoolName
+            name={name}
+            colour={colour}
+            department={target ? target.department : t('exams.fit.notTargeted')}
+          />
           <FitBadge label={headline?.label} />
         </Row>
         {headline && (
@@ -56,21 +63,14 @@ export const FitRow = memo(function FitRow({
               </Column>
             </Row>
             <Column gap="none">
-              {next && <Text variant="label">{next}</Text>}
-              <Text variant="caption" tone="muted">
-                {dotted(!target && t('exams.fit.notTargeted'), words.basis(headline))}
-              </Text>
-              {others.map((reading) => {
-                const disagrees = fit.dissent.includes(reading);
-                return (
-                  <Text key={reading.kind} variant="caption" tone={disagrees ? 'caution' : 'muted'}>
-                    {words.brief(reading, disagrees)}
-                  </Text>
-                );
-              })}
-              {headline.caveats.length > 0 && (
+              {gist && (
+                <Text variant="caption" tone="muted">
+                  {gist}
+                </Text>
+              )}
+              {warning !== '' && (
                 <Text variant="caption" tone="caution">
-                  {words.caveats(headline)}
+                  {warning}
                 </Text>
               )}
             </Column>

@@ -12,9 +12,10 @@ interface FitWords {
   basis(reading: ComputedReading): string;
   /** What it takes to reach the next label. */
   next(reading: ComputedReading): string | null;
-  /** A reading that stands under the headline. */
-  brief(reading: ComputedReading, disagrees: boolean): string;
-  caveats(reading: ComputedReading): string;
+  /** The one line under a school's headline. */
+  gist(reading: ComputedReading): string | null;
+  dissenting(reading: ComputedReading): string;
+  caveats(reading: ComputedReading, except?: Caveat['what']): string;
   disagreement(fit: Fit): string;
   need(need: Need): string;
   subject(id: string): string;
@@ -27,14 +28,38 @@ export function useFitWords(): FitWords {
   const subjects = useData((data) => data.subjects);
   const subject = (id: string): string => rowById(subjects, id)?.name ?? id;
   const labelOf = ({ label }: ComputedReading): string => t(`exams.fit.labels.${label}`);
-  const caveat = ({ what, ...figures }: Caveat): string =>
-    t(`exams.fit.caveats.${what}`, { replace: figures });
+  const next = (reading: ComputedReading): string | null => {
+    const band = reading.scale.labels[bandOf(reading) + 1];
+    if (!band) return null;
+    const label = t(`exams.fit.labels.${band}`);
+    if (reading.kind === 'percentile') {
+      const percentile = reading.percentileForNext;
+      return percentile === null
+        ? null
+        : t(`exams.fit.percentileTo.${band === 'above' ? band : 'near'}`, { percentile });
+    }
+    return reading.pointsToNext === null
+      ? null
+      : t('exams.fit.pointsTo', { count: reading.pointsToNext, label });
+  };
 
   return {
     subject,
-    caveats: (reading) => dotted(...reading.caveats.map(caveat)),
-    brief: (reading, disagrees) =>
-      `${t(`exams.fit.${disagrees ? 'dissenting' : 'readings'}.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
+    next,
+    gist: (reading) => (reading.kind === 'percentile' ? references.line(reading.line) : next(reading)),
+    dissenting: (reading) =>
+      `${t(`exams.fit.dissenting.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
+
+    caveats: ({ caveats, kind, count }, except) =>
+      dotted(
+        ...caveats
+          .filter(({ what }) => what !== except)
+          .map(({ what, ...figures }) =>
+            what === 'thin'
+              ? t(`exams.fit.thin.${kind === 'papers' ? kind : 'mocks'}`, { count })
+              : t(`exams.fit.caveats.${what}`, { replace: figures }),
+          ),
+      ),
 
     basis: (reading) => {
       const { count } = reading;
@@ -47,24 +72,9 @@ export function useFitWords(): FitWords {
       }
       const { maxScore, year } = reading.reference;
       return dotted(
-        t('exams.fit.basis.mocks', { count, score: number(reading.score), max: number(maxScore) }),
+        t('exams.fit.basis.mocks', { count, score: number(reading.score, 1), max: number(maxScore) }),
         t('exams.fit.basis.figures', { year }),
       );
-    },
-
-    next: (reading) => {
-      const next = reading.scale.labels[bandOf(reading) + 1];
-      if (!next) return null;
-      const label = t(`exams.fit.labels.${next}`);
-      if (reading.kind === 'percentile') {
-        const percentile = reading.percentileForNext;
-        return percentile === null
-          ? null
-          : t(`exams.fit.percentileTo.${next === 'above' ? next : 'near'}`, { percentile });
-      }
-      return reading.pointsToNext === null
-        ? null
-        : t('exams.fit.pointsTo', { count: reading.pointsToNext, label });
     },
 
     disagreement: ({ headline, dissent }) =>

@@ -8,14 +8,15 @@ import { useLanguage, useT } from '@/i18n';
 import { useReferenceWords } from '@/parts/reference-words';
 import { useData } from '@/store/use-data';
 import { useStudentProfile } from '@/store/use-fits';
+import { Disclosure } from '@/ui/disclosure';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
-import { Heading, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
 
 import { StudentProfile } from '../track-settings';
 
 /** The published ranges for groups of schools, once the student has a percentile to hold against them. */
-export function PublishedBands(): ReactElement | null {
+export function PublishedBands({ startOpen }: { startOpen: boolean }): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const words = useReferenceWords();
@@ -41,20 +42,21 @@ export function PublishedBands(): ReactElement | null {
     );
   }
   return (
-    <Card gap="sm">
-      <Heading level={3}>{t('exams.fit.bands.title', { percentile })}</Heading>
-      {own.map((band) => (
-        <Row key={band.name.en} spread>
-          <Column grow>
-            <Text variant="caption">{band.name[language]}</Text>
-          </Column>
-          <Text variant="label">{[...new Set([band.from, band.to])].join('–')}</Text>
-          <Badge label={t(`exams.fit.bands.${placeInBand(percentile, band)}`)} />
-        </Row>
-      ))}
-      <Text variant="caption" tone="muted">
-        {t('exams.fit.bands.source', { publisher: words.publisher(source) })}
-      </Text>
-    </Card>
+    <Disclosure label={t('exams.fit.bands.title', { percentile })} startOpen={startOpen}>
+      <Card gap="sm">
+        {own.map((band) => (
+          <Row key={band.name.en} spread>
+            <Column grow>
+              <Text variant="caption">{band.name[language]}</Text>
+            </Column>
+            <Text variant="label">{[...new Set([band.from, band.to])].join('–')}</Text>
+            <Badge label={t(`exams.fit.bands.${placeInBand(percentile, band)}`)} />
+          </Row>
+        ))}
+        <Text variant="caption" tone="muted">
+          {t('exams.fit.bands.source', { publisher: words.publisher(source) })}
+        </Text>
+      </Card>
+    </Disclosure>
   );
 }

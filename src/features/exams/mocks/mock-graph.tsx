@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { mocksInOrder } from '@/domain/exams/records';
+import type { ExamRecord } from '@/domain/exams/schema';
 import { clearestPeriod, type Measure, measured, type Period, PERIODS } from '@/domain/exams/trend';
 import type { Fit } from '@/domain/fit/fit';
 import { allSubjects } from '@/domain/subjects/subjects';
@@ -14,9 +14,15 @@ import { Segmented } from '@/ui/segmented';
 
 import { MockTrend } from './mock-trend';
 
-export function MockGraph({ fits }: { fits: readonly Fit[] }): ReactElement {
+export function MockGraph({
+  mocks,
+  fits,
+}: {
+  mocks: readonly ExamRecord[];
+  fits: readonly Fit[];
+}): ReactElement {
   const t = useT();
-  const mocks = useData((data) => mocksInOrder(data.examRecords));
+
   const subjects = useData(allSubjects);
   const [chosenPeriod, setPeriod] = useState<Period>();
   const [chosenMeasure, setMeasure] = useState('total');
@@ -37,6 +43,9 @@ export function MockGraph({ fits }: { fits: readonly Fit[] }): ReactElement {
   }, [mocks, subjects, t]);
   const shown = measures.find(({ value }) => value === chosenMeasure) ?? measures[0];
 
+  const drawnMeasure = useDeferredValue(shown?.measure);
+  const drawnPeriod = useDeferredValue(period);
+
   if (!shown)
     return <EmptyState icon={ChartLine} title={t('exams.mocks.none')} hint={t('exams.mocks.noneHint')} />;
   return (
@@ -50,7 +59,7 @@ export function MockGraph({ fits }: { fits: readonly Fit[] }): ReactElement {
           onChange={setMeasure}
         />
       )}
-      <MockTrend mocks={mocks} fits={fits} measure={shown.measure} period={period} />
+      <MockTrend mocks={mocks} fits={fits} measure={drawnMeasure ?? shown.measure} period={drawnPeriod} />
       <Segmented
         label={t('exams.mocks.period')}
         options={PERIODS.map((value) => ({ value, label: t(`exams.mocks.periods.${value}`) }))}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
 import { addDays, type Day, monthOf } from '@/domain/day';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** One measure over one length of period, a page at a time. */
-export function MockTrend({ mocks, fits, measure, period }: Props): ReactElement {
+export const MockTrend = memo(function MockTrend({ mocks, fits, measure, period }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const subject = useData((data) =>
@@ -98,4 +98,4 @@ export function MockTrend({ mocks, fits, measure, period }: Props): ReactElement
       )}
     </Column>
   );
-}
+});

@@ -2,14 +2,13 @@ import { range, sort } from 'd3-array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 
-import { type Attempts, papersBySchool } from '@/domain/exams/papers';
+import type { Attempts } from '@/domain/exams/papers';
 import { percentOf, totalOf } from '@/domain/exams/records';
 import type { Fit } from '@/domain/fit/fit';
 import type { Reference } from '@/domain/fit/references';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { dotted } from '@/parts/reference-words';
-import { useData } from '@/store/use-data';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { type Bar, BarChart } from '@/ui/charts/bar-chart';
 import { EmptyState } from '@/ui/empty-state';
@@ -56,9 +55,15 @@ function lastSat(papers: Attempts): number {
 }
 
 /** A bar graph for each school, the one last worked on first. */
-export function PaperBars({ fits }: { fits: readonly Fit[] }): ReactElement {
+export function PaperBars({
+  schools,
+  fits,
+}: {
+  schools: ReadonlyMap<string, Attempts>;
+  fits: readonly Fit[];
+}): ReactElement {
   const t = useT();
-  const schools = useData((data) => papersBySchool(data.examRecords));
+
   const [shown, toggle] = useFirstFew(
     sort(schools, ([, papers]) => -lastSat(papers)),
     2,

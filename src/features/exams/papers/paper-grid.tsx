@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 
-import { latestPaperYear, papersBySchool } from '@/domain/exams/papers';
+import { type Attempts, latestPaperYear } from '@/domain/exams/papers';
 import { FIRST_YEAR } from '@/domain/fit/schema';
 import { schoolKey } from '@/domain/schools/identity';
 import { allTargets } from '@/domain/targets/list';
@@ -23,10 +23,9 @@ import { PaperCell } from './paper-cell';
 const COLUMNS = 5;
 
 /** 회독표: each target and each school with a paper, by 학년도. */
-export function PaperGrid(): ReactElement | null {
+export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> }): ReactElement | null {
   const t = useT();
   const identify = useSchoolIdentity();
-  const papers = useData((data) => papersBySchool(data.examRecords));
   const targets = useData(allTargets);
   const latest = latestPaperYear(useToday());
   const [yearsBack, setYearsBack] = useState(0);

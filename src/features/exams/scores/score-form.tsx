@@ -82,6 +82,7 @@ function PercentileFields({ control }: { control: Control<ScoreValues> }): React
     <>
       <FormNumber
         control={control}
+        savesOnEnter
         name="percentile"
         label={t('exams.form.percentile')}
         hint={t('exams.form.percentileHint')}
@@ -155,7 +156,7 @@ export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElemen
       {kind === 'past' && <PaperFields control={control} exam={exam} />}
       <Column gap="none">
         <Row>
-          <FormNumber grow control={control} name="score" label={t('exams.form.score')} />
+          <FormNumber grow control={control} savesOnEnter name="score" label={t('exams.form.score')} />
           <FormNumber grow control={control} name="maxScore" label={t('exams.form.max')} />
         </Row>
         <Disclosure label={t('exams.form.bySubject')} startOpen={start.bySubject ?? bySubject}>

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import type { Table } from '@/domain/data/table';
 import { attemptsAt, isPaper } from '@/domain/exams/papers';
 import { examsInOrder } from '@/domain/exams/records';
 import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { dotted } from '@/parts/reference-words';
-import { useData } from '@/store/use-data';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
 import { Rule, RuledList, Section } from '@/ui/layout';
@@ -20,13 +20,17 @@ import { ScoreForm } from './score-form';
 
 const LATEST = 4;
 
-function ScoreRow({ exam, onEdit }: { exam: ExamRecord; onEdit: (exam: ExamRecord) => void }): ReactElement {
+interface RowProps {
+  exam: ExamRecord;
+  records: Table<ExamRecord>;
+  onEdit: (exam: ExamRecord) => void;
+}
+
+function ScoreRow({ exam, records, onEdit }: RowProps): ReactElement {
   const t = useT();
   const formats = useFormats();
   const identify = useSchoolIdentity();
-  const attempt = useData((data) =>
-    isPaper(exam) ? attemptsAt(data.examRecords, exam.schoolId, exam.year).indexOf(exam) + 1 : 0,
-  );
+  const attempt = isPaper(exam) ? attemptsAt(records, exam.schoolId, exam.year).indexOf(exam) + 1 : 0;
   const school = isPaper(exam) ? identify(exam.schoolId) : null;
   const date = formats.fullDay(exam.date);
   const title = school ? dotted(`${school.shortName} ${exam.year}`, exam.name) : exam.name;
@@ -55,9 +59,9 @@ function ScoreRow({ exam, onEdit }: { exam: ExamRecord; onEdit: (exam: ExamRecor
 }
 
 /** The latest scores of one kind, with all of them a tap away. A row opens its form. */
-export function ScoreList({ kind }: { kind: ExamKind }): ReactElement {
+export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<ExamRecord> }): ReactElement {
   const t = useT();
-  const inOrder = useData((data) => examsInOrder(data.examRecords));
+  const inOrder = examsInOrder(records);
   const exams = useMemo(() => inOrder.filter((exam) => exam.kind === kind).reverse(), [inOrder, kind]);
   const [showingAll, setShowingAll] = useState(false);
   const [editing, setEditing] = useState<ExamRecord | null>(null);
@@ -84,7 +88,7 @@ export function ScoreList({ kind }: { kind: ExamKind }): ReactElement {
         >
           <RuledList>
             {exams.slice(0, LATEST).map((exam) => (
-              <ScoreRow key={exam.id} exam={exam} onEdit={setEditing} />
+              <ScoreRow key={exam.id} exam={exam} records={records} onEdit={setEditing} />
             ))}
           </RuledList>
         </Section>
@@ -94,7 +98,7 @@ export function ScoreList({ kind }: { kind: ExamKind }): ReactElement {
           <FlashList
             data={exams}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ScoreRow exam={item} onEdit={setEditing} />}
+            renderItem={({ item }) => <ScoreRow exam={item} records={records} onEdit={setEditing} />}
             ItemSeparatorComponent={Rule}
           />
           {form}
