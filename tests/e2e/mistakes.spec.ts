@@ -1,6 +1,21 @@
+import type { Locator, Page } from '@playwright/test';
+
 import { mistake, mistakes, NOTEBOOK } from '../support/mistakes';
 import { button, expect, openApp, test } from './support/app';
 import { countTaps } from './support/taps';
+
+/** A row is not in the page until the list has been scrolled near it. */
+async function scrollTo(page: Page, row: Locator) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+    expect(await row.count()).toBe(1);
+  }).toPass({ intervals: [0] });
+  await row.scrollIntoViewIfNeeded();
+}
 
 test('one more mistake from the same source takes at most four taps', async ({ page }) => {
   const last = mistake('last', { source: '문법 1000제 Q7', nodeId: 'tense' });
@@ -21,16 +36,21 @@ test('a large notebook draws few rows, scrolls on, and is searched by 초성', a
   await openApp(page, '/mistakes', { rows: { ...NOTEBOOK, mistakes: [...mistakes(2000), oldest] } });
   await expect(page.getByText('2,001 mistakes')).toBeVisible();
 
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(page.getByText('Workbook Q130', { exact: true })).toBeAttached({ timeout: 150 });
-  }).toPass({ intervals: [0] });
+  await scrollTo(page, page.getByText('Workbook Q130', { exact: true }));
   expect(await page.getByText(/^Workbook Q/).count()).toBeLessThan(60);
 
   await page.getByRole('textbox', { name: 'Search mistakes' }).fill('ㅎㅇㄷ');
   await expect(page.getByText('한양대 기출')).toBeInViewport();
   await expect(page.getByText('1 mistake', { exact: true })).toBeVisible();
+});
+
+test('the list keeps its place behind another screen', async ({ page }) => {
+  await openApp(page, '/mistakes', { rows: { ...NOTEBOOK, mistakes: mistakes(90) } });
+  const row = page.getByText('Workbook Q40', { exact: true });
+  await scrollTo(page, row);
+  await button(page, 'Help').tap();
+  await button(page, 'Back').tap();
+  await expect(row).toBeInViewport();
 });
 
 test('a tapped card brings its mistakes into view', async ({ page }) => {

@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { NOW } from '../support/data';
@@ -41,6 +42,32 @@ test('forty questions with ten wrong take at most 30 taps', async ({ page }) => 
 
   await button(page, 'Undo').tap();
   await expect(page.getByText('No mistakes logged yet')).toBeVisible();
+});
+
+test('an unreadable penalty is shown beside its field, even from behind the closed options', async ({
+  page,
+}) => {
+  await openApp(page, '/exams/review', { rows });
+  await radio(page, 'Mock').tap();
+  await button(page, 'Points, penalty and date').tap();
+  await page.getByRole('textbox', { name: 'Penalty per wrong answer' }).fill('half');
+  await button(page, 'Points, penalty and date').tap();
+  await button(page, 'Next').tap();
+  await expect(page.getByRole('alert')).toHaveText('Enter a number, such as 72.5');
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('marking and giving reasons work by keyboard, and axe finds nothing', async ({ page }) => {
+  const violations = async () => (await new AxeBuilder({ page }).analyze()).violations;
+  await openApp(page, '/mistakes', { rows });
+  await pickPaper(page);
+  await question(page, 1).press('Space');
+  expect(await violations()).toEqual([]);
+  await button(page, 'Next').press('Enter');
+  await radio(page, '단어 모름').press('Space');
+  expect(await violations()).toEqual([]);
+  await button(page, 'Save').press('Enter');
+  await expect(page.getByText('Score and 1 mistake saved')).toBeVisible();
 });
 
 for (const way of ['the arrow', 'the browser'] as const) {

@@ -41,10 +41,9 @@ export function filterTest(nodes: Data['progressNodes'], filter: Filter): Test {
     (!nodeIds || nodeIds.has(mistake.nodeId));
 }
 
-/** Looks in the source, the note, the reason and the type. Each reason and type is matched once, not per mistake. */
-export function searchTest({ mistakeReasons, progressNodes }: Names, query: string): Test {
-  if (query.trim() === '') return () => true;
-  const matches = searchMatcher(query);
+// Each reason and type is matched once, not once for each of its mistakes.
+function wordTest({ mistakeReasons, progressNodes }: Names, word: string): Test {
+  const matches = searchMatcher(word);
   const reasonIds = new Set(allRows(mistakeReasons).flatMap(({ id, label }) => (matches(label) ? [id] : [])));
   const nodeIds = new Set<string | null>(
     allRows(progressNodes).flatMap(({ id, title }) => (matches(title) ? [id] : [])),
@@ -54,6 +53,12 @@ export function searchTest({ mistakeReasons, progressNodes }: Names, query: stri
     matches(note) ||
     (reasonIds.size > 0 && reasonIds.has(reasonId)) ||
     (nodeIds.size > 0 && nodeIds.has(nodeId));
+}
+
+/** Each word must be somewhere in the source, the note, the reason or the type, in any order. */
+export function searchTest(names: Names, query: string): Test {
+  const tests = (query.match(/\S+/g) ?? []).map((word) => wordTest(names, word));
+  return (mistake) => tests.every((test) => test(mistake));
 }
 
 /** A subject, reason or type can be deleted while the list is filtered by it. */

@@ -48,6 +48,8 @@ test.each([
   ['AS IF', ['note']],
   ['ㅅㄱㅂㅈ', ['reason']],
   ['관계사', ['type']],
+  ['12 한양대 단어', ['source']],
+  ['한양대 시간', []],
   ['.*', []],
 ])('searching %j finds %j', (query, ids) => {
   const data = notebook([

@@ -30,6 +30,7 @@ export function CapSheet({ onClose }: { onClose: () => void }): ReactElement {
     >
       <FormNumber
         control={form.control}
+        savesOnEnter
         name="dailyReviewCap"
         inputMode="numeric"
         label={t('mistakes.resolve.capField')}

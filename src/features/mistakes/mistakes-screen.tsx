@@ -1,5 +1,4 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -46,9 +45,9 @@ export default function MistakesScreen(): ReactElement {
         />
       }
       footer={
-        <Row>
+        <Row wrap>
           <Button label={t('review.title')} onPress={() => navigation.navigate('paperReview')} />
-          <Button grow kind="primary" icon={Plus} label={t('mistakes.add')} onPress={() => setSheet('add')} />
+          <Button grow kind="primary" label={t('mistakes.add')} onPress={() => setSheet('add')} />
         </Row>
       }
     >

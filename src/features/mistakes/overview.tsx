@@ -69,7 +69,7 @@ export const Overview = memo(function Overview({ subjectId, reasonId, onShow }: 
         )}
         <ResolvePrompt />
       </Section>
-      {summary.total > 0 && <TypeBars summary={summary} onPress={show} />}
+      {summary.total > 0 && <TypeBars summary={summary} period={periodName(period)} onPress={show} />}
     </Column>
   );
 });

@@ -64,7 +64,13 @@ export function ReasonSheet({
       onClose={onClose}
     >
       {refusal && <Callout status="bad" text={problemText(refusal)} />}
-      <FormText control={control} name="label" label={t('mistakes.reasons.label')} readOnly={Boolean(into)} />
+      <FormText
+        control={control}
+        savesOnEnter
+        name="label"
+        label={t('mistakes.reasons.label')}
+        readOnly={Boolean(into)}
+      />
       {others.length > 0 && (
         // After a refused delete it opens by itself, since merging is the way to be rid of a reason in use.
         <Disclosure key={refusal?.code} label={t('mistakes.reasons.mergeInto')} startOpen={refusal !== null}>

@@ -55,13 +55,13 @@ export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElemen
               <Text variant="label" style={styles.label}>
                 {label}
               </Text>
-              <Row gap="xs" style={styles.count}>
+              <Row wrap gap="xs" style={styles.count}>
                 {rank === 1 ? (
                   <Highlight variant="title">{formats.number(count)}</Highlight>
                 ) : (
                   <Text variant="title">{formats.number(count)}</Text>
                 )}
-                <Text variant="caption" tone="muted">
+                <Text variant="caption" tone="muted" style={styles.unit}>
                   {t('mistakes.top.times', { count })}
                 </Text>
               </Row>
@@ -85,5 +85,6 @@ const useStyles = themedStyles((colours) => ({
   },
   selected: { borderColor: colours.ink },
   label: { flexGrow: 1, paddingBottom: space.xs },
-  count: { alignItems: 'baseline' },
+  count: { alignItems: 'flex-end' },
+  unit: { paddingBottom: space.xs },
 }));

@@ -21,11 +21,13 @@ const LEVELS = ['part', 'type'] as const;
 
 interface Props {
   summary: Summary;
+  /** The name of the period that the summary covers. */
+  period: string;
   onPress: (filter: Pick<Filter, 'nodeId' | 'nodeAlone'>) => void;
 }
 
 /** The bars lie flat, so that each has room for its name and count. */
-export function TypeBars({ summary, onPress }: Props): ReactElement | null {
+export function TypeBars({ summary, period, onPress }: Props): ReactElement | null {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
@@ -49,7 +51,7 @@ export function TypeBars({ summary, onPress }: Props): ReactElement | null {
     );
   }
   return (
-    <Section title={t('mistakes.bars.title')}>
+    <Section title={t('mistakes.bars.title')} caption={t('mistakes.bars.axis', { period })}>
       <Card gap="sm">
         <Segmented
           label={t('mistakes.bars.groupBy')}
@@ -86,17 +88,15 @@ export function TypeBars({ summary, onPress }: Props): ReactElement | null {
             );
           })}
         </Column>
-        <Row spread wrap>
+        {untyped > 0 && (
           <Text variant="caption" tone="muted">
-            {untyped > 0 && t('mistakes.bars.untyped', { total: untyped })}
+            {t('mistakes.bars.untyped', { total: untyped })}
           </Text>
-          <Text variant="caption" tone="muted">
-            {t('mistakes.bars.axis')}
-          </Text>
-        </Row>
+        )}
         {bars.length > BARS_AT_FIRST && (
           <Button
             small
+            kind="quiet"
             label={t(bars.length > shown ? 'mistakes.bars.more' : 'mistakes.bars.fewer')}
             onPress={() => setShown(bars.length > shown ? shown + BARS_PER_TAP : BARS_AT_FIRST)}
           />

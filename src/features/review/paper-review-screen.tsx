@@ -18,7 +18,7 @@ import { Heading, Text } from '@/ui/text';
 
 import { MarksStep } from './marks-step';
 import { PaperStep } from './paper-step';
-import type { PaperValues } from './paper-values';
+import { OPTION_FIELDS, type PaperValues } from './paper-values';
 import { ReasonsStep } from './reasons-step';
 import { useLeaveGuard } from './use-leave-guard';
 import { type Review, useReview } from './use-review';
@@ -71,6 +71,10 @@ export default function PaperReviewScreen(): ReactElement {
     if (!problem) return goTo('marks');
     setPaperRefusals(paperRefusals + 1);
     form.setError(problem.field as keyof PaperValues, { message: problemText(problem) });
+    // Next would look dead if the error were out of view. The options need a frame to open.
+    const isLow = problem.field === 'questionCount' || OPTION_FIELDS.some((name) => name === problem.field);
+    if (isLow) requestAnimationFrame(() => scroller.current?.scrollToEnd());
+    else scroller.current?.scrollTo({ y: 0 });
   };
 
   const toReasons = (): void => {
@@ -86,7 +90,8 @@ export default function PaperReviewScreen(): ReactElement {
     setRefusal(problemText(problem));
   };
 
-  const next = { paper: toMarks, marks: questions.length > 0 ? toReasons : null, reasons: null }[step];
+  const isLast = step === 'reasons' || (step === 'marks' && questions.length === 0);
+  const goOn = step === 'paper' ? toMarks : toReasons;
   const given = questions.filter(({ reason }) => isChosen(reason)).length;
 
   return (
@@ -96,7 +101,17 @@ export default function PaperReviewScreen(): ReactElement {
       footer={
         <>
           {refusal !== null && <Callout status="bad" text={refusal} />}
-          <Button kind="primary" label={t(next ? 'review.next' : 'common.save')} onPress={next ?? save} />
+          {step === 'reasons' && (
+            // On a small phone the question's heading scrolls away while its reasons are in view.
+            <Text role="status" variant="label" centred>
+              {t('review.reasonsGiven', { question: current?.number, given, total: questions.length })}
+            </Text>
+          )}
+          <Button
+            kind="primary"
+            label={t(isLast ? 'common.save' : 'review.next')}
+            onPress={isLast ? save : goOn}
+          />
         </>
       }
     >
@@ -106,9 +121,7 @@ export default function PaperReviewScreen(): ReactElement {
           <Row spread wrap>
             <Heading>{t(`review.steps.${step}`)}</Heading>
             <Text variant="caption" tone="muted">
-              {step === 'reasons'
-                ? t('review.reasonsGiven', { given, total: questions.length })
-                : t('review.step', { step: STEPS.indexOf(step) + 1, steps: STEPS.length })}
+              {t('review.step', { step: STEPS.indexOf(step) + 1, steps: STEPS.length })}
             </Text>
           </Row>
           {step === 'paper' && (

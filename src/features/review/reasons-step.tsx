@@ -68,7 +68,7 @@ export function ReasonsStep({ questions, current, mixed, onOpen, onChange }: Pro
     <Column>
       <QuestionStrip questions={questions} current={current} onOpen={onOpen} />
       <Card>
-        <Text role="status" variant="heading">
+        <Text variant="heading">
           {t('review.markedQuestion', { question: number, mark: t(`review.marks.${current.mark}`) })}
         </Text>
         {mixed && (

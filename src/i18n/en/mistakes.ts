@@ -40,7 +40,7 @@ export const mistakes = {
     groupBy: 'Group by',
     part: 'By part',
     type: 'By type',
-    axis: 'Number of mistakes',
+    axis: 'Number of mistakes · {{period}}',
     bar: '{{label}} ({{within}}): {{mistakes}}',
     untyped: '{{total, number}} with no part or type',
     none: 'Give your mistakes a part or type to see where you are weakest.',

@@ -40,7 +40,7 @@ export const review = {
   questionMore: 'Note and points',
   typeOptional: 'Part or type (optional)',
   missed: 'Missed questions',
-  reasonsGiven: '{{given}} of {{total}} have a reason',
+  reasonsGiven: 'Now question {{question}} · {{given}} of {{total}} done',
   saved_one: 'Score and {{count}} mistake saved',
   saved_other: 'Score and {{count}} mistakes saved',
   savedScore: 'Score saved',

@@ -41,7 +41,7 @@ export const mistakes: Translation<typeof en.mistakes> = {
     groupBy: '묶는 기준',
     part: '파트별',
     type: '유형별',
-    axis: '오답 수',
+    axis: '{{period}} 오답 수',
     bar: '{{label}} ({{within}}): {{mistakes}}',
     untyped: '파트·유형 없는 오답 {{total, number}}개',
     none: '오답에 파트나 유형을 지정하면 어디가 약한지 보여 드려요.',

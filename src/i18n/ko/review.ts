@@ -43,7 +43,7 @@ export const review: Translation<typeof en.review> = {
   questionMore: '메모·배점',
   typeOptional: '파트·유형 (선택)',
   missed: '틀린 문항',
-  reasonsGiven: '{{total}}개 중 {{given}}개 완료',
+  reasonsGiven: '지금 {{question}}번 · {{total}}개 중 {{given}}개 완료',
   saved_other: '점수와 오답 {{count}}개를 저장했어요',
   savedScore: '점수를 저장했어요',
   discardTitle: '채점하던 내용을 버릴까요?',
