@@ -17,6 +17,8 @@ interface Props<Item> {
   onReorder: (items: Item[]) => void;
   /** Without it, rows cannot be swiped. */
   onDelete?: (item: Item) => void;
+  /** A list on a screen waits for sheets to close before it gains its gestures. One inside a sheet must not. */
+  inSheet?: boolean;
 }
 
 function useListActions<Item extends Identified>(props: Props<Item>): ListActions {
@@ -57,10 +59,10 @@ function useIds(items: readonly Identified[]): readonly string[] {
  * The gesture libraries are slow to start, so plain rows come first and gain their gestures when left alone.
  */
 export function SortableList<Item extends Identified>(props: Props<Item>): ReactElement {
-  const { items, nameOf, renderItem } = props;
+  const { items, nameOf, renderItem, inSheet = false } = props;
   const ids = useIds(items);
   const actions = useListActions(props);
-  const [GestureRows, listProps] = useGestureRows();
+  const [GestureRows, listProps] = useGestureRows(inSheet);
   const rows = new Map(items.map((item) => [item.id, { name: nameOf(item), content: renderItem(item) }]));
 
   return (

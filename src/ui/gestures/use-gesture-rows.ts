@@ -1,4 +1,12 @@
-import { type ComponentProps, type ComponentType, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ComponentProps,
+  type ComponentType,
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { HostInstance, View } from 'react-native';
 
 import { isTypingIn, rememberFocus } from '@/platform/focus';
@@ -18,10 +26,13 @@ interface Upgrade {
  * Gives the rows with gestures once they have loaded, and the props for the view around the list.
  * The change remounts every row, so it waits for a finger, an open sheet or typing, and puts the focus back.
  */
-export function useGestureRows(): [ComponentType<RowsProps> | undefined, ComponentProps<typeof View>] {
+export function useGestureRows(
+  inSheet: boolean,
+): [ComponentType<RowsProps> | undefined, ComponentProps<typeof View>] {
   const list = useRef<HostInstance>(null);
   const busyUntil = useRef(0);
-  const covered = useAnySheetOpen();
+  const phase = useRef<'plain' | 'changing' | 'changed'>('plain');
+  const covered = useAnySheetOpen() && !inSheet;
   const [upgrade, setUpgrade] = useState<Upgrade>();
 
   useEffect(() => {
@@ -29,8 +40,12 @@ export function useGestureRows(): [ComponentType<RowsProps> | undefined, Compone
     let wanted = true;
     const attempt = async (): Promise<void> => {
       const { GestureRows } = await import('./gesture-rows');
-      if (!wanted || performance.now() < busyUntil.current || isTypingIn(list.current)) return;
-      setUpgrade({ Rows: GestureRows, restoreFocus: rememberFocus(list.current) });
+      const busy = performance.now() < busyUntil.current || isTypingIn(list.current);
+      if (!wanted || busy || phase.current !== 'plain') return;
+      phase.current = 'changing';
+      const restoreFocus = rememberFocus(list.current);
+      // As a transition, so that the student's next tap goes first.
+      startTransition(() => setUpgrade({ Rows: GestureRows, restoreFocus }));
     };
     const attempts = setInterval(() => {
       // The plain rows keep working when the code cannot be fetched.
@@ -45,9 +60,19 @@ export function useGestureRows(): [ComponentType<RowsProps> | undefined, Compone
     };
   }, [upgrade, covered]);
 
-  useLayoutEffect(() => upgrade?.restoreFocus(), [upgrade]);
+  useLayoutEffect(() => {
+    if (!upgrade) return;
+    phase.current = 'changed';
+    upgrade.restoreFocus();
+  }, [upgrade]);
 
+  const callOff = (): void => {
+    if (phase.current !== 'changing') return;
+    phase.current = 'plain';
+    setUpgrade(undefined);
+  };
   const hold = (): void => {
+    callOff();
     busyUntil.current = Infinity;
   };
   const release = (): void => {
@@ -57,6 +82,8 @@ export function useGestureRows(): [ComponentType<RowsProps> | undefined, Compone
     upgrade?.Rows,
     {
       ref: list,
+      onFocus: callOff,
+      onBlur: callOff,
       // Phones send only touch events, and a mouse only pointer events.
       onTouchStart: hold,
       onTouchEnd: release,

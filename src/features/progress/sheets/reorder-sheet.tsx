@@ -30,6 +30,7 @@ export function ReorderSheet<Item extends Identified>({
       footer={<Button kind="primary" label={t('progress.done')} onPress={onClose} />}
     >
       <SortableList
+        inSheet
         items={items}
         nameOf={nameOf}
         renderItem={(item) => <Text>{nameOf(item)}</Text>}
