@@ -115,7 +115,7 @@ export function planPaste(
   let base: Data = { ...data, examRecords: new Map() };
 
   const rows = table.rows.map(({ number, cells }): PastedRow => {
-    const score = readRow(table.columns, cells, maximum);
+    const score = readRow(table, cells, maximum);
     if (isProblem(score)) return { number, status: 'unreadable', problem: score };
     const id = context.newId();
     const tried = addScore(id, score, catalogue)(base, context);

@@ -5,5 +5,6 @@ export type SheetProblem =
   | 'extraCells'
   | 'unclearDate'
   | 'unclearKind'
+  | 'unclearNumber'
   | 'noScore'
   | 'noMaximum';

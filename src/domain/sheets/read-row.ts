@@ -4,8 +4,10 @@ import { readNumber } from '../numbers';
 import { isProblem, Problem, type ProblemCode } from '../problem';
 import { type Column, type ScoreField, wordKey } from './columns';
 import { readSheetDate } from './read-date';
+import type { ScoreTable } from './read-table';
 
 const BLANK = /^(?:[-–—]*|#?n\/a|null|없음)$/i;
+const DOT_GROUPED = /[1-9]\d{0,2}\.\d{3}(?!\d)/;
 const YES = /^(?:yes|y|true|1|o|예|네|제외)$/i;
 const KINDS: Record<ExamKind, RegExp> = { past: /기출|past/, mock: /모의|모고|배치|mock/ };
 
@@ -47,19 +49,22 @@ class RowReader {
   problem: Problem | undefined;
 
   constructor(
-    private readonly columns: readonly Column[],
+    private readonly table: ScoreTable,
     private readonly cells: readonly string[],
   ) {}
 
   cell(field: ScoreField, subject?: string): Cell {
-    const index = this.columns.findIndex((column) => column.field === field && column.subject === subject);
+    const index = this.table.columns.findIndex(
+      (column) => column.field === field && column.subject === subject,
+    );
     const text = this.cells[index] ?? '';
-    return { column: this.columns[index], text: field !== 'name' && BLANK.test(text) ? '' : text };
+    return { column: this.table.columns[index], text: field !== 'name' && BLANK.test(text) ? '' : text };
   }
 
   number(cell: Cell, text = cell.text): number | null {
     const value = readNumber(text);
     if (Number.isNaN(value)) this.problem ??= refusal('notANumber', cell);
+    if (this.table.dotMayGroup && DOT_GROUPED.test(text)) this.problem ??= refusal('unclearNumber', cell);
     return value;
   }
 
@@ -94,12 +99,13 @@ function totalled(total: Points, parts: SubjectPoints[], givenMax: number | null
 }
 
 export function readRow(
-  columns: readonly Column[],
+  table: ScoreTable,
   cells: readonly string[],
   givenMax: number | null,
 ): ReadScore | Problem {
+  const { columns } = table;
   if (cells.slice(columns.length).some(Boolean)) return new Problem('extraCells');
-  const row = new RowReader(columns, cells);
+  const row = new RowReader(table, cells);
   const date = readSheetDate(row.cell('date').text);
   if (date === null) return refusal('unclearDate', row.cell('date'));
   const kind = kindOf(row);

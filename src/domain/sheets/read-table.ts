@@ -8,7 +8,8 @@ import { unguarded } from './guard';
 /** The bar is for Notion, which copies a table as Markdown. */
 const DELIMITERS = ['\t', ',', ';', '|'];
 const ROWS_ABOVE_HEADER = 30;
-const RULE_OR_EMPTY = /^:?-*:?$/;
+/** Empty, or one of Markdown's rules and fences. */
+const NO_CONTENT = /^(?::?-*:?|```\w*)$/;
 
 export interface SheetRow {
   /** As the spreadsheet numbers it, counted from the first row pasted. */
@@ -19,6 +20,8 @@ export interface SheetRow {
 export interface ScoreTable {
   readonly columns: readonly Column[];
   readonly rows: readonly SheetRow[];
+  /** Semicolons come from regions where a dot separates thousands. */
+  readonly dotMayGroup: boolean;
 }
 
 function split(text: string, delimiter: string): string[][] {
@@ -57,7 +60,7 @@ export function readTable(pasted: string, subjects: readonly string[]): ScoreTab
   for (const delimiter of DELIMITERS) {
     const filled = split(text, delimiter)
       .map((cells, index) => ({ number: index + 1, cells }))
-      .filter(({ cells }) => !cells.every((cell) => RULE_OR_EMPTY.test(cell)));
+      .filter(({ cells }) => !cells.every((cell) => NO_CONTENT.test(cell)));
     const columnsOf = ({ cells }: SheetRow): Column[] => cells.map((cell) => readColumn(cell, subjects));
     const header = filled.slice(0, ROWS_ABOVE_HEADER).find((row) => isHeader(columnsOf(row)));
     if (!header) continue;
@@ -66,7 +69,7 @@ export function readTable(pasted: string, subjects: readonly string[]): ScoreTab
     const rows = filled.filter(
       (row) => row.number > header.number && row.cells.join() !== header.cells.join(),
     );
-    return twinColumns(columns) ?? { columns, rows };
+    return twinColumns(columns) ?? { columns, rows, dotMayGroup: delimiter === ';' };
   }
   return new Problem('noHeaderRow');
 }

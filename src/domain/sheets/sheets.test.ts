@@ -65,6 +65,7 @@ describe('pasting scores', () => {
     ['a maximum in the cell', 'Date, Score\n5 Mar 2026, 72.5 / 100'],
     ['a maximum in the header', '날짜\t점수 (100점 만점)\n2026. 3. 5 오전 12:00:00\t72.5'],
     ['a date that lost its format', 'Date\tScore/100\n46086\t72.5'],
+    ['a fenced block', '```csv\nDate,Score,Max\n2026-03-05,72.5,100\n```'],
     ['decomposed Hangul', '날짜,점수,만점\n2026년 3월 5일,72.5,100'.normalize('NFD')],
     ['a quote that never closes', '날짜\t메모\t점수\t만점\n2026-03-05\t"실전\t72.5\t100'],
   ])('reads %s', (_name, text) => {
@@ -117,6 +118,12 @@ describe('pasting scores', () => {
     ['날짜,점수,만점', 'noScoreRows'],
   ])('refuses %j whole', (text, code) => {
     expect(refusalOf(EMPTY, pasteScores(paste(text))).code).toBe(code);
+  });
+
+  test('does not guess at a dot that may separate thousands', () => {
+    expect(plan('Date;Score;Max\n2026-03-05;1.200;1.500').rows).toMatchObject([
+      { problem: { code: 'unclearNumber', field: 'Score “1.200”' } },
+    ]);
   });
 
   test('skips as many equal rows as were already entered', () => {

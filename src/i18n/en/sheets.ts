@@ -64,6 +64,7 @@ export const sheetsProblems = {
   extraCells: 'It has more cells than the header row. Put quotes around a value that holds a comma',
   unclearDate: 'Write the date with its whole year first, such as 2026-03-05',
   unclearKind: 'Write “Mock” or “Past paper”',
+  unclearNumber: 'The dot could mark decimals or thousands. Write it as 1200 or 1.2',
   noScore: 'It has no score',
   noMaximum: 'It has no maximum. Enter one above, or add a “Maximum” column',
 };

@@ -63,6 +63,7 @@ export const sheetsProblems: Translation<typeof en.sheetsProblems> = {
   extraCells: '제목 행보다 칸이 많아요. 쉼표가 든 값은 큰따옴표로 감싸 주세요',
   unclearDate: '2026-03-05처럼 네 자리 연도부터 적어 주세요',
   unclearKind: '‘모의고사’나 ‘기출’로 적어 주세요',
+  unclearNumber: '점이 소수점인지 천 단위 구분인지 알 수 없어요. 1200이나 1.2처럼 적어 주세요',
   noScore: '점수가 없어요',
   noMaximum: '만점이 없어요. 위에 입력하거나 ‘만점’ 열을 추가해 주세요',
 };
