@@ -21,7 +21,7 @@ const headSchema = v.object({
 export type Head = v.InferOutput<typeof headSchema>;
 
 export const HEAD = 'head';
-export const chunkKey = (index: number): string => `rows/${index}`;
+const chunkKey = (index: number): string => `rows/${index}`;
 export const logKey = (index: number): string => `log/${index}`;
 
 /** Undefined for text that is missing or is not JSON. */

@@ -206,6 +206,27 @@ test('damaged data opens the recovery screen, which writes nothing until a choic
   expect(titles()).toEqual(['남은 것', '내 할 일']);
 });
 
+test('records from a newer version are left alone', async () => {
+  await renderApp(OWN);
+  await screen.unmount();
+  await disk.set('slot-b', 'head', '{"version":99}');
+  const stored = await rawDump(disk);
+  await launchApp();
+  await screen.findByRole('heading', { name: 'Update the app' });
+  expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Export raw data' })]);
+  expect(await rawDump(disk)).toBe(stored);
+});
+
+test('storage that cannot be opened is never taken for an empty planner', async () => {
+  await renderApp(OWN);
+  await screen.unmount();
+  jest.spyOn(disk, 'readAll').mockRejectedValueOnce(new Error('Locked'));
+  await launchApp();
+  await screen.findByRole('heading', { name: 'Storage cannot be opened' });
+  await press('Try again');
+  await screen.findByRole('checkbox', { name: '내 할 일' });
+});
+
 test('erase leaves no personal text in storage, kept copies and exported files included', async () => {
   await renderApp(OWN);
   await press('Settings');

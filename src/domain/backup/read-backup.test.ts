@@ -73,6 +73,8 @@ describe('a backup as editors and other systems save it again', () => {
       TEXT.replace(/[^\0-~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
     ],
     ['with Hangul decomposed', TEXT.normalize('NFD')],
+    ['with a space in its times', TEXT.replace(/(\d)T(\d)/g, '$1 $2')],
+    ['with no colon in its offsets', TEXT.replace(/([+-]\d\d):00"/g, (_, hours) => `${hours}00"`)],
     ['with slashes escaped', TEXT.replaceAll('/', '\\/')],
     ['with whole numbers as decimals', TEXT.replace(/":(\d+)([,}])/g, '":$1.0$2')],
   ])('%s gives the same records', async (_, text) => {
