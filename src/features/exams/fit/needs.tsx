@@ -68,12 +68,10 @@ export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): Rea
 
   return (
     <Row wrap>
-      {' '}
       <Text variant="caption" tone="muted" style={styles.text}>
         {needs.map(words.need).join(' ')}
       </Text>
       <Row wrap style={styles.actions}>
-        {' '}
         {[...actions].map(([what, need]) => {
           if (what === 'profile') return <StudentProfile key={what} />;
           const needsTarget = !fit.target && (what === 'figures' || what === 'sd');

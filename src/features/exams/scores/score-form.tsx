@@ -126,7 +126,8 @@ export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElemen
   // Until something is typed, the maximum follows the kind of exam and its school.
   const expectedMax = usualMax(data, { kind, schoolId: (kind === 'past' && schoolId) || undefined });
   useEffect(() => {
-    if (exam || form.getFieldState('maxScore').isDirty || form.getValues('score') !== '') return;
+    const { score, maxScore } = form.getValues();
+    if (exam || score !== '' || maxScore === expectedMax || form.getFieldState('maxScore').isDirty) return;
     form.resetField('maxScore', { defaultValue: expectedMax });
   }, [exam, expectedMax, form]);
 
