@@ -20,7 +20,7 @@ const UNUSED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-// Apple's reason codes for the system calls that React Native, Expo and MMKV make.
+// Apple's reason codes for the system calls that React Native and its libraries make.
 const API_REASONS = {
   NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1', '3B52.1'],

@@ -29,6 +29,11 @@
       #root {
         display: flex;
       }
+      /* The stack hides a covered screen with display: none, where a virtualised list loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #131417;
