@@ -15,7 +15,7 @@ export interface StaticHost {
 }
 
 /** A host with no rewrite rules: it serves the files that exist, and the site's 404 page for the rest. */
-export async function withStaticHost(basePath: string, use: (host: StaticHost) => Promise<void>) {
+export async function withStaticHost(basePath: string, run: (host: StaticHost) => Promise<void>) {
   const root = await mkdtemp(join(tmpdir(), 'host-'));
   const site = join(root, basePath);
   const files = sirv(root, { dev: true, etag: true });
@@ -28,7 +28,7 @@ export async function withStaticHost(basePath: string, use: (host: StaticHost) =
   await once(server, 'listening');
 
   const stop = () => server.close().closeAllConnections();
-  await use({ origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, site, stop });
+  await run({ origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, site, stop });
   stop();
   await rm(root, { recursive: true });
 }
