@@ -143,3 +143,17 @@ test('the gestures wait for a finger that is down, and for an open sheet', async
   await gesturesReady(page);
   await expect.poll(() => shown(page)).toBe('ZBC');
 });
+
+test('a list that gained its gestures while hidden is laid out when shown', async ({ page }) => {
+  const release = await holdGesturesBack(page);
+  await openApp(page, '/', dayOf(3));
+  await page.getByRole('tab', { name: 'Exams' }).tap();
+  release();
+  await gesturesReady(page);
+  await page.getByRole('tab', { name: 'Today' }).tap();
+  await page.setViewportSize({ width: 320, height: 700 });
+  await expect(button(page, 'Reorder C')).toBeInViewport({ ratio: 1 });
+
+  await touchDrag(page, await centreOf(button(page, 'Reorder C')), await centreOf(button(page, 'Reorder A')));
+  await expect.poll(() => shown(page)).toBe('CAB');
+});

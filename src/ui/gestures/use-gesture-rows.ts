@@ -1,12 +1,4 @@
-import {
-  type ComponentProps,
-  type ComponentType,
-  startTransition,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ComponentProps, type ComponentType, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { HostInstance, View } from 'react-native';
 
 import { isTypingIn, rememberFocus } from '@/platform/focus';
@@ -31,7 +23,6 @@ export function useGestureRows(
 ): [ComponentType<RowsProps> | undefined, ComponentProps<typeof View>] {
   const list = useRef<HostInstance>(null);
   const busyUntil = useRef(0);
-  const phase = useRef<'plain' | 'changing' | 'changed'>('plain');
   const covered = useAnySheetOpen() && !inSheet;
   const [upgrade, setUpgrade] = useState<Upgrade>();
 
@@ -40,12 +31,9 @@ export function useGestureRows(
     let wanted = true;
     const attempt = async (): Promise<void> => {
       const { GestureRows } = await import('./gesture-rows');
-      const busy = performance.now() < busyUntil.current || isTypingIn(list.current);
-      if (!wanted || busy || phase.current !== 'plain') return;
-      phase.current = 'changing';
-      const restoreFocus = rememberFocus(list.current);
-      // As a transition, so that the student's next tap goes first.
-      startTransition(() => setUpgrade({ Rows: GestureRows, restoreFocus }));
+      if (!wanted || performance.now() < busyUntil.current || isTypingIn(list.current)) return;
+      // Not a transition: those of several lists would be joined into one long commit.
+      setUpgrade({ Rows: GestureRows, restoreFocus: rememberFocus(list.current) });
     };
     const attempts = setInterval(() => {
       // The plain rows keep working when the code cannot be fetched.
@@ -60,19 +48,9 @@ export function useGestureRows(
     };
   }, [upgrade, covered]);
 
-  useLayoutEffect(() => {
-    if (!upgrade) return;
-    phase.current = 'changed';
-    upgrade.restoreFocus();
-  }, [upgrade]);
+  useLayoutEffect(() => upgrade?.restoreFocus(), [upgrade]);
 
-  const callOff = (): void => {
-    if (phase.current !== 'changing') return;
-    phase.current = 'plain';
-    setUpgrade(undefined);
-  };
   const hold = (): void => {
-    callOff();
     busyUntil.current = Infinity;
   };
   const release = (): void => {
@@ -82,8 +60,6 @@ export function useGestureRows(
     upgrade?.Rows,
     {
       ref: list,
-      onFocus: callOff,
-      onBlur: callOff,
       // Phones send only touch events, and a mouse only pointer events.
       onTouchStart: hold,
       onTouchEnd: release,
