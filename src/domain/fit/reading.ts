@@ -7,7 +7,7 @@ import type { LineLabel, Scale, ScoreLabel } from './z-score';
 /** How many of the latest results a reading averages. */
 export const RESULTS_USED = 3;
 
-export type ReadingKind = 'mocks' | 'papers' | 'percentile';
+type ReadingKind = 'mocks' | 'papers' | 'percentile';
 
 /** What a reading lacks. Each has a form that supplies it. */
 export type Need =

@@ -138,3 +138,22 @@ test('a new score starts from the maximum last used for its kind and school', as
   );
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('50');
 });
+
+test('weights set in a school’s sheet change its reading, and its figures can be deleted', async () => {
+  await openExams({
+    subjects: [ENGLISH, MATHS],
+    examRecords: [subjectMock('2026-11-01', 'english', 84), subjectMock('2026-11-02', 'maths', 46)],
+    targetSchools: [target('konkuk', { yearlyStats: [stat(2026, 66, 8)] })],
+  });
+  await press(/^Konkuk University/);
+  await press(/^Subject weights/);
+  await type('영어', '40');
+  await type('수학', '60');
+  await press('Save');
+  shows('(61.2 − 66) ÷ 8 = −0.6');
+  shows('수학: mean 46%, weight 60%');
+
+  await press(/^2026 entry/);
+  await press('Delete');
+  shows('Needs the mean and SD of its admitted students.');
+});

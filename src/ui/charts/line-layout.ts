@@ -4,7 +4,7 @@ import { line } from 'd3-shape';
 import { LABEL_HEIGHT, labelsThatFit, labelWidth, type PlacedLabel, spreadApart } from './axis';
 
 /** One of a row of evenly spaced periods. */
-export interface LinePoint {
+interface LinePoint {
   /** Its full name, which no other point has. */
   readonly label: string;
   /** Its short name, for the axis. */

@@ -65,7 +65,6 @@ export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> })
               <Row spread>
                 <SchoolName name={shortName} colour={colour} />
                 <Text variant="caption" tone="muted" style={{ flexShrink: 0 }}>
-                  {' '}
                   {unseen > 0 ? t('exams.papers.unseenCount', { total: unseen }) : t('exams.papers.allSeen')}
                 </Text>
               </Row>
