@@ -14,10 +14,11 @@ import { QuickAdd } from '@/ui/quick-add';
 interface Props {
   value: string | null;
   onChange: (subjectId: string) => void;
+  oneLine?: boolean;
 }
 
 /** Chips for the subjects in use, and a way to make one in place. */
-export function SubjectPicker({ value, onChange }: Props): ReactElement {
+export function SubjectPicker({ value, onChange, oneLine }: Props): ReactElement {
   const t = useT();
   const subjects = useData(allSubjects).filter(({ id, archived }) => !archived || id === value);
   const [adding, setAdding] = useState(false);
@@ -38,6 +39,7 @@ export function SubjectPicker({ value, onChange }: Props): ReactElement {
         options={subjects.map(({ id, name, colour }) => ({ value: id, label: name, colour }))}
         value={value}
         onChange={onChange}
+        oneLine={oneLine}
       >
         <Chip icon={Plus} label={t('common.newSubject')} onPress={() => setAdding(!adding)} />
       </ChipGroup>
