@@ -5,8 +5,8 @@ import { type Update, useUpdate } from '@/platform/updates';
 import { ownData } from '@/store/planner';
 import { save, useSaveFailed } from '@/store/saving';
 import { Button } from '@/ui/button';
-import { Callout } from '@/ui/callout';
 import { Confirm } from '@/ui/confirm';
+import { Strip } from '@/ui/strip';
 
 async function applyOnceSaved(update: Update): Promise<void> {
   await save(ownData());
@@ -28,14 +28,15 @@ export function UpdateBanner(): ReactElement | null {
 
   return (
     <>
-      <Callout text={t('updates.ready')}>
+      <Strip text={t('updates.ready')}>
+        <Button small kind="quiet" label={t('updates.later')} onPress={() => setStep('postponed')} />
         <Button
           small
+          kind="quiet"
           label={t('updates.update')}
           onPress={() => (update.wouldLoseTyping() ? setStep('confirming') : apply())}
         />
-        <Button small kind="quiet" label={t('updates.later')} onPress={() => setStep('postponed')} />
-      </Callout>
+      </Strip>
       {step === 'confirming' && (
         <Confirm
           title={t('common.discardTitle')}

@@ -1,5 +1,5 @@
 export const updates = {
-  ready: 'A new version is ready. Your records stay as they are.',
+  ready: 'A new version is ready',
   update: 'Update',
   later: 'Later',
 };
