@@ -26,7 +26,7 @@ export function searchSchools(schools: readonly School[], query: string): School
   const isExact = ({ aliases }: School): boolean =>
     aliases.some((alias) => alias.length === typed.length && matches(alias));
   return schools
-    .filter((school) => [...namesOf(school), school.id].some(matches))
+    .filter((school) => [...namesOf(school), school.shortNameEn, school.id].some(matches))
     .sort((a, b) => Number(isExact(b)) - Number(isExact(a)));
 }
 

@@ -26,7 +26,7 @@ export function identifySchool(
 ): SchoolIdentity {
   const school = catalogue.find(({ id }) => id === key);
   const name = language === 'ko' ? school?.name : school?.nameEn;
-  const shortName = language === 'ko' ? school?.aliases[0] : name?.replace(/ University$/, '');
+  const shortName = language === 'ko' ? school?.aliases[0] : school?.shortNameEn;
   return {
     key,
     name: target?.customName ?? name ?? key,

@@ -30,6 +30,7 @@ export const schoolSchema = v.strictObject({
   id: field.id,
   name: field.title,
   nameEn: field.title,
+  shortNameEn: field.title,
   /** The first is the everyday short name. */
   aliases: v.pipe(v.array(field.title), v.nonEmpty()),
   themeColor: field.colour,

@@ -12,6 +12,7 @@ import { joined, useDateWords } from './use-date-words';
 import { useTargetName } from './use-target-name';
 
 const STATUS = { clash: 'bad', tight: 'caution', sameDay: 'muted' } as const;
+const KINDS = Object.keys(STATUS) as Conflict['kind'][];
 
 export function ConflictNotes({ conflicts }: { conflicts: readonly Conflict[] }): ReactElement | null {
   const t = useT();
@@ -20,31 +21,28 @@ export function ConflictNotes({ conflicts }: { conflicts: readonly Conflict[] })
   const nameOf = useTargetName();
   if (conflicts.length === 0) return null;
 
-  const sitting = ({ target, kind, time, endTime }: SeasonEvent): string =>
-    joined(
-      [
-        nameOf(target),
-        kind === 'interview' && t('goals.dates.kinds.interview'),
-        time && joined([time, endTime], '–'),
-      ],
-      ' ',
-    );
+  const hours = ({ time, endTime }: SeasonEvent): string => {
+    if (!time) return t('goals.season.timeUnknown');
+    return endTime ? `${time}–${endTime}` : t('goals.season.endUnknown', { time });
+  };
+  const sitting = (event: SeasonEvent): string =>
+    joined([nameOf(event.target), event.kind === 'interview' && words.name(event), hours(event)]);
+  const gravestFirst = KINDS.flatMap((kind) => conflicts.filter((conflict) => conflict.kind === kind));
 
   return (
     <Card role="status">
-      {conflicts.map(({ kind, first, second, gap }) => (
+      {gravestFirst.map(({ kind, first, second, gap }) => (
         <Column key={`${first.key} ${second.key}`} gap="xs">
           <Row wrap>
             <Badge status={STATUS[kind]} label={t(`goals.season.conflicts.${kind}`)} />
-            <Text variant="label">{words.day(second.date)}</Text>
+            <Text variant="label">
+              {joined([
+                words.day(second.date),
+                gap !== null && t('goals.season.gap', { gap: formats.duration(gap) }),
+              ])}
+            </Text>
           </Row>
-          <Text variant="caption">
-            {t(`goals.season.conflictDetails.${kind}`, {
-              first: sitting(first),
-              second: sitting(second),
-              gap: formats.duration(gap ?? 0),
-            })}
-          </Text>
+          <Text variant="caption">{`${sitting(first)}\n${sitting(second)}`}</Text>
         </Column>
       ))}
     </Card>

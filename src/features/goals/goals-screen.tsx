@@ -55,7 +55,7 @@ export default function GoalsScreen(): ReactElement {
   const schools =
     targets.length > 0 ? (
       <>
-        <TargetList targets={targets} fits={fits} ahead={ahead} now={now} />
+        <TargetList targets={targets} fits={fits} events={events} now={now} />
         <SeasonTotals targets={targets} fits={fits} />
         <ExportCalendar events={events} />
       </>

@@ -12,6 +12,7 @@ import { ChecklistSection } from './school/checklist-section';
 import { DateSheet } from './school/date-sheet';
 import { DatesSection } from './school/dates-section';
 import { FactsSection } from './school/facts-section';
+import { FitSection } from './school/fit-section';
 import { GuidelineSection } from './school/guideline-section';
 import { TargetSummary } from './school/target-summary';
 import { SiteSection } from './site/site-section';
@@ -44,6 +45,7 @@ function SchoolPage({ target }: { target: TargetSchool }): ReactElement {
         aside={
           <>
             <SiteSection target={target} />
+            <FitSection targetId={target.id} />
             <FactsSection target={target} />
             <DeleteTarget target={target} />
           </>

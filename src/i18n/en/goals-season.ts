@@ -58,11 +58,11 @@ export const season = {
   mix: 'Mix',
   unrated: 'Not rated',
   conflicts: { clash: 'Clash', tight: 'Tight', sameDay: 'Same day' },
-  conflictDetails: {
-    clash: '{{first}} and {{second}} overlap.',
-    tight: '{{first}} and {{second}} are {{gap}} apart.',
-    sameDay: '{{first}} and {{second}}. With both times entered, you can see if they fit.',
-  },
+  gap: '{{gap}} apart',
+  timeUnknown: 'time not entered',
+  endUnknown: 'from {{time}}, end not entered',
+  overdue_one: '{{count}} item overdue',
+  overdue_other: '{{count}} items overdue',
 };
 
 export const calendar = {

@@ -57,11 +57,10 @@ export const season: Translation<typeof en.season> = {
   mix: '지원 조합',
   unrated: '미정',
   conflicts: { clash: '시험 시간이 겹쳐요', tight: '이동이 빠듯해요', sameDay: '같은 날 시험이 있어요' },
-  conflictDetails: {
-    clash: '{{first}}, {{second}}',
-    tight: '{{first}}, {{second}} (간격 {{gap}})',
-    sameDay: '{{first}}, {{second}}. 시각을 모두 입력하면 겹치는지 알려 드려요.',
-  },
+  gap: '간격 {{gap}}',
+  timeUnknown: '시각 미입력',
+  endUnknown: '{{time}} 시작, 종료 시각 미입력',
+  overdue_other: '기한 지난 항목 {{count}}개',
 };
 
 export const calendar: Translation<typeof en.calendar> = {

@@ -19,7 +19,10 @@ import { TimelineLanes } from './timeline-lanes';
 
 const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = 22;
-const EDGE = 6;
+const CURSOR = 16;
+const EDGE = CURSOR / 2;
+/** Past this many, the months are named above the lanes as well as below. */
+const LANES_AT_A_GLANCE = 5;
 const LEGEND = { deadline: 'apply', sitting: 'exam', result: 'first' } as const;
 
 function Legend(): ReactElement {
@@ -99,6 +102,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
             valueText={joined([words.day(picked), ...onPickedDay], ', ')}
             onChange={(index) => setPickedDay(stops[index] ?? null)}
           >
+            {lanes.length > LANES_AT_A_GLANCE && monthLabels}
             {showsToday && (
               <View style={labelRow}>
                 <Text
@@ -115,8 +119,8 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
               {months.map((day) => (
                 <View key={day} style={[styles.upright, styles.grid, { left: xOf(day) }]} />
               ))}
-              {showsToday && <View style={[styles.upright, styles.todayLine, { left: xOf(today) - 1.5 }]} />}
-              <View style={[styles.upright, styles.cursor, { left: xOf(picked) - 0.5 }]} />
+              <View style={[styles.upright, styles.cursor, { left: xOf(picked) - CURSOR / 2 }]} />
+              {showsToday && <View style={[styles.upright, styles.todayLine, { left: xOf(today) - 2 }]} />}
               <TimelineLanes lanes={lanes} xOf={xOf} now={now} />
             </View>
             {monthLabels}
@@ -150,6 +154,7 @@ const useStyles = themedStyles((colours) => ({
   },
   upright: { position: 'absolute', top: 0, bottom: 0 },
   grid: { width: 1, backgroundColor: colours.line },
-  todayLine: { width: 3, backgroundColor: colours.accent },
-  cursor: { width: 1, backgroundColor: colours.ink },
+  // Soft bands, so that the names stay readable over them.
+  todayLine: { width: 4, backgroundColor: colours.accentSoft },
+  cursor: { width: CURSOR, borderRadius: CURSOR / 2, backgroundColor: colours.sunken },
 }));

@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import type { Fit } from '@/domain/fit/fit';
-import type { SeasonEvent } from '@/domain/season/events';
+import { type SeasonEvent, upcoming } from '@/domain/season/events';
+import { isPast } from '@/domain/season/when';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
@@ -10,7 +11,7 @@ import { useAppNavigation } from '@/parts/routes';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Icon } from '@/ui/icon';
 import { Column, Row, RuledList, Section } from '@/ui/layout';
-import { Swatch } from '@/ui/marks';
+import { Badge, Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -22,12 +23,11 @@ import { joined, useDateWords } from '../use-date-words';
 interface Props {
   targets: readonly TargetSchool[];
   fits: ReadonlyMap<string, Fit>;
-  /** The most pressing first. */
-  ahead: readonly SeasonEvent[];
+  events: readonly SeasonEvent[];
   now: number;
 }
 
-export function TargetList({ targets, fits, ahead, now }: Props): ReactElement {
+export function TargetList({ targets, fits, events, now }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const words = useDateWords();
@@ -36,10 +36,12 @@ export function TargetList({ targets, fits, ahead, now }: Props): ReactElement {
   const navigation = useAppNavigation();
 
   const row = (target: TargetSchool): ReactElement => {
-    const next = ahead.find((event) => event.target.id === target.id);
+    const own = events.filter((event) => event.target.id === target.id);
+    const [next] = upcoming(own, now);
+    const overdue = own.filter((event) => event.kind === 'checklist' && isPast(event, now)).length;
     const fit = fits.get(target.id)?.headline?.label;
     const standing = next
-      ? `${words.due(next, now).name} ${words.countdown(next, now)}`
+      ? `${words.due(next, now).name} · ${words.countdown(next, now)}`
       : t(target.dates.length > 0 ? 'goals.nothingAhead' : 'goals.noDates');
     return (
       <Touchable key={target.id} onPress={() => navigation.navigate('school', { targetId: target.id })}>
@@ -50,6 +52,7 @@ export function TargetList({ targets, fits, ahead, now }: Props): ReactElement {
               <Text variant="strong">{identify(target).name}</Text>
               {target.status !== 'interested' && <StatusBadge target={target} />}
               {fit && <FitBadge label={fit} />}
+              {overdue > 0 && <Badge status="bad" label={t('goals.season.overdue', { count: overdue })} />}
             </Row>
             <Text variant="caption" tone="muted">
               {joined([lineOf(target), standing], '\n')}

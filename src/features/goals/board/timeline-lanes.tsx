@@ -5,7 +5,7 @@ import type { Day } from '@/domain/day';
 import type { Timeline } from '@/domain/season/timeline';
 import { isPast, isSitting, lastDay } from '@/domain/season/when';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { themedStyles } from '@/ui/theme';
 
 import { DateMark, MARK_SIZE } from '../date-mark';
 import { useTargetName } from '../use-target-name';
@@ -24,7 +24,7 @@ export const TimelineLanes = memo(function TimelineLanes({ lanes, xOf, now }: Pr
     <>
       {lanes.map(({ target, events }) => (
         <View key={target.id}>
-          <Text variant="caption" numberOfLines={1} style={styles.name}>
+          <Text variant="caption" numberOfLines={1}>
             {nameOf(target)}
           </Text>
           <View style={styles.lane}>
@@ -50,12 +50,6 @@ export const TimelineLanes = memo(function TimelineLanes({ lanes, xOf, now }: Pr
 });
 
 const useStyles = themedStyles((colours) => ({
-  name: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingRight: space.xs,
-    backgroundColor: colours.surface,
-  },
   lane: { height: 16, justifyContent: 'center', marginBottom: 2 },
   rule: { height: 1, backgroundColor: colours.line },
 }));

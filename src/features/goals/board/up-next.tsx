@@ -35,7 +35,10 @@ export function UpNext({
   if (!first) return null;
 
   const open = ({ target }: SeasonEvent): void => navigation.navigate('school', { targetId: target.id });
-  const titleOf = (event: SeasonEvent): string => `${nameOf(event.target)} · ${words.due(event, now).name}`;
+  const detailOf = (event: SeasonEvent): string => {
+    const { name, when } = words.due(event, now);
+    return `${name} · ${when}`;
+  };
 
   return (
     <Column gap="none" role="region" aria-label={t('goals.season.dueNext')}>
@@ -47,7 +50,9 @@ export function UpNext({
           <Highlight>{words.countdown(first, now)}</Highlight>
           <Row>
             <Swatch colour={first.target.themeColor} />
-            <Text variant="strong">{titleOf(first)}</Text>
+            <Text variant="strong">
+              {nameOf(first.target)} · {words.due(first, now).name}
+            </Text>
           </Row>
           <Text variant="caption" tone="muted">
             {words.due(first, now).when}
@@ -56,8 +61,8 @@ export function UpNext({
         {following.map((event) => (
           <ListRow
             key={event.key}
-            title={titleOf(event)}
-            detail={words.due(event, now).when}
+            title={nameOf(event.target)}
+            detail={detailOf(event)}
             leading={<Swatch colour={event.target.themeColor} />}
             trailing={<CountdownText dated={event} now={now} />}
             onPress={() => open(event)}
@@ -79,4 +84,4 @@ export function UpNext({
   );
 }
 
-const useStyles = themedStyles(() => ({ first: { gap: 2, paddingVertical: space.md } }));
+const useStyles = themedStyles(() => ({ first: { gap: space.xs, paddingVertical: space.md } }));

@@ -51,8 +51,9 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
   const step = (width - labelWidth) / dates.length;
   const xOf = (slot: number): number => labelWidth / 2 + slot * step;
   const stops = dates.map((_, at) => xOf(at < todayAt ? at : at + 1));
-  // Labels that would touch are thinned, counting from the picked stop so that it always has its own.
-  const every = Math.ceil(labelWidth / step);
+  // Labels that would touch take turns on two rows. Past that they are thinned, counting from the picked stop.
+  const rows = step < labelWidth ? 2 : 1;
+  const every = Math.ceil(labelWidth / step / rows);
   const centred = (x: number, size: number): { left: number; width: number } => ({
     left: x - size / 2,
     width: size,
@@ -103,7 +104,7 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
             />
           ))}
         </View>
-        <View style={{ height: labelHeight }}>
+        <View style={{ height: labelHeight * rows }}>
           {dates.map(
             (date, at) =>
               (at - index) % every === 0 && (
@@ -112,7 +113,12 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
                   centred
                   variant="caption"
                   tone={isOver(date) ? 'muted' : 'ink'}
-                  style={[styles.label, at === index && styles.picked, centred(stops[at] ?? 0, labelWidth)]}
+                  style={[
+                    styles.label,
+                    { top: (Math.floor(at / every) % rows) * labelHeight },
+                    at === index && styles.picked,
+                    centred(stops[at] ?? 0, labelWidth),
+                  ]}
                 >
                   {monthAndDay(date.date)}
                 </Text>

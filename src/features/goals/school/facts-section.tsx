@@ -8,13 +8,15 @@ import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Card, Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-function Fact({ label, text }: { label: string; text: string }): ReactElement {
+function Fact({ label, text, small }: { label: string; text: string; small?: boolean }): ReactElement {
   return (
     <Column gap="xs">
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <Text selectable>{text}</Text>
+      <Text selectable variant={small ? 'caption' : 'body'}>
+        {text}
+      </Text>
     </Column>
   );
 }
@@ -43,7 +45,12 @@ export function FactsSection({ target }: { target: TargetSchool }): ReactElement
         <Card gap="lg">
           <SchoolFact own={target.eligibility} note={school?.eligibility} />
           {TRACKS.filter((track) => (target.track ?? track) === track).map((track) => (
-            <Fact key={track} label={t(`goals.school.${track}Title`)} text={t(`goals.school.${track}`)} />
+            <Fact
+              small
+              key={track}
+              label={t(`goals.school.${track}Title`)}
+              text={t(`goals.school.${track}`)}
+            />
           ))}
           <Text variant="caption" tone="muted">
             {t('goals.school.extraConditions')}

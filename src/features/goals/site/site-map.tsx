@@ -9,9 +9,9 @@ import { CAN_SHOW_MAP, MAP_PROVIDER } from '@/platform/map-support';
 import { commitOrTell } from '@/store/commit';
 import { useSetting } from '@/store/use-data';
 import { Button } from '@/ui/button';
-import { Callout } from '@/ui/callout';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { radius, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
 const PinMap = lazy(() => import('@/platform/map'));
 
@@ -19,6 +19,25 @@ const PinMap = lazy(() => import('@/platform/map'));
 const LOAD_LIMIT_MS = 8000;
 
 type Props = Omit<PinMapProps, 'onLoad'>;
+
+function InPlaceOfMap({
+  text,
+  action,
+  onPress,
+}: {
+  text: string;
+  action: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Column style={useStyles().absent}>
+      <Text centred variant="caption" tone="muted">
+        {text}
+      </Text>
+      <Button small icon={MapIcon} label={action} onPress={onPress} />
+    </Column>
+  );
+}
 
 function LoadedMap(props: Props): ReactElement {
   const t = useT();
@@ -32,9 +51,11 @@ function LoadedMap(props: Props): ReactElement {
 
   if (state === 'failed') {
     return (
-      <Callout text={t('goals.site.mapFailed')}>
-        <Button small kind="quiet" label={t('goals.site.retry')} onPress={() => setState('loading')} />
-      </Callout>
+      <InPlaceOfMap
+        text={t('goals.site.mapFailed')}
+        action={t('goals.site.retry')}
+        onPress={() => setState('loading')}
+      />
     );
   }
   return (
@@ -60,18 +81,22 @@ export function SiteMap(props: Props): ReactElement | null {
   if (!CAN_SHOW_MAP) return null;
   if (allowed) return <LoadedMap {...props} />;
   return (
-    <Callout text={t('goals.site.askTiles', { provider: MAP_PROVIDER })}>
-      <Button
-        small
-        kind="quiet"
-        icon={MapIcon}
-        label={t('goals.site.showMap')}
-        onPress={() => commitOrTell(changeSettings({ mapTilesAllowed: true }))}
-      />
-    </Callout>
+    <InPlaceOfMap
+      text={t('goals.site.askTiles', { provider: MAP_PROVIDER })}
+      action={t('goals.site.showMap')}
+      onPress={() => commitOrTell(changeSettings({ mapTilesAllowed: true }))}
+    />
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  absent: {
+    alignItems: 'center',
+    padding: space.lg,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.outline,
+  },
   frame: { height: 200, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colours.sunken },
 }));
