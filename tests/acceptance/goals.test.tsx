@@ -6,8 +6,6 @@ import { COLOURS } from '@/ui/theme/tokens';
 import { openTab, press, renderApp, type } from '@tests/support/render-app';
 import { HANYANG } from '@tests/support/season';
 
-jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
-
 test('10. Offline catalogue', async () => {
   const loadedOnly = { ...BUNDLED_SCHOOLS[0]!, id: 'gaon', name: '가온대학교', nameEn: 'Gaon University' };
   const listSchools = jest.spyOn(BundledCatalogueSource.prototype, 'listSchools');

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { searchSchools } from '@/domain/schools/catalogue';
 import type { School } from '@/domain/schools/school';
@@ -72,14 +72,15 @@ export function AddSchoolSheet({ onAdded, onClose }: Props): ReactElement {
         enterKeyHint="search"
       />
       <OfflineBadge />
-      <FlashList
+      {/* Not FlashList: its recycled rows leave the best match out of order for keyboards and screen readers. */}
+      <FlatList
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={row}
         ItemSeparatorComponent={Rule}
         ListEmptyComponent={<Text tone="muted">{t('goals.add.noMatch')}</Text>}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={12}
       />
       {form && (
         <NewTargetSheet
