@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useNetworkState } from 'expo-network';
 
 import { BUNDLED_SCHOOLS, BundledCatalogueSource } from '@/catalogue/source';
@@ -48,7 +48,8 @@ test('11. Slider order', async () => {
   expect(labels.map((label) => label.props.children)).toEqual(['12/9', '1/10', '2/4', '2/9']);
   expect(labels[0]).toHaveStyle({ color: COLOURS.light.muted });
   for (const label of labels.slice(1)) expect(label).toHaveStyle({ color: COLOURS.light.ink });
-  expect(screen.getByText('Application')).toHaveStyle({ color: COLOURS.light.muted });
+  const pastRow = within(screen.getByRole('button', { name: /Application.*Past/ }));
+  expect(pastRow.getByText('Application')).toHaveStyle({ color: COLOURS.light.muted });
 
   const slider = screen.getByLabelText('Date slider');
   expect(slider).toHaveAccessibilityValue({ text: 'Written exam, Sun, 10 Jan, D-21' });

@@ -49,6 +49,11 @@ export function dueDateOf({ id, text, dueDate, dueTime }: ChecklistItem): Dated 
   return { id, kind: 'checklist', label: text, date: dueDate, endDate: null, time: dueTime, endTime: null };
 }
 
+export function isOverdue(item: ChecklistItem, now: number): boolean {
+  const due = dueDateOf(item);
+  return !item.done && due !== null && isPast(due, now);
+}
+
 export function eventOf(dated: Dated, target: TargetSchool): SeasonEvent {
   const parts = [target.id, dated.kind === 'checklist' ? 'item' : 'date', dated.id];
   return { ...dated, target, key: parts.map(encodeURIComponent).join('/') };

@@ -68,6 +68,7 @@ export const checklist = {
   dueTime: 'Due time',
   bring: 'Bring to the exam',
   due: 'Due {{when}}',
+  overdue: 'Overdue since {{when}}',
   template: {
     guideline: 'Read the guideline',
     seats: 'Check the department’s seats',

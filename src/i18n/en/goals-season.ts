@@ -11,7 +11,7 @@ export const dates = {
   endTime: 'End time',
   label: 'Label',
   labelHint: 'Optional, such as Round 2',
-  koreaTime: 'In Korea time. Only the date is needed.',
+  koreaTime: 'Only the date is needed. Times are Korea’s; type 17:00 as 1700.',
   settled: 'Not needed',
   available_one: 'The catalogue has {{count}} date for {{year}} entry. Check it against the guideline.',
   available_other: 'The catalogue has {{count}} dates for {{year}} entry. Check them against the guideline.',

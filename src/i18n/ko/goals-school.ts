@@ -70,6 +70,7 @@ export const checklist: Translation<typeof en.checklist> = {
   dueTime: '마감 시각',
   bring: '시험 당일 준비물',
   due: '{{when}}까지',
+  overdue: '기한 지남 · {{when}}',
   template: {
     guideline: '모집요강 읽기',
     seats: '학과 모집인원 확인',

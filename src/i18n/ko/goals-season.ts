@@ -14,7 +14,7 @@ export const dates: Translation<typeof en.dates> = {
   endTime: '종료 시각',
   label: '이름',
   labelHint: '선택 사항 (예: 2차)',
-  koreaTime: '한국 시간 기준이에요. 날짜만 입력해도 돼요.',
+  koreaTime: '날짜만 입력해도 돼요. 시각은 한국 시간으로 1700처럼 적어요.',
   settled: '해당 없음',
   available_other: '{{year}}학년도 일정 {{count}}개가 있어요. 가져온 뒤 모집요강과 맞는지 확인하세요.',
   copy: '일정 가져오기',

@@ -1,8 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
-import { dueDateOf } from '@/domain/season/events';
-import { isPast } from '@/domain/season/when';
+import { dueDateOf, isOverdue } from '@/domain/season/events';
 import {
   addItems,
   addTemplate,
@@ -32,18 +31,18 @@ import { ItemSheet } from './item-sheet';
 /** A list shorter than this has hardly been started, so the template is still on offer. */
 const FEW_ITEMS = 6;
 
-function ItemRow({
-  item,
-  onEdit,
-}: {
+interface RowProps {
   item: ChecklistItem;
+  overdue: boolean;
   onEdit: (item: ChecklistItem) => void;
-}): ReactElement {
+}
+
+const ItemRow = memo(function ItemRow({ item, overdue, onEdit }: RowProps): ReactElement {
   const t = useT();
   const words = useDateWords();
-  const now = useMinute();
   const due = dueDateOf(item);
-  const dueText = due && t('goals.checklist.due', { when: words.when(due) });
+  const dueText =
+    due && t(overdue ? 'goals.checklist.overdue' : 'goals.checklist.due', { when: words.when(due) });
   return (
     <Row gap="none">
       <Checkbox
@@ -58,14 +57,14 @@ function ItemRow({
       >
         <Text tone={item.done ? 'muted' : 'ink'}>{item.text}</Text>
         {due && (
-          <Text variant="caption" tone={!item.done && isPast(due, now) ? 'bad' : 'muted'}>
+          <Text variant="caption" tone={overdue ? 'bad' : 'muted'}>
             {dueText}
           </Text>
         )}
       </Touchable>
     </Row>
   );
-}
+});
 
 export function ChecklistSection({ targetId }: { targetId: string }): ReactElement {
   const t = useT();
@@ -73,6 +72,7 @@ export function ChecklistSection({ targetId }: { targetId: string }): ReactEleme
   const table = useData((data) => data.checklistItems);
   const items = useMemo(() => checklistOf(table, targetId), [table, targetId]);
   const [editing, setEditing] = useState<ChecklistItem | null>(null);
+  const now = useMinute();
   const done = items.filter((item) => item.done).length;
 
   const startFromTemplate = (): boolean =>
@@ -97,7 +97,7 @@ export function ChecklistSection({ targetId }: { targetId: string }): ReactEleme
           <SortableList
             items={items}
             nameOf={({ text }) => text}
-            renderItem={(item) => <ItemRow item={item} onEdit={setEditing} />}
+            renderItem={(item) => <ItemRow item={item} overdue={isOverdue(item, now)} onEdit={setEditing} />}
             onReorder={(reordered) => commitOrTell(reorderItems(reordered), t('common.saved'))}
             onDelete={({ id }) => commitOrTell(removeItem(id), t('common.deleted'))}
           />
