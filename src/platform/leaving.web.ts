@@ -31,7 +31,7 @@ if (hasNavigationApi) {
 /** On the app's first page Back would leave it, so that page is entered twice. */
 function padHistory(): void {
   const current = navigation.currentEntry;
-  if (!current || navigation.entries()[current.index - 1]?.sameDocument) return;
+  if (returning || !current || navigation.entries()[current.index - 1]?.sameDocument) return;
   paddingEntry = current.key;
   history.pushState(history.state, '');
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { SampleBanner } from '@/features/help/sample-banner';
 import { UpdateBanner } from '@/features/updates/update-banner';
-import { Column } from '@/ui/layout';
-import { space } from '@/ui/theme';
 
 /** Lasting messages above every screen. */
 export function Banners(): ReactElement {
   return (
-    <Column role="banner" gap="none">
+    <View role="banner">
       <SampleBanner />
-      <Column style={{ paddingHorizontal: space.lg }}>
-        <UpdateBanner />
-      </Column>
-    </Column>
+      <UpdateBanner />
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, Text } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
@@ -43,7 +43,9 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={!inFront}
+
+      // On phones a nested sheet is a child of this one, and would be hidden with it.
+      aria-hidden={Platform.OS === 'web' && !inFront}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>

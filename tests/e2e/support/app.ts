@@ -1,5 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { CORE_TABLES } from '@/domain/backup/read-backup';
+
 import { NOW, type Rows } from '../../support/data';
 
 export { expect };
@@ -29,22 +31,11 @@ export function button(page: Page, name: string | RegExp) {
 }
 
 export function backupOf(rows: Rows) {
-  const empty = [
-    'subjects',
-    'progressNodes',
-    'tasks',
-    'studySessions',
-    'mistakeReasons',
-    'mistakes',
-    'examRecords',
-    'targetSchools',
-    'checklistItems',
-  ];
   return {
     app: 'transfer-exam-study-planner',
     version: 1,
     exportedAt: NOW,
-    ...Object.fromEntries(empty.map((table) => [table, []])),
+    ...Object.fromEntries(CORE_TABLES.map((table) => [table, []])),
     ...rows,
   };
 }
