@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { ENGLISH, NOW } from '../support/data';
 import { button, expect, openApp, test } from './support/app';
 import { gesturesReady } from './support/gestures';
+import { countTaps } from './support/taps';
 
 const TODAY = '2026-11-10';
 
@@ -14,17 +15,14 @@ function newTask(page: Page) {
 test('a task takes one tap and typing, and the next takes none', async ({ page }) => {
   await openApp(page, '/');
   await expect(page.getByText('No tasks for this day')).toBeVisible();
-  await page.evaluate(() => {
-    sessionStorage.taps = 0;
-    addEventListener('pointerdown', () => sessionStorage.taps++, true);
-  });
+  const taps = await countTaps(page);
 
   await newTask(page).tap();
   await page.keyboard.type('Words, day 3\nGrammar\n');
 
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await expect(page.getByRole('checkbox', { name: 'Words, day 3' })).toBeVisible();
-  expect(await page.evaluate(() => sessionStorage.taps)).toBe('1');
+  expect(await taps()).toBe(1);
 });
 
 test('Enter during Hangul composition submits nothing, and no syllable is left behind', async ({ page }) => {

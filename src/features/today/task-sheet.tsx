@@ -69,6 +69,7 @@ export function TaskSheet({ task, onClose }: { task: Task; onClose: () => void }
       <FormText
         control={control}
         name="title"
+        savesOnEnter
         label={t('today.taskTitle')}
         hint={leaf && t('today.linkedTo', { name: leaf.title })}
       />
