@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
 import type { Day } from '@/domain/day';
@@ -39,7 +39,7 @@ function SessionRow({ part, onPress }: { part: Studied; onPress: () => void }): 
 }
 
 /** The day's sessions: the grid in words, and the way to edit them. */
-export function SessionList({ day }: { day: Day }): ReactElement {
+export const SessionList = memo(function SessionList({ day }: { day: Day }): ReactElement {
   const t = useT();
   const studied = useStudied(day);
   const [open, setOpen] = useState<{ session?: StudySession } | null>(null);
@@ -65,4 +65,4 @@ export function SessionList({ day }: { day: Day }): ReactElement {
       {open && <SessionSheet day={day} session={open.session} onClose={() => setOpen(null)} />}
     </Section>
   );
-}
+});

@@ -55,7 +55,7 @@ export default function TimerScreen(): ReactElement {
           <Highlight variant="heading">{formats.duration(minutes)}</Highlight>
         </Column>
       </Row>
-      <DayGrid day={day} onOpen={(row) => setPainting({ day, row })} />
+      <DayGrid day={day} onOpen={setPainting} />
       <GoalMeter minutes={minutes} />
     </Card>
   );
@@ -75,7 +75,7 @@ export default function TimerScreen(): ReactElement {
         <TimerControls
           onStart={() => {
             start();
-            show(today);
+            if (day !== today) show(today);
           }}
           onStop={() => stop()}
           onPaint={() => setPainting({ day })}

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { Day } from '@/domain/day';
@@ -19,7 +19,13 @@ import { useGrid } from './use-grid';
 const ROW_HEIGHT = { narrow: 18, wide: 24 };
 
 /** The whole day at a glance. Its cells are too small for a thumb, so a tap opens them enlarged, at that row. */
-export function DayGrid({ day, onOpen }: { day: Day; onOpen: (row?: number) => void }): ReactElement {
+export const DayGrid = memo(function DayGrid({
+  day,
+  onOpen,
+}: {
+  day: Day;
+  onOpen: (place: { day: Day; row?: number }) => void;
+}): ReactElement {
   const t = useT();
   const { gridStart, ...hours } = useGrid(day);
   const studied = useStudied(day);
@@ -41,7 +47,7 @@ export function DayGrid({ day, onOpen }: { day: Day; onOpen: (row?: number) => v
           touchedRow.current =
             locationY > 0 ? Math.floor((GRID_ROWS * locationY) / height.current) : undefined;
         }}
-        onPress={() => onOpen(touchedRow.current)}
+        onPress={() => onOpen({ day, row: touchedRow.current })}
       >
         <View style={{ pointerEvents: 'none' }}>
           <Paper {...hours} rowHeight={rowHeight}>
@@ -52,4 +58,4 @@ export function DayGrid({ day, onOpen }: { day: Day; onOpen: (row?: number) => v
       </Touchable>
     </View>
   );
-}
+});

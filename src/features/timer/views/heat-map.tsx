@@ -1,4 +1,4 @@
-import { type ReactElement, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Day, daysOfMonth, type Month, weekday } from '@/domain/day';
@@ -63,7 +63,7 @@ function DayTile({ day, isToday, fullDay }: { day: Day; isToday: boolean; fullDa
 }
 
 /** A month's days, each shaded by its hours and leading to its grid. */
-export function HeatMap({ month }: { month: Month }): ReactElement {
+export const HeatMap = memo(function HeatMap({ month }: { month: Month }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
@@ -107,7 +107,7 @@ export function HeatMap({ month }: { month: Month }): ReactElement {
       </Card>
     </Section>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   card: { padding: space.sm },
