@@ -6,43 +6,24 @@ import { deleteYearlyStat, saveYearlyStat } from '@/domain/fit/changes';
 import { estimateSd } from '@/domain/fit/references';
 import type { YearlyStat } from '@/domain/fit/schema';
 import { readNumber } from '@/domain/numbers';
-import { isProblem, Problem } from '@/domain/problem';
+import { isProblem, type Problem } from '@/domain/problem';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
-import { problemText } from '@/i18n/problem-text';
 import { commit, commitOrTell } from '@/store/commit';
 import { useToday } from '@/store/use-clock';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
 import { Disclosure } from '@/ui/disclosure';
-import { TextField } from '@/ui/field';
 import { FormNumber } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-function SdEstimate({ mean, onUse }: { mean: number | null; onUse: (sd: number) => void }): ReactElement {
-  const t = useT();
-  const [typed, setTyped] = useState('');
-  const cutOff = readNumber(typed);
-  const sd = Number.isNaN(cutOff)
-    ? new Problem('notANumber')
-    : cutOff !== null && mean !== null && !Number.isNaN(mean) && estimateSd(mean, cutOff);
-  return (
-    <>
-      <TextField
-        label={t('exams.references.cutOff')}
-        hint={t('exams.references.cutOffHint')}
-        error={isProblem(sd) ? problemText(sd) : undefined}
-        inputMode="decimal"
-        value={typed}
-        onChangeText={setTyped}
-      />
-      {typeof sd === 'number' && (
-        <Button label={t('exams.references.useEstimate', { sd })} onPress={() => onUse(sd)} />
-      )}
-    </>
-  );
+/** Null until both figures are there. */
+function estimateFrom(typedMean: string, typedCutOff: string): number | Problem | null {
+  const [mean, cutOff] = [readNumber(typedMean), readNumber(typedCutOff)];
+  if (mean === null || cutOff === null || Number.isNaN(mean)) return null;
+  return estimateSd(mean, cutOff);
 }
 
 interface Props {
@@ -63,11 +44,13 @@ export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
       year: String(stat?.year ?? earliest - 1),
       meanScore: String(stat?.meanScore ?? ''),
       sdScore: String(stat?.sdScore ?? ''),
+      cutOff: '',
       maxScore: String(stat?.maxScore ?? target.yearlyStats.at(-1)?.maxScore ?? 100),
     },
   });
   const { control } = form;
-  const [mean, sd] = useWatch({ control, name: ['meanScore', 'sdScore'] });
+  const [mean, sd, cutOff] = useWatch({ control, name: ['meanScore', 'sdScore', 'cutOff'] });
+  const offer = estimateFrom(mean, cutOff);
   const [estimate, setEstimate] = useState(stat?.sdEstimated ? stat.sdScore : null);
   const sdEstimated = estimate !== null && estimate === readNumber(sd);
   const own = target.yearlyStats.find(({ year }) => year === stat?.year);
@@ -78,12 +61,15 @@ export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
       form={form}
       onClose={onClose}
       onSave={(values) => {
+        // A cut-off typed beside an empty SD is meant to be used, whether or not the offer was tapped.
+        const fallback = readNumber(values.sdScore) === null ? offer : null;
+        if (isProblem(fallback)) return fallback;
         const draft = {
           year: readNumber(values.year),
           meanScore: readNumber(values.meanScore),
-          sdScore: readNumber(values.sdScore),
+          sdScore: fallback ?? readNumber(values.sdScore),
           maxScore: readNumber(values.maxScore),
-          ...(sdEstimated && { sdEstimated }),
+          ...((sdEstimated || fallback !== null) && { sdEstimated: true }),
         };
         return commit(saveYearlyStat(target.id, draft, own?.year), t('common.saved'));
       }}
@@ -108,13 +94,21 @@ export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
         />
       </Row>
       <Disclosure label={t('exams.references.noSd')} startOpen={stat !== undefined && !stat.sdScore}>
-        <SdEstimate
-          mean={readNumber(mean)}
-          onUse={(value) => {
-            setEstimate(value);
-            form.setValue('sdScore', String(value), { shouldDirty: true });
-          }}
+        <FormNumber
+          control={control}
+          name="cutOff"
+          label={t('exams.references.cutOff')}
+          hint={t('exams.references.cutOffHint')}
         />
+        {typeof offer === 'number' && (
+          <Button
+            label={t('exams.references.useEstimate', { sd: offer })}
+            onPress={() => {
+              setEstimate(offer);
+              form.setValue('sdScore', String(offer), { shouldDirty: true });
+            }}
+          />
+        )}
       </Disclosure>
     </FormSheet>
   );

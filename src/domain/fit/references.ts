@@ -55,6 +55,7 @@ export function pointsToNextLabel(z: number, pointsPerZ: number, pointsLeft: num
 /** The SD of a normal curve with this mean, in which 70% of the admitted reached the cut-off. */
 export function estimateSd(mean: number, cutOff: number): number | Problem {
   const sd = Number(((mean - cutOff) / zOfPercentile(70)).toFixed(2));
-  if (cutOff < 0) return new Problem('scoreNegative');
-  return sd > 0 ? sd : new Problem('cutNotBelowMean');
+  if (Number.isNaN(cutOff)) return new Problem('notANumber', 'cutOff');
+  if (cutOff < 0) return new Problem('scoreNegative', 'cutOff');
+  return sd > 0 ? sd : new Problem('cutNotBelowMean', 'cutOff');
 }

@@ -157,3 +157,17 @@ test('weights set in a school’s sheet change its reading, and its figures can 
   await press('Delete');
   shows('Needs the mean and SD of its admitted students.');
 });
+
+test('a cut-off beside an empty SD is refused or used, and never dropped', async () => {
+  await openExams({
+    examRecords: THREE_EIGHTIES,
+    targetSchools: [target('hanyang', { yearlyStats: [stat(2026, 78, null)] })],
+  });
+  await press('Add the SD: Hanyang');
+  await type('Score that 70% of the admitted reached', '79');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('A score that 70% reached must be below the mean');
+  await type('Score that 70% of the admitted reached', '72');
+  await press('Save');
+  shows('The SD is an estimate');
+});

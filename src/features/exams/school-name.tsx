@@ -14,7 +14,7 @@ export function SchoolName({
   department?: string;
 }): ReactElement {
   return (
-    <Row style={{ flexShrink: 1 }}>
+    <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 }}>
       <Swatch colour={colour} />
       <Text variant="strong">
         {name}

@@ -44,7 +44,7 @@ export const FitRow = memo(function FitRow({
   return (
     <Column gap="none" style={styles.row}>
       <Touchable onPress={() => onOpen(fit)} style={styles.summary}>
-        <Row spread>
+        <Row spread wrap gap="xs">
           <SchoolName
             name={name}
             colour={colour}
@@ -54,11 +54,11 @@ export const FitRow = memo(function FitRow({
         </Row>
         {headline && (
           <>
-            <Row gap="md">
+            <Row wrap>
               <Text variant="heading" style={styles.figure}>
                 {zText(headline.value, headline.scale)}
               </Text>
-              <Column grow>
+              <Column style={styles.plot}>
                 <BandPlot reading={headline} />
               </Column>
             </Row>
@@ -85,5 +85,6 @@ export const FitRow = memo(function FitRow({
 const useStyles = themedStyles(() => ({
   row: { paddingTop: space.xs, paddingBottom: space.md },
   summary: { gap: space.xs, paddingTop: space.sm },
-  figure: { minWidth: 104 },
+  figure: { minWidth: 108 },
+  plot: { flexGrow: 1, flexBasis: 100 },
 }));

@@ -25,7 +25,7 @@ function ReadingCard({ fit, reading }: { fit: Fit; reading: Reading }): ReactEle
   const Figure = reading === fit.headline ? Highlight : Text;
   return (
     <Card>
-      <Row spread>
+      <Row spread wrap>
         <Heading level={3}>{t(`exams.fit.readings.${reading.kind}`)}</Heading>
         <FitBadge label={reading.label} />
       </Row>

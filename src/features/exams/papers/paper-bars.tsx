@@ -12,7 +12,7 @@ import { dotted } from '@/parts/reference-words';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { type Bar, BarChart } from '@/ui/charts/bar-chart';
 import { EmptyState } from '@/ui/empty-state';
-import { Card, Column } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { SchoolName } from '../school-name';
@@ -44,7 +44,9 @@ function SchoolBars({ schoolKey, papers, references }: SchoolProps): ReactElemen
 
   return (
     <Card gap="sm">
-      <SchoolName name={name} colour={colour} />
+      <Row>
+        <SchoolName name={name} colour={colour} />
+      </Row>
       <BarChart label={t('exams.papers.chart', { name })} bars={bars} colour={colour} />
     </Card>
   );

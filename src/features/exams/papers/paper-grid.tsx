@@ -62,7 +62,7 @@ export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> })
           const unseen = years.filter((year) => !papers.get(key)?.has(year)).length;
           return (
             <Column key={key} gap="xs">
-              <Row spread>
+              <Row spread wrap>
                 <SchoolName name={shortName} colour={colour} />
                 <Text variant="caption" tone="muted" style={{ flexShrink: 0 }}>
                   {unseen > 0 ? t('exams.papers.unseenCount', { total: unseen }) : t('exams.papers.allSeen')}
