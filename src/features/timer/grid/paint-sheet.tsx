@@ -88,6 +88,7 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
   const tools = (
     <>
       <SubjectPicker
+        oneLine
         value={subject?.id ?? null}
         onChange={(id) => {
           setPickedId(id);
