@@ -77,8 +77,11 @@ export function seasonEvents(
 
 /** What is not yet past, the most pressing first. */
 export function upcoming(events: readonly SeasonEvent[], now: number): SeasonEvent[] {
-  const dueAt = (event: SeasonEvent): number => (countsToEnd(event, now) ? endOf(event) : startOf(event));
-  return events.filter((event) => !isPast(event, now)).sort((a, b) => dueAt(a) - dueAt(b));
+  return events
+    .filter((event) => !isPast(event, now))
+    .map((event) => ({ event, dueAt: countsToEnd(event, now) ? endOf(event) : startOf(event) }))
+    .sort((a, b) => a.dueAt - b.dueAt)
+    .map(({ event }) => event);
 }
 
 /** From the day before a sitting until it ends. */

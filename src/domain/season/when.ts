@@ -55,7 +55,10 @@ export function isPast(dated: Dated, now: number): boolean {
 }
 
 export function inDateOrder<Item extends Dated>(items: readonly Item[]): Item[] {
-  return [...items].sort((a, b) => startOf(a) - startOf(b) || endOf(a) - endOf(b) || compareText(a.id, b.id));
+  return items
+    .map((item) => ({ item, start: startOf(item), end: endOf(item) }))
+    .sort((a, b) => a.start - b.start || a.end - b.end || compareText(a.item.id, b.item.id))
+    .map(({ item }) => item);
 }
 
 /** Deadlines count down to their end, and so does a range that is under way. The rest count to their start. */

@@ -20,7 +20,7 @@ import { PaperMistakes } from './eve/paper-mistakes';
 import { SiteSection } from './site/site-section';
 import { WithTarget } from './targets/with-target';
 import { joined, useDateWords } from './use-date-words';
-import { useSeasonEvents } from './use-season';
+import { useTargetDates } from './use-season';
 
 function ExamEvePage({ target }: { target: TargetSchool }): ReactElement {
   const t = useT();
@@ -28,7 +28,7 @@ function ExamEvePage({ target }: { target: TargetSchool }): ReactElement {
   const now = useMinute();
   const navigation = useAppNavigation();
   const { name } = useSchoolIdentity()(target);
-  const ahead = upcoming(useSeasonEvents(), now);
+  const ahead = upcoming(useTargetDates(), now);
   const sittings = ahead
     .filter((event) => event.target.id === target.id && isSitting(event))
     .filter((event, index) => index === 0 || isImminent(event, now));

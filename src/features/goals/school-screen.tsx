@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
-import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
+import type { TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useSchoolIdentity } from '@/store/use-school-identity';
@@ -20,45 +20,53 @@ import { DeleteTarget } from './targets/delete-target';
 import { EditTargetSheet } from './targets/target-sheet';
 import { WithTarget } from './targets/with-target';
 
-type OpenSheet = { form: 'date'; date?: TargetDate } | { form: 'target' | 'links' };
+const Facts = memo(function Facts({ target }: { target: TargetSchool | null }): ReactElement | null {
+  return (
+    target && (
+      <>
+        <SiteSection target={target} />
+        <FitSection targetId={target.id} />
+        <FactsSection target={target} />
+        <DeleteTarget target={target} />
+      </>
+    )
+  );
+});
+
+function AddDateButton({ target }: { target: TargetSchool }): ReactElement {
+  const t = useT();
+  const [adding, setAdding] = useState(false);
+  return (
+    <>
+      <Button kind="primary" icon={Plus} label={t('goals.dates.add')} onPress={() => setAdding(true)} />
+      {adding && <DateSheet target={target} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
 
 function SchoolPage({ target }: { target: TargetSchool }): ReactElement {
   const t = useT();
   const { name } = useSchoolIdentity()(target);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const close = (): void => setSheet(null);
-  const edit = (): void => setSheet({ form: 'target' });
+  const [editing, setEditing] = useState<'details' | 'links' | null>(null);
+  const edit = (): void => setEditing('details');
+  // The lower half follows a frame behind, so that opening the page and saving a date paint at once.
+  const drawnLater = useDeferredValue<TargetSchool | null>(target, null);
 
   return (
     <>
       <Screen
         title={name}
         actions={<IconButton label={t('goals.form.title')} icon={Pencil} tone="muted" onPress={edit} />}
-        footer={
-          <Button
-            kind="primary"
-            icon={Plus}
-            label={t('goals.dates.add')}
-            onPress={() => setSheet({ form: 'date' })}
-          />
-        }
-        aside={
-          <>
-            <SiteSection target={target} />
-            <FitSection targetId={target.id} />
-            <FactsSection target={target} />
-            <DeleteTarget target={target} />
-          </>
-        }
+        footer={<AddDateButton target={target} />}
+        aside={<Facts target={drawnLater} />}
       >
         <TargetSummary target={target} onEdit={edit} />
-        <DatesSection target={target} onEdit={(date) => setSheet({ form: 'date', date })} />
-        <GuidelineSection target={target} onAddLink={() => setSheet({ form: 'links' })} />
-        <ChecklistSection targetId={target.id} />
+        <DatesSection target={target} />
+        <GuidelineSection target={target} onAddLink={() => setEditing('links')} />
+        {drawnLater && <ChecklistSection targetId={target.id} />}
       </Screen>
-      {sheet?.form === 'date' && <DateSheet target={target} date={sheet.date} onClose={close} />}
-      {sheet && sheet.form !== 'date' && (
-        <EditTargetSheet target={target} factsOpen={sheet.form === 'links'} onClose={close} />
+      {editing && (
+        <EditTargetSheet target={target} factsOpen={editing === 'links'} onClose={() => setEditing(null)} />
       )}
     </>
   );

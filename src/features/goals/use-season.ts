@@ -10,3 +10,9 @@ export function useSeasonEvents(): readonly SeasonEvent[] {
   const items = useData((data) => allRows(data.checklistItems));
   return useMemo(() => seasonEvents(targets, items), [targets, items]);
 }
+
+/** Without the checklists' due dates, for screens that need not redraw on a tick. */
+export function useTargetDates(): readonly SeasonEvent[] {
+  const targets = useData(allTargets);
+  return useMemo(() => seasonEvents(targets, []), [targets]);
+}

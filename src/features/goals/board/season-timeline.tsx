@@ -1,28 +1,27 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { type Day, daysBetween } from '@/domain/day';
+import { type Day, daysBetween, monthOf } from '@/domain/day';
 import { monthStarts, type Timeline } from '@/domain/season/timeline';
 import { isDeadline, isRange, koreaDay, lastDay } from '@/domain/season/when';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useWidth } from '@/ui/charts/use-width';
-import { Card, Column, Row, Rule, Section } from '@/ui/layout';
+import { Card, Column, Row, Section } from '@/ui/layout';
 import { Scrubber } from '@/ui/scrubber';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColours } from '@/ui/theme';
 
 import { DateMark } from '../date-mark';
+import { TodayTag } from '../today-tag';
 import { joined, useDateWords } from '../use-date-words';
 import { useTargetName } from '../use-target-name';
-import { TimelineLanes } from './timeline-lanes';
+import { LaneMarks, LaneNames } from './timeline-lanes';
 
 const LABEL_WIDTH = 44;
-const LABEL_HEIGHT = 22;
+const LANE_HEIGHT = 26;
 const CURSOR = 16;
 const EDGE = CURSOR / 2;
-/** Past this many, the months are named above the lanes as well as below. */
-const LANES_AT_A_GLANCE = 5;
 const LEGEND = { deadline: 'apply', sitting: 'exam', result: 'first' } as const;
 
 function Legend(): ReactElement {
@@ -70,22 +69,11 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
   );
 
   const labelWidth = LABEL_WIDTH * fontScale;
-  const labelRow = { height: LABEL_HEIGHT * fontScale };
-  const months = monthStarts(from, to, Math.floor(width / labelWidth / 1.5));
+  const height = LANE_HEIGHT * fontScale;
+  const months = monthStarts(from, to, Math.floor(width / labelWidth));
+  // A span in which no month begins is labelled with its first day.
+  const labelled = months.filter((day) => xOf(day) + labelWidth * 0.75 <= width);
   const showsToday = today >= from && today <= to;
-  const todayLeft = Math.max(0, Math.min(width - labelWidth, xOf(today) - labelWidth / 2));
-  const monthLabels = (
-    <View style={labelRow}>
-      {months.map(
-        (day) =>
-          xOf(day) + labelWidth * 0.8 <= width && (
-            <Text key={day} variant="caption" tone="muted" style={[styles.month, { left: xOf(day) }]}>
-              {formats.shortMonth(day.slice(0, 7))}
-            </Text>
-          ),
-      )}
-    </View>
-  );
 
   return (
     <Section
@@ -94,40 +82,45 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
     >
       <Card>
         <Legend />
-        <View onLayout={onLayout}>
-          <Scrubber
-            label={t('goals.season.slider')}
-            stops={stops.map(xOf)}
-            index={stops.indexOf(picked)}
-            valueText={joined([words.day(picked), ...onPickedDay], ', ')}
-            onChange={(index) => setPickedDay(stops[index] ?? null)}
-          >
-            {lanes.length > LANES_AT_A_GLANCE && monthLabels}
-            {showsToday && (
-              <View style={labelRow}>
-                <Text
-                  centred
-                  variant="caption"
-                  tone="onAccent"
-                  style={[styles.today, { left: todayLeft, width: labelWidth }]}
-                >
-                  {t('common.today')}
-                </Text>
+        <Row>
+          <View aria-hidden style={[styles.names, showsToday && { paddingTop: height }]}>
+            <LaneNames lanes={lanes} height={height} />
+          </View>
+          <Column grow onLayout={onLayout}>
+            <Scrubber
+              label={t('goals.season.slider')}
+              stops={stops.map(xOf)}
+              index={stops.indexOf(picked)}
+              valueText={joined([words.day(picked), ...onPickedDay], ', ')}
+              onChange={(index) => setPickedDay(stops[index] ?? null)}
+            >
+              {showsToday && (
+                <View style={{ height }}>
+                  <TodayTag
+                    left={Math.min(width - labelWidth, xOf(today) - labelWidth / 2)}
+                    width={labelWidth}
+                  />
+                </View>
+              )}
+              <View>
+                <View style={[styles.upright, styles.cursor, { left: xOf(picked) - CURSOR / 2 }]} />
+                {months.map((day) => (
+                  <View key={day} style={[styles.upright, styles.grid, { left: xOf(day) }]} />
+                ))}
+                {showsToday && <View style={[styles.upright, styles.today, { left: xOf(today) - 1 }]} />}
+                <LaneMarks lanes={lanes} height={height} xOf={xOf} now={now} />
               </View>
-            )}
-            <View>
-              {months.map((day) => (
-                <View key={day} style={[styles.upright, styles.grid, { left: xOf(day) }]} />
-              ))}
-              <View style={[styles.upright, styles.cursor, { left: xOf(picked) - CURSOR / 2 }]} />
-              {showsToday && <View style={[styles.upright, styles.todayLine, { left: xOf(today) - 2 }]} />}
-              <TimelineLanes lanes={lanes} xOf={xOf} now={now} />
-            </View>
-            {monthLabels}
-          </Scrubber>
-        </View>
-        <Rule />
-        <Column gap="none" aria-hidden>
+              <View style={{ height }}>
+                {(labelled.length > 0 ? labelled : [from]).map((day) => (
+                  <Text key={day} variant="caption" tone="muted" style={[styles.month, { left: xOf(day) }]}>
+                    {labelled.length > 0 ? formats.shortMonth(monthOf(day)) : formats.shortDay(day)}
+                  </Text>
+                ))}
+              </View>
+            </Scrubber>
+          </Column>
+        </Row>
+        <Column gap="none" aria-hidden style={styles.readout}>
           <Text variant="label">{words.day(picked)}</Text>
           <Text variant="caption">{onPickedDay.join('\n')}</Text>
         </Column>
@@ -137,6 +130,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
 }
 
 const useStyles = themedStyles((colours) => ({
+  names: { alignSelf: 'flex-start', maxWidth: '36%' },
   month: {
     position: 'absolute',
     top: 0,
@@ -145,16 +139,10 @@ const useStyles = themedStyles((colours) => ({
     borderLeftWidth: 1,
     borderColor: colours.line,
   },
-  today: {
-    position: 'absolute',
-    bottom: 0,
-    borderRadius: radius.cell,
-    backgroundColor: colours.accent,
-    fontWeight: '600',
-  },
   upright: { position: 'absolute', top: 0, bottom: 0 },
   grid: { width: 1, backgroundColor: colours.line },
-  // Soft bands, so that the names stay readable over them.
-  todayLine: { width: 4, backgroundColor: colours.accentSoft },
+  today: { width: 2, backgroundColor: colours.accent },
+  // The picked day's band and its readout share one tone.
   cursor: { width: CURSOR, borderRadius: CURSOR / 2, backgroundColor: colours.sunken },
+  readout: { padding: space.md, borderRadius: radius.control, backgroundColor: colours.sunken },
 }));

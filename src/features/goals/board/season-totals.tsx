@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { Fit } from '@/domain/fit/fit';
 import type { FitLabel } from '@/domain/fit/z-score';
 import { feeTotal } from '@/domain/season/events';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { FIT_STATUS } from '@/parts/fit-badge';
+import { useTargetFits } from '@/store/use-fits';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
@@ -15,14 +15,10 @@ import { useWon } from '../use-won';
 // Percentile readings are on another scale, so they are counted apart, and only where there are any.
 const ALWAYS_COUNTED: readonly FitLabel[] = ['safe', 'target', 'reach'];
 
-interface Props {
-  targets: readonly TargetSchool[];
-  fits: ReadonlyMap<string, Fit>;
-}
-
-export function SeasonTotals({ targets, fits }: Props): ReactElement | null {
+export function SeasonTotals({ targets }: { targets: readonly TargetSchool[] }): ReactElement | null {
   const t = useT();
   const won = useWon();
+  const fits = useTargetFits();
   const fees = feeTotal(targets);
   const labels = targets.flatMap(({ id }) => fits.get(id)?.headline?.label ?? []);
   const hasFees = fees.missing < targets.length;

@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import type { Fit } from '@/domain/fit/fit';
-import { type SeasonEvent, upcoming } from '@/domain/season/events';
+import { upcoming } from '@/domain/season/events';
 import { isPast } from '@/domain/season/when';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
 import { useAppNavigation } from '@/parts/routes';
+import { useTargetFits } from '@/store/use-fits';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Icon } from '@/ui/icon';
 import { Column, Row, RuledList, Section } from '@/ui/layout';
@@ -16,22 +16,17 @@ import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { StatusBadge } from '../targets/status';
+import { StatusBadge } from '../targets/status-badge';
 import { useTargetLine } from '../targets/use-target-line';
 import { joined, useDateWords } from '../use-date-words';
+import type { BoardProps } from './season-overview';
 
-interface Props {
-  targets: readonly TargetSchool[];
-  fits: ReadonlyMap<string, Fit>;
-  events: readonly SeasonEvent[];
-  now: number;
-}
-
-export function TargetList({ targets, fits, events, now }: Props): ReactElement {
+export function TargetList({ targets, events, now }: BoardProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const words = useDateWords();
   const identify = useSchoolIdentity();
+  const fits = useTargetFits();
   const lineOf = useTargetLine();
   const navigation = useAppNavigation();
 

@@ -12,44 +12,50 @@ import { useTargetName } from '../use-target-name';
 
 interface Props {
   lanes: Timeline['lanes'];
-  xOf: (day: Day) => number;
-  now: number;
+  /** Of one lane. Names and marks are separate columns that share it. */
+  height: number;
 }
 
-/** Each name has its own line, so the lanes keep the full width on the narrowest phone. */
-export const TimelineLanes = memo(function TimelineLanes({ lanes, xOf, now }: Props): ReactElement {
+export const LaneNames = memo(function LaneNames({ lanes, height }: Props): ReactElement[] {
   const styles = useStyles();
   const nameOf = useTargetName();
-  return (
-    <>
-      {lanes.map(({ target, events }) => (
-        <View key={target.id}>
-          <Text variant="caption" numberOfLines={1}>
-            {nameOf(target)}
-          </Text>
-          <View style={styles.lane}>
-            <View style={styles.rule} />
-            {events.map((event) => (
-              <DateMark
-                key={event.key}
-                kind={event.kind}
-                colour={isPast(event, now) ? null : target.themeColor}
-                width={xOf(lastDay(event)) - xOf(event.date) + MARK_SIZE}
-                style={{
-                  position: 'absolute',
-                  left: xOf(event.date) - MARK_SIZE / 2,
-                  zIndex: Number(isSitting(event)),
-                }}
-              />
-            ))}
-          </View>
-        </View>
+  return lanes.map(({ target }) => (
+    <View key={target.id} style={[styles.lane, { height }]}>
+      <Text variant="caption" numberOfLines={1}>
+        {nameOf(target)}
+      </Text>
+    </View>
+  ));
+});
+
+export const LaneMarks = memo(function LaneMarks({
+  lanes,
+  height,
+  xOf,
+  now,
+}: Props & { xOf: (day: Day) => number; now: number }): ReactElement[] {
+  const styles = useStyles();
+  return lanes.map(({ target, events }) => (
+    <View key={target.id} style={[styles.lane, { height }]}>
+      <View style={styles.rule} />
+      {events.map((event) => (
+        <DateMark
+          key={event.key}
+          kind={event.kind}
+          colour={isPast(event, now) ? null : target.themeColor}
+          width={Math.max(MARK_SIZE, xOf(lastDay(event)) - xOf(event.date) + MARK_SIZE / 2)}
+          style={{
+            position: 'absolute',
+            left: xOf(event.date) - MARK_SIZE / 2,
+            zIndex: Number(isSitting(event)),
+          }}
+        />
       ))}
-    </>
-  );
+    </View>
+  ));
 });
 
 const useStyles = themedStyles((colours) => ({
-  lane: { height: 16, justifyContent: 'center', marginBottom: 2 },
+  lane: { justifyContent: 'center' },
   rule: { height: 1, backgroundColor: colours.line },
 }));

@@ -15,7 +15,7 @@ import { CountdownText } from '../countdown-text';
 import { useDateWords } from '../use-date-words';
 import { useTargetName } from '../use-target-name';
 
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 3;
 
 /** The most pressing event as the screen's answer, and those that follow it. */
 export function UpNext({

@@ -66,7 +66,11 @@ const ItemRow = memo(function ItemRow({ item, overdue, onEdit }: RowProps): Reac
   );
 });
 
-export function ChecklistSection({ targetId }: { targetId: string }): ReactElement {
+export const ChecklistSection = memo(function ChecklistSection({
+  targetId,
+}: {
+  targetId: string;
+}): ReactElement {
   const t = useT();
   const styles = useStyles();
   const table = useData((data) => data.checklistItems);
@@ -113,7 +117,7 @@ export function ChecklistSection({ targetId }: { targetId: string }): ReactEleme
       {editing && <ItemSheet item={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   list: { padding: space.xs },

@@ -16,7 +16,7 @@ import { FormSheet } from '@/ui/form/form-sheet';
 import { Row } from '@/ui/layout';
 
 import { ConflictNotes } from '../conflict-notes';
-import { useSeasonEvents } from '../use-season';
+import { useTargetDates } from '../use-season';
 
 interface FieldsProps {
   control: Control<TypedDate>;
@@ -24,7 +24,7 @@ interface FieldsProps {
 }
 
 function TypedConflicts({ control, target }: FieldsProps): ReactElement | null {
-  const events = useSeasonEvents();
+  const events = useTargetDates();
   const typed = useWatch({ control }) as TypedDate;
   // While a time is half typed, the day alone still tells.
   const date = [typed, { ...typed, time: '', endTime: '' }]
@@ -37,7 +37,7 @@ function WhenFields({ control, target }: FieldsProps): ReactElement {
   const t = useT();
   const [kind, start, end] = useWatch({ control, name: ['kind', 'date', 'endDate'] });
   const near = readDay(start) ?? inDateOrder(target.dates).at(-1)?.date;
-  const clock = { control, grow: true, inputMode: 'numeric' } as const;
+  const clock = { control, grow: true, savesOnEnter: true, inputMode: 'numeric' } as const;
   return (
     <>
       <FormDate control={control} name="date" label={t('goals.dates.date')} near={near} />
@@ -55,7 +55,7 @@ function WhenFields({ control, target }: FieldsProps): ReactElement {
 interface Props {
   target: TargetSchool;
   /** Absent for a new one. */
-  date: TargetDate | undefined;
+  date?: TargetDate;
   onClose: () => void;
 }
 

@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { radius, themedStyles } from '@/ui/theme';
 
 import { DateMark, MARK_SIZE } from '../date-mark';
+import { TodayTag } from '../today-tag';
 import { joined, useDateWords } from '../use-date-words';
 
 const LABEL_WIDTH = 42;
@@ -82,14 +83,7 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
         onChange={(at) => setPickedId(dates[at]?.id ?? null)}
       >
         <View style={{ height: labelHeight }}>
-          <Text
-            variant="caption"
-            tone="onAccent"
-            centred
-            style={[styles.today, centred(xOf(todayAt), labelWidth)]}
-          >
-            {t('common.today')}
-          </Text>
+          <TodayTag {...centred(xOf(todayAt), labelWidth)} />
         </View>
         <View style={styles.track}>
           <View style={styles.line} />
@@ -131,12 +125,6 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  today: {
-    position: 'absolute',
-    borderRadius: radius.cell,
-    backgroundColor: colours.accent,
-    fontWeight: '600',
-  },
   track: { height: TRACK_HEIGHT, justifyContent: 'center' },
   line: { height: 4, borderRadius: 2, backgroundColor: colours.sunken },
   needle: { position: 'absolute', top: -1, bottom: 6, backgroundColor: colours.accent },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { conflictsWith } from '@/domain/season/conflicts';
 import { isSettled, upcoming } from '@/domain/season/events';
@@ -14,21 +14,18 @@ import { ConflictNotes } from '../conflict-notes';
 import { CountdownText } from '../countdown-text';
 import { DateMark } from '../date-mark';
 import { useDateWords } from '../use-date-words';
-import { useSeasonEvents } from '../use-season';
+import { useTargetDates } from '../use-season';
 import { CatalogueDates } from './catalogue-dates';
+import { DateSheet } from './date-sheet';
 import { DateSlider } from './date-slider';
 
-interface Props {
-  target: TargetSchool;
-  onEdit: (date: TargetDate) => void;
-}
-
-export function DatesSection({ target, onEdit }: Props): ReactElement {
+export const DatesSection = memo(function DatesSection({ target }: { target: TargetSchool }): ReactElement {
   const t = useT();
   const words = useDateWords();
   const now = useMinute();
+  const [editing, setEditing] = useState<TargetDate | null>(null);
   const dates = inDateOrder(target.dates);
-  const ahead = upcoming(useSeasonEvents(), now);
+  const ahead = upcoming(useTargetDates(), now);
   const conflicts = ahead.flatMap((event) =>
     event.target.id === target.id ? conflictsWith(event, ahead) : [],
   );
@@ -52,7 +49,7 @@ export function DatesSection({ target, onEdit }: Props): ReactElement {
             <CountdownText dated={date} now={now} />
           )
         }
-        onPress={() => onEdit(date)}
+        onPress={() => setEditing(date)}
       />
     );
   };
@@ -69,6 +66,7 @@ export function DatesSection({ target, onEdit }: Props): ReactElement {
       <ConflictNotes conflicts={conflicts} />
       {dates.length > 0 && <RuledList>{dates.map(row)}</RuledList>}
       <CatalogueDates target={target} now={now} />
+      {editing && <DateSheet target={target} date={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
-}
+});

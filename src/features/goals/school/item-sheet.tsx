@@ -28,7 +28,7 @@ export function ItemSheet({ item, onClose }: { item: ChecklistItem; onClose: () 
       onSave={(typed) => commit(editItem(item.id, typed), t('common.saved'))}
       onDelete={() => commitOrTell(removeItem(item.id), t('common.deleted')) && onClose()}
     >
-      <FormText control={control} name="text" label={t('goals.checklist.text')} />
+      <FormText control={control} savesOnEnter name="text" label={t('goals.checklist.text')} />
       <FormDate control={control} name="dueDate" label={t('goals.checklist.dueDate')} />
       <FormText
         control={control}

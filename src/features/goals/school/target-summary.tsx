@@ -9,7 +9,8 @@ import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { StatusSheet, statusText } from '../targets/status';
+import { statusText } from '../targets/status-badge';
+import { StatusSheet } from '../targets/status-sheet';
 import { useTargetLine } from '../targets/use-target-line';
 import { joined } from '../use-date-words';
 import { useWon } from '../use-won';

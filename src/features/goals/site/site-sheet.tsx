@@ -43,6 +43,7 @@ export function SiteSheet({ target, site, onClose }: Props): ReactElement {
     >
       <FormText
         control={control}
+        savesOnEnter
         name="examSiteName"
         label={t('goals.site.name')}
         placeholder={t('goals.site.nameHint')}
@@ -56,6 +57,7 @@ export function SiteSheet({ target, site, onClose }: Props): ReactElement {
       </Column>
       <FormText
         control={control}
+        savesOnEnter
         name="coordinates"
         label={t('goals.site.coordinates')}
         hint={t('goals.site.coordinatesHint')}

@@ -29,7 +29,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function AddSchoolSheet({ onAdded, onClose }: Props): ReactElement {
+export default function AddSchoolSheet({ onAdded, onClose }: Props): ReactElement {
   const t = useT();
   const inKorean = useLanguage() === 'ko';
   const targets = useData(allTargets);

@@ -35,6 +35,7 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
   const name = (
     <FormText
       control={control}
+      savesOnEnter
       name="customName"
       label={t('goals.form.name')}
       placeholder={language === 'ko' ? school?.name : school?.nameEn}
@@ -44,7 +45,7 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
   return (
     <>
       {!school && name}
-      <FormText control={control} name="department" label={t('goals.form.department')} />
+      <FormText control={control} savesOnEnter name="department" label={t('goals.form.department')} />
       <Row wrap gap="lg">
         <FormChips
           control={control}

@@ -1,33 +1,13 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { readNumber } from '@/domain/numbers';
 import { editTarget } from '@/domain/targets/changes';
-import { STATUSES, type TargetSchool, type TargetStatus } from '@/domain/targets/schema';
+import { STATUSES, type TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { commit } from '@/store/commit';
 import { FormChips, FormNumber } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
-import { Badge, type Status } from '@/ui/marks';
-
-const TONES: Partial<Record<TargetStatus, Status>> = {
-  stage1: 'good',
-  offer: 'good',
-  lateOffer: 'good',
-  registered: 'good',
-  waiting: 'caution',
-};
-
-export function statusText({ status, waitingNumber }: TargetSchool, t: TFunction): string {
-  return status === 'waiting' && waitingNumber !== null
-    ? t('goals.status.waitingAt', { number: waitingNumber })
-    : t(`goals.status.names.${status}`);
-}
-
-export function StatusBadge({ target }: { target: TargetSchool }): ReactElement {
-  return <Badge label={statusText(target, useT())} status={TONES[target.status]} />;
-}
 
 export function StatusSheet({
   target,
@@ -65,6 +45,7 @@ export function StatusSheet({
       {waiting && (
         <FormNumber
           control={form.control}
+          savesOnEnter
           name="waitingNumber"
           label={t('goals.status.waitingNumber')}
           inputMode="numeric"
