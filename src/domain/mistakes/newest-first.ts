@@ -19,19 +19,30 @@ interface Selection {
   readonly test?: (mistake: Mistake) => boolean;
 }
 
-/** Reads a month at a time and stops at the limit, so that a first page does not cost more with each year. */
-export function newestFirst(
+/**
+ * Reads a month at a time and stops at the limit, so that a first page does not cost more with each year.
+ * It pauses after each month, so that a caller can spread a long search over several frames.
+ */
+export function* scanNewestFirst(
   table: Table<Mistake>,
   { limit, span = ALL_TIME, test = () => true }: Selection,
-): Mistake[] {
+): Generator<void, Mistake[]> {
   let found: Mistake[] = [];
   for (const month of monthsWithin(table, span)) {
-    if (found.length >= limit) break;
     const matches: Mistake[] = [];
     month.forEach((mistake) => {
       if (test(mistake) && isWithin(mistake.createdAt, span)) matches.push(mistake);
     });
     found = found.concat(matches.sort(byRecency).slice(0, limit - found.length));
+    if (found.length >= limit) break;
+    yield;
   }
   return found;
+}
+
+export function newestFirst(table: Table<Mistake>, selection: Selection): Mistake[] {
+  const scan = scanNewestFirst(table, selection);
+  let step = scan.next();
+  while (!step.done) step = scan.next();
+  return step.value;
 }

@@ -81,7 +81,7 @@ export function MistakeList({ ref, above, filter, onFilter, onEdit }: Props): Re
   );
   const footer = (
     <View style={{ minHeight }}>
-      {rows.length === 0 && (
+      {complete && rows.length === 0 && (
         <Column gap="xs" style={styles.noMatch}>
           <Text variant="strong" centred>
             {t('mistakes.list.noMatch')}

@@ -1,12 +1,13 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { type Filter, filterTest, searchTest } from '@/domain/mistakes/filter';
-import { newestFirst } from '@/domain/mistakes/newest-first';
+import { scanNewestFirst } from '@/domain/mistakes/newest-first';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useData } from '@/store/use-data';
 import { useSpan } from '@/store/use-span';
 
 const FIRST_PAGE = 100;
+const SLICE_MS = 8;
 
 interface Matches {
   readonly rows: readonly Mistake[];
@@ -14,7 +15,10 @@ interface Matches {
   readonly loadMore: () => void;
 }
 
-/** The list gets only as many rows as have been scrolled to, since it lays out every row that it is given. */
+/**
+ * The list gets only as many rows as have been scrolled to, since it lays out every row that it is given.
+ * They are found in short slices, so that a search that reads the whole notebook never holds up the next key.
+ */
 export function useMatches(filter: Filter, query: string): Matches {
   const mistakes = useData((data) => data.mistakes);
   const mistakeReasons = useData((data) => data.mistakeReasons);
@@ -23,16 +27,34 @@ export function useMatches(filter: Filter, query: string): Matches {
   const [page, setPage] = useState({ filter, query, limit: FIRST_PAGE });
   const limit = page.filter === filter && page.query === query ? page.limit : FIRST_PAGE;
 
-  const { rows, complete } = useMemo(() => {
+  const [{ rows, complete }, setFound] = useState<Omit<Matches, 'loadMore'>>({ rows: [], complete: false });
+
+  useEffect(() => {
     const passes = filterTest(progressNodes, filter);
     const matches = searchTest({ mistakeReasons, progressNodes }, query);
-    const found = newestFirst(mistakes, {
+    const scan = scanNewestFirst(mistakes, {
       span,
       limit: limit + 1,
       test: (row) => passes(row) && matches(row),
     });
-    return { rows: found.slice(0, limit), complete: found.length <= limit };
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+
+    const readSlice = (): void => {
+      const until = performance.now() + SLICE_MS;
+      let step = scan.next();
+      while (!step.done && performance.now() < until) step = scan.next();
+      const found = step.done && step.value;
+      if (found)
+        startTransition(() => setFound({ rows: found.slice(0, limit), complete: found.length <= limit }));
+      else timeout = setTimeout(readSlice, 0);
+    };
+    readSlice();
+    return () => clearTimeout(timeout);
   }, [mistakes, mistakeReasons, progressNodes, filter, query, span, limit]);
 
-  return { rows, complete, loadMore: () => !complete && setPage({ filter, query, limit: limit * 2 }) };
+  return {
+    rows,
+    complete,
+    loadMore: () => !complete && rows.length === limit && setPage({ filter, query, limit: limit * 2 }),
+  };
 }
