@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { useT } from '@/i18n';
 import type { StackParams } from '@/parts/routes';
@@ -8,20 +8,10 @@ import { useColours } from '@/ui/theme';
 
 import { linking } from './linking';
 import { ScreenFrame } from './screen-frame';
+import { preloadScreens, PUSHED_SCREENS } from './screens';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const PUSHED_SCREENS = {
-  timer: lazy(() => import('@/features/timer/timer-screen')),
-  studyTime: lazy(() => import('@/features/timer/study-time-screen')),
-  resolve: lazy(() => import('@/features/mistakes/resolve-screen')),
-  paperReview: lazy(() => import('@/features/review/paper-review-screen')),
-  school: lazy(() => import('@/features/goals/school-screen')),
-  examEve: lazy(() => import('@/features/goals/exam-eve-screen')),
-  settings: lazy(() => import('./pages/settings-page')),
-  help: lazy(() => import('@/features/help/help-screen')),
-};
 
 export function Navigation(): ReactElement {
   const t = useT();
@@ -30,6 +20,7 @@ export function Navigation(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
+  useEffect(() => preloadScreens(), []);
 
   return (
     <NavigationContainer
