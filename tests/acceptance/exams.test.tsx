@@ -31,7 +31,7 @@ test('9. Monthly gaps', async () => {
   await openTab('Exams');
   await press('Month', 'radio');
   expect(
-    screen.getByRole('img', { name: /January 2026: 60%; February 2026: No data; March 2026: 80%$/ }),
+    await screen.findByRole('img', { name: /January 2026: 60%; February 2026: No data; March 2026: 80%$/ }),
   ).toBeOnTheScreen();
   expect(screen.getByText('Feb')).toBeOnTheScreen();
 });

@@ -65,7 +65,7 @@ test('a missing weighted subject is named, and the form adds subjects up', async
   shows('z = −0.6');
 
   await press('수학', 'radio');
-  expect(screen.getByRole('img', { name: /: 46%$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('img', { name: /: 46%$/ })).toBeOnTheScreen();
 });
 
 test('a grid cell enters a paper, and the disagreement is said in words', async () => {
@@ -117,11 +117,11 @@ test('of a dozen targets, the graph draws the four nearest means until asked for
   const targetSchools = ids.map((id, index) => target(id, { yearlyStats: [stat(2026, 90 - 3 * index, 10)] }));
   await openExams({ examRecords: [mock('2026-11-01', 82)], targetSchools });
   expect(
-    screen.getByRole('img', { name: /82%; Yonsei: 87%; Korea: 84%; Sogang: 81%; Sungkyunkwan: 78%$/ }),
+    await screen.findByRole('img', { name: /82%; Yonsei: 87%; Korea Univ\.: 84%; Sogang: 81%; SKKU: 78%$/ }),
   ).toBeOnTheScreen();
   await press('Admitted means: 4 of 12 drawn');
   await press('Konkuk 57%', 'checkbox');
-  expect(screen.getByRole('img', { name: /Konkuk: 57%$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('img', { name: /Konkuk: 57%$/ })).toBeOnTheScreen();
 });
 
 test('a new score starts from the maximum last used for its kind and school', async () => {
