@@ -1,7 +1,7 @@
 import './plural-rules';
 
 import { createInstance, type TFunction } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
 import type { Language } from '@/domain/settings/schema';
 
@@ -16,7 +16,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, ko: { translation: ko } },
   lng: 'en',
   initAsync: false,
@@ -24,10 +24,14 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const TRANSLATORS = { en: i18n.getFixedT('en'), ko: i18n.getFixedT('ko') };
+
+export const LanguageContext = createContext<Language>('en');
+
 export function useT(): TFunction {
-  return useTranslation().t;
+  return TRANSLATORS[useLanguage()];
 }
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return use(LanguageContext);
 }

@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { i18n } from '@/i18n';
+import { i18n, LanguageContext } from '@/i18n';
 import { describeDocument } from '@/platform/document';
 import { useDeviceLanguage } from '@/platform/language';
 import { useSetting } from '@/store/use-data';
-import { SchemeContext } from '@/ui/theme';
+import { prepareStylesFor, SchemeContext } from '@/ui/theme';
 import { COLOURS } from '@/ui/theme/tokens';
 
 /** Applies the language and theme settings, each of which follows the device unless set. */
@@ -20,13 +20,14 @@ export function Appearance({ children }: { children: ReactNode }): ReactElement 
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
+    prepareStylesFor(scheme);
     describeDocument({ language, scheme, background: COLOURS[scheme].ground });
   }, [language, scheme]);
 
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <LanguageContext value={language}>{children}</LanguageContext>
     </SchemeContext>
   );
 }

@@ -1,19 +1,18 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
-const DISTANCE = 28;
-const DURATION_MS = 180;
+import { RISE, type RiseProps } from './motion';
 
 /** Rises into place as it appears, unless the device asks for reduced motion. */
-export function Rise({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
-  const [translateY] = useState(() => new Animated.Value(DISTANCE));
+export function Rise({ style, children }: RiseProps): ReactElement {
+  const [translateY] = useState(() => new Animated.Value(RISE.distance));
 
   useEffect(() => {
     const rising = Animated.timing(translateY, {
       toValue: 0,
-      duration: DURATION_MS,
+      duration: RISE.durationMs,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
     let mounted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
-import { type Colours, themedStyles, typography, useColours } from './theme';
+import { themedStyles, typography } from './theme';
 
-export type Tone = keyof Pick<Colours, 'ink' | 'muted' | 'onInk' | 'onAccent' | 'good' | 'caution' | 'bad'>;
+const TONES = ['ink', 'muted', 'onInk', 'onAccent', 'good', 'caution', 'bad'] as const;
+export type Tone = (typeof TONES)[number];
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -13,11 +14,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'ink', centred, style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  const color = useColours()[tone];
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.base, styles[variant], centred && styles.centred, { color }, style]}
+      style={[styles.base, styles[variant], centred && styles.centred, styles[tone], style]}
       {...props}
     />
   );
@@ -28,7 +28,8 @@ export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }):
   return <Text role="heading" aria-level={level} variant={variant} {...props} />;
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colours) => ({
+  ...(Object.fromEntries(TONES.map((tone) => [tone, { color: colours[tone] }])) as Record<Tone, TextStyle>),
   ...typography,
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centred: { textAlign: 'center' },

@@ -19,14 +19,23 @@ export function useColours(): Colours {
   return COLOURS[use(SchemeContext)];
 }
 
+let schemeInUse: Scheme | undefined;
+
+/** Code that loads later builds its styles at once, since on the web a new rule restyles the whole page. */
+export function prepareStylesFor(scheme: Scheme): void {
+  schemeInUse = scheme;
+}
+
 /** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colours: Colours) => Styles,
 ): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(build(COLOURS[scheme])) as Styles);
+  if (schemeInUse) sheetFor(schemeInUse);
   return function useStyles() {
-    const scheme = use(SchemeContext);
-    return (sheets[scheme] ??= StyleSheet.create(build(COLOURS[scheme])) as Styles);
+    return sheetFor(use(SchemeContext));
   };
 }
 
