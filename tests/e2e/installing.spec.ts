@@ -9,6 +9,7 @@ import { PROJECT_ROOT } from '../../scripts/expo';
 import { writeServiceWorker } from '../../scripts/web/service-worker';
 import { buildSite } from '../../scripts/web/site';
 import { test as base, button, expect } from './support/app';
+import { expectEveryRouteToOpen } from './support/routes';
 import { type StaticHost, withStaticHost } from './support/static-host';
 
 const test = base.extend<{ basePath: string; host: StaticHost }>({
@@ -26,19 +27,6 @@ const test = base.extend<{ basePath: string; host: StaticHost }>({
   serviceWorkers: 'allow',
 });
 
-const TITLES = {
-  '/timer': 'Timer',
-  '/progress': 'Progress',
-  '/mistakes': 'Mistakes',
-  '/exams': 'Exams',
-  '/goals': 'Goals',
-  '/settings': 'Settings',
-  '/help': 'Help',
-  '/today': 'Today',
-  '/': 'Today',
-};
-
-const heading = (page: Page) => page.getByRole('heading', { level: 1 });
 const newTask = (page: Page) => page.getByRole('textbox', { name: 'New task' });
 const task = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const newVersionMark = (page: Page) => page.locator('meta[name=new-version]');
@@ -52,13 +40,6 @@ async function addTask(page: Page, title: string) {
 async function openUntilKeptOffline(page: Page, path: string) {
   await page.goto(path);
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
-}
-
-async function expectEveryRouteToOpen(page: Page, basePath: string) {
-  for (const [path, title] of Object.entries(TITLES)) {
-    await page.goto(basePath + path);
-    await expect(heading(page)).toHaveText(title);
-  }
 }
 
 /** Changes the hosted site, then brings the student back to the app. */
@@ -94,7 +75,7 @@ test('after one visit, every route opens with the network off', async ({ page, c
   host.stop();
   await context.setOffline(true);
 
-  await expectEveryRouteToOpen(page, '');
+  await expectEveryRouteToOpen(page);
   await expect(task(page, 'Vocabulary day 12')).toBeVisible();
 });
 
