@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { type Filter, NO_FILTER } from '@/domain/mistakes/filter';
 import { DEFAULT_PERIOD, type Period, PERIODS } from '@/domain/mistakes/period';
@@ -27,12 +27,16 @@ interface Props {
 export const Overview = memo(function Overview({ subjectId, reasonId, onShow }: Props): ReactElement {
   const t = useT();
   const periodName = usePeriodName();
-  const mistakes = useData((data) => data.mistakes);
+  // A save closes its sheet first, and the cards and bars follow.
+  const mistakes = useDeferredValue(useData((data) => data.mistakes));
   const [period, setPeriod] = useState<Period>(DEFAULT_PERIOD);
   const [choosing, setChoosing] = useState(false);
   const span = useSpan(period);
   const summary = useMemo(() => summarise(mistakes, span, subjectId), [mistakes, span, subjectId]);
-  const show = (part: Partial<Filter>): void => onShow({ ...NO_FILTER, subjectId, period, ...part });
+  const show = useCallback(
+    (part: Partial<Filter>) => onShow({ ...NO_FILTER, subjectId, period, ...part }),
+    [onShow, subjectId, period],
+  );
 
   return (
     <Column gap="xl">
@@ -61,11 +65,7 @@ export const Overview = memo(function Overview({ subjectId, reasonId, onShow }: 
         {summary.total === 0 ? (
           <Text tone="muted">{t('mistakes.top.none')}</Text>
         ) : (
-          <TopReasons
-            tallies={summary.reasons}
-            selectedId={reasonId}
-            onPress={(id) => show({ reasonId: id })}
-          />
+          <TopReasons tallies={summary.reasons} selectedId={reasonId} onPress={show} />
         )}
         <ResolvePrompt />
       </Section>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { rowById } from '@/domain/data/table';
@@ -20,10 +20,10 @@ const CARD_WIDTH = 88;
 interface Props {
   tallies: Tallies;
   selectedId: string | null;
-  onPress: (reasonId: string) => void;
+  onPress: (filter: { reasonId: string }) => void;
 }
 
-export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElement {
+export const TopReasons = memo(function TopReasons({ tallies, selectedId, onPress }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
@@ -46,7 +46,7 @@ export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElemen
               key={id}
               aria-label={t('mistakes.top.card', { rank, label, mistakes: t('mistakes.count', { count }) })}
               accessibilityHint={t('mistakes.top.hint')}
-              onPress={() => onPress(id)}
+              onPress={() => onPress({ reasonId: id })}
               style={[styles.card, { flexBasis }, id === selectedId && styles.selected]}
             >
               <Text variant="caption" tone="muted">
@@ -70,7 +70,7 @@ export function TopReasons({ tallies, selectedId, onPress }: Props): ReactElemen
         })}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   cards: { alignItems: 'stretch' },

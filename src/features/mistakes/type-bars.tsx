@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
 import type { Filter } from '@/domain/mistakes/filter';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** The bars lie flat, so that each has room for its name and count. */
-export function TypeBars({ summary, period, onPress }: Props): ReactElement | null {
+export const TypeBars = memo(function TypeBars({ summary, period, onPress }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
@@ -104,7 +104,7 @@ export function TypeBars({ summary, period, onPress }: Props): ReactElement | nu
       </Card>
     </Section>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   bar: { gap: space.xs, paddingVertical: 6 },
