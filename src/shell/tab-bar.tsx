@@ -54,6 +54,7 @@ export function TabBar({
                 variant={rail ? 'strong' : 'label'}
                 tone={selected ? 'ink' : 'muted'}
                 maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
                 style={!rail && styles.barLabel}
               >
                 {t(`common.tabs.${name}`)}
@@ -72,11 +73,12 @@ const useStyles = themedStyles((colours) => ({
   rail: { borderRightWidth: 1, minWidth: 184 },
   barTabs: { flexDirection: 'row' },
   railTabs: { gap: space.xs, padding: space.md },
-  barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  barTab: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, paddingVertical: 6 },
   railTab: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.md },
-  barLabel: { fontSize: 12, lineHeight: 16 },
+  barLabel: { maxWidth: '100%', fontSize: 12, lineHeight: 16 },
   pill: {
     width: 46,
+    maxWidth: '100%',
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',

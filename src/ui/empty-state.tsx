@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactElement
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const useStyles = themedStyles((colours, scheme) => ({
   box: {
     alignSelf: 'center',
     width: '100%',
@@ -50,10 +50,9 @@ const useStyles = themedStyles((colours) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 4,
-    height: 24,
+    ...(scheme === 'dark' ? { bottom: -2, height: 4 } : { bottom: 4, height: 24 }),
     borderRadius: radius.cell,
-    backgroundColor: colours.accentSoft,
+    backgroundColor: colours.highlighter,
     transform: [{ rotate: '-6deg' }, { skewX: '-12deg' }],
   },
 }));

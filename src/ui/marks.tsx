@@ -41,7 +41,7 @@ export function Highlight({
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const useStyles = themedStyles((colours, scheme) => ({
   badge: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: 6 },
   badgeText: { fontWeight: '600' },
   muted: { backgroundColor: colours.sunken },
@@ -53,10 +53,10 @@ const useStyles = themedStyles((colours) => ({
     position: 'absolute',
     left: -3,
     right: -5,
-    bottom: '8%',
-    height: '36%',
+    // Light text cannot stand on yellow, so in the dark the stroke runs under it.
+    ...(scheme === 'dark' ? { bottom: 0, height: 3 } : { bottom: '8%', height: '36%' }),
     borderRadius: radius.cell,
-    backgroundColor: colours.accentSoft,
+    backgroundColor: colours.highlighter,
     transform: [{ skewX: '-12deg' }],
   },
 }));

@@ -1,22 +1,8 @@
 import { expect, openApp, test } from './support/app';
-
-const TITLES = {
-  '/': 'Today',
-  '/today': 'Today',
-  '/timer': 'Timer',
-  '/progress': 'Progress',
-  '/mistakes': 'Mistakes',
-  '/exams': 'Exams',
-  '/goals': 'Goals',
-  '/settings': 'Settings',
-  '/help': 'Help',
-};
+import { expectEveryRouteToOpen } from './support/routes';
 
 test('each public route opens its screen', async ({ page }) => {
-  for (const [path, title] of Object.entries(TITLES)) {
-    await page.goto(path);
-    await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
-  }
+  await expectEveryRouteToOpen(page);
 });
 
 test.describe('on a Korean device', () => {

@@ -28,11 +28,11 @@ export function prepareStylesFor(scheme: Scheme): void {
 
 /** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
-  build: (colours: Colours) => Styles,
+  build: (colours: Colours, scheme: Scheme) => Styles,
 ): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
   const sheetFor = (scheme: Scheme): Styles =>
-    (sheets[scheme] ??= StyleSheet.create(build(COLOURS[scheme])) as Styles);
+    (sheets[scheme] ??= StyleSheet.create(build(COLOURS[scheme], scheme)) as Styles);
   if (schemeInUse) sheetFor(schemeInUse);
   return function useStyles() {
     return sheetFor(use(SchemeContext));
