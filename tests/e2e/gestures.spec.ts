@@ -65,6 +65,33 @@ test('a finger drags, swipes and scrolls in one list', async ({ page }) => {
   await expect.poll(() => shown(page)).toBe('BCADEFGHIJKLMNOPQRST');
 });
 
+test('a row dragged to the edge scrolls a long list, from wherever it stood', async ({ page }) => {
+  const release = await holdGesturesBack(page);
+  await page.setViewportSize({ width: 390, height: 600 });
+  await openApp(page, '/', dayOf(20));
+  await button(page, 'Reorder T').evaluate((grip) => grip.scrollIntoView({ block: 'center' }));
+  release();
+  await gesturesReady(page);
+  await expect(box(page, 'A')).not.toBeInViewport();
+
+  const { x, y } = await centreOf(button(page, 'Reorder T'));
+  const offsets = await page.evaluateHandle(() => {
+    const seen: number[] = [];
+    addEventListener('scroll', ({ target }) => seen.push((target as Element).scrollTop), true);
+    return seen;
+  });
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, 70, { steps: 20 });
+  await expect.poll(() => shown(page), { timeout: 20_000 }).toMatch(/^TAB/);
+  await page.mouse.up();
+
+  await expect(page.getByText('Order changed')).toBeVisible();
+  await expect.poll(() => shown(page)).toBe('TABCDEFGHIJKLMNOPQRS');
+  // It passed through the middle of the list, and did not jump to the top.
+  expect((await offsets.jsonValue()).filter((offset) => offset > 300 && offset < 600)).not.toEqual([]);
+});
+
 test('a swipe that stops short deletes nothing, and taps nothing', async ({ page }) => {
   await openApp(page, '/', dayOf(3));
   await gesturesReady(page);
@@ -127,7 +154,9 @@ test('rows work before the gestures load, and keep their place and focus when th
 
 test('the gestures wait for a finger that is down, and for an open sheet', async ({ page }) => {
   const release = await holdGesturesBack(page);
+  const requested = page.waitForRequest('**/gesture-rows-*.js');
   await openApp(page, '/', dayOf(3));
+  await requested;
   const { x, y } = await centreOf(button(page, 'Edit A'));
   await page.mouse.move(x, y);
   await page.mouse.down();

@@ -9,18 +9,18 @@ import type { Task } from '@/domain/tasks/schema';
 import { useT } from '@/i18n';
 import { commitOrTell } from '@/store/commit';
 import { SortableList } from '@/ui/gestures/sortable-list';
-import { Card, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
 import { TaskRow } from './task-row';
-import type { AreaLayoutHandler } from './use-reveal';
+import type { Reveal } from './use-reveal';
 
 interface Props {
   day: Day;
   area: Area;
   onEdit: (task: Task) => void;
-  onLayout: AreaLayoutHandler;
+  reveal: Reveal;
 }
 
 function sameTasks({ area: before }: Props, { area: after }: Props): boolean {
@@ -30,35 +30,46 @@ function sameTasks({ area: before }: Props, { area: after }: Props): boolean {
   );
 }
 
-export const AreaCard = memo(function AreaCard({ day, area, onEdit, onLayout }: Props): ReactElement {
+export const AreaCard = memo(function AreaCard({ day, area, onEdit, reveal }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const card = useRef<HostInstance>(null);
   const done = area.tasks.filter((task) => task.done).length;
 
   return (
-    <View ref={card} onLayout={() => card.current && onLayout(area.key, card.current)}>
-      <Card gap="none" style={styles.card}>
-        <Row spread style={styles.header}>
-          <Heading variant="label">{area.name || t('today.defaultArea')}</Heading>
-          <Text variant="caption" tone="muted" style={styles.count}>
-            {t('today.doneOf', { done, total: area.tasks.length })}
-          </Text>
-        </Row>
-        <SortableList
-          items={area.tasks}
-          nameOf={(task) => task.title}
-          renderItem={(task) => <TaskRow task={task} onEdit={onEdit} />}
-          onReorder={(tasks) => commitOrTell(reorderArea(day, tasks), t('today.reordered'))}
-          onDelete={(task) => commitOrTell(deleteTask(task), t('today.taskDeleted'))}
-        />
-      </Card>
+    <View
+      ref={card}
+      style={styles.card}
+      onLayout={() => card.current && reveal.onAreaLayout(area.key, card.current)}
+    >
+      <Row spread style={styles.header}>
+        <Heading variant="label">{area.name || t('today.defaultArea')}</Heading>
+        <Text variant="caption" tone="muted" style={styles.count}>
+          {t('today.doneOf', { done, total: area.tasks.length })}
+        </Text>
+      </Row>
+      <SortableList
+        scrollRef={reveal.scrollRef}
+        items={area.tasks}
+        nameOf={(task) => task.title}
+        renderItem={(task) => <TaskRow task={task} onEdit={onEdit} />}
+        onReorder={(tasks) => commitOrTell(reorderArea(day, tasks), t('today.reordered'))}
+        onDelete={(task) => commitOrTell(deleteTask(task), t('today.taskDeleted'))}
+      />
     </View>
   );
 }, sameTasks);
 
-const useStyles = themedStyles(() => ({
-  card: { paddingHorizontal: 0, paddingTop: space.md, paddingBottom: 6, overflow: 'hidden' },
+const useStyles = themedStyles((colours) => ({
+  card: {
+    paddingTop: space.md,
+    paddingBottom: 6,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
   header: { paddingHorizontal: space.lg, paddingBottom: 2 },
   count: { flexShrink: 0 },
 }));

@@ -42,7 +42,7 @@ function WeekDay({ day, today, selected, onPick }: Props & { selected: boolean }
       <Text variant="caption" tone={selected ? 'ink' : 'muted'} maxFontSizeMultiplier={1.4}>
         {formats.weekday(weekday(day))}
       </Text>
-      <Text variant="strong" maxFontSizeMultiplier={1.6}>
+      <Text variant="label" tone={selected ? 'ink' : 'muted'} maxFontSizeMultiplier={1.6}>
         {Number(day.slice(8))}
       </Text>
       <StudiedMark studied={studied} />
@@ -68,7 +68,7 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
             onPress={() => setPicking(true)}
             style={styles.date}
           >
-            <Text variant="heading">{date}</Text>
+            <Text variant="strong">{date}</Text>
             <Icon glyph={ChevronDown} size={18} tone="muted" />
           </Touchable>
           {day !== today && <Chip label={t('common.today')} onPress={() => onPick(today)} />}
@@ -108,19 +108,19 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  heading: { marginTop: -space.sm, marginRight: -space.md, marginBottom: space.xs },
+  heading: { marginTop: -space.md, marginRight: -space.md },
   date: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%', paddingRight: space.xs },
   week: { flexDirection: 'row' },
   day: {
     flex: 1,
     minWidth: 0,
     alignItems: 'center',
-    paddingTop: space.xs,
-    paddingBottom: 6,
+    paddingTop: 2,
+    paddingBottom: space.xs,
     borderRadius: radius.control,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
   today: { backgroundColor: colours.sunken },
-  selected: { borderColor: colours.ink, backgroundColor: colours.accentSoft },
+  selected: { borderColor: colours.ink, backgroundColor: colours.surface },
 }));

@@ -10,6 +10,6 @@ export function StudiedMark({ studied }: { studied: boolean }): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  mark: { width: 5, height: 5, marginTop: 1, borderRadius: 1.5 },
-  studied: { backgroundColor: colours.ink },
+  mark: { width: 4, height: 4, borderRadius: 2 },
+  studied: { backgroundColor: colours.muted },
 }));

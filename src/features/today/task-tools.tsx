@@ -1,7 +1,7 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { lazy, type ReactElement, startTransition, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Day } from '@/domain/day';
 import { bringInUnfinished, unfinishedBefore } from '@/domain/tasks/changes';
@@ -11,10 +11,11 @@ import { commitOrTell } from '@/store/commit';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { onDemand } from '@/ui/on-demand';
 import { themedStyles } from '@/ui/theme';
 
-const RoutinesSheet = lazy(() => import('./sheets').then((sheets) => ({ default: sheets.RoutinesSheet })));
-const SyllabusSheet = lazy(() => import('./sheets').then((sheets) => ({ default: sheets.SyllabusSheet })));
+const RoutinesSheet = onDemand(async () => ({ default: (await import('./sheets')).RoutinesSheet }));
+const SyllabusSheet = onDemand(async () => ({ default: (await import('./sheets')).SyllabusSheet }));
 
 /** The other ways to fill a day, each shown only when it has something to offer. */
 export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElement {
@@ -23,7 +24,6 @@ export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElemen
   const count = useData((data) => (day === today ? unfinishedBefore(data.tasks, today).length : 0));
   const hasSyllabus = useData((data) => subjectsWithSyllabus(data).length > 0);
   const [sheet, setSheet] = useState<'routines' | 'syllabus' | null>(null);
-  const open = (name: typeof sheet) => () => startTransition(() => setSheet(name));
   const close = (): void => setSheet(null);
 
   return (
@@ -43,7 +43,7 @@ export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElemen
             kind="quiet"
             icon={ListTree}
             label={t('today.fromSyllabus')}
-            onPress={open('syllabus')}
+            onPress={() => setSheet('syllabus')}
           />
         )}
         <Button
@@ -51,13 +51,12 @@ export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElemen
           kind="quiet"
           icon={Repeat}
           label={t('today.routines.title')}
-          onPress={open('routines')}
+          onPress={() => setSheet('routines')}
         />
       </Row>
-      <Suspense>
-        {sheet === 'routines' && <RoutinesSheet onClose={close} />}
-        {sheet === 'syllabus' && <SyllabusSheet day={day} onClose={close} />}
-      </Suspense>
+
+      {sheet === 'routines' && <RoutinesSheet onClose={close} />}
+      {sheet === 'syllabus' && <SyllabusSheet day={day} onClose={close} />}
     </Column>
   );
 }

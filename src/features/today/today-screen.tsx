@@ -6,7 +6,7 @@ import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useToday } from '@/store/use-clock';
 import { Card, Column } from '@/ui/layout';
-import { space, themedStyles, useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/theme';
 
 import { Composer } from './composer';
 import { DayPicker } from './day-picker';
@@ -18,7 +18,7 @@ import { useReveal } from './use-reveal';
 interface Props {
   /** The day's study total and the way to the timer. */
   renderSummary: (day: Day) => ReactNode;
-  /** What is due soonest. Shown on today only, above the tasks. */
+  /** What cannot wait. Shown on today only, above the tasks. */
   due: ReactNode;
   /** Quiet prompts from other features. Shown on today only, after the tasks. */
   prompts: ReactNode;
@@ -26,7 +26,6 @@ interface Props {
 
 export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElement {
   const t = useT();
-  const styles = useStyles();
   const wide = useIsWide();
   const today = useToday();
   // Null follows today as it rolls over.
@@ -34,11 +33,11 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
   const day = picked ?? today;
   const isToday = day === today;
   const input = useRef<TextInputInstance>(null);
-  const { scrollRef, revealNext, onAreaLayout } = useReveal();
+  const reveal = useReveal();
 
   const pick = (next: Day): void => setPicked(next === today ? null : next);
   const standing = (
-    <Column style={styles.standing}>
+    <Column gap="xs">
       {renderSummary(day)}
       {isToday && due}
     </Column>
@@ -47,7 +46,7 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
   return (
     <Screen
       title={t('today.title')}
-      scrollRef={scrollRef}
+      scrollRef={reveal.scrollRef}
       aside={
         wide && (
           <Column>
@@ -59,17 +58,15 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
           </Column>
         )
       }
-      footer={<Composer day={day} inputRef={input} onAdded={revealNext} />}
+      footer={<Composer day={day} inputRef={input} onAdded={reveal.revealNext} />}
     >
       <Column>
         <DayPicker day={day} today={today} onPick={pick} />
         {!wide && standing}
-        <TaskBoard day={day} onAdd={() => input.current?.focus()} onAreaLayout={onAreaLayout} />
+        <TaskBoard day={day} onAdd={() => input.current?.focus()} reveal={reveal} />
         <TaskTools day={day} today={today} />
         {!wide && isToday && prompts}
       </Column>
     </Screen>
   );
 }
-
-const useStyles = themedStyles(() => ({ standing: { paddingVertical: space.xs } }));

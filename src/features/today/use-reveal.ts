@@ -4,12 +4,10 @@ import type { HostInstance, ScrollViewInstance } from 'react-native';
 import { labelKey } from '@/domain/text';
 import { space } from '@/ui/theme';
 
-export type AreaLayoutHandler = (areaKey: string, card: HostInstance) => void;
-
-interface Reveal {
+export interface Reveal {
   scrollRef: RefObject<ScrollViewInstance | null>;
   revealNext: (subArea: string) => void;
-  onAreaLayout: AreaLayoutHandler;
+  onAreaLayout: (areaKey: string, card: HostInstance) => void;
 }
 
 function scrollToBottomOf(card: HostInstance, scroll: ScrollViewInstance): void {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback } from 'react';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
@@ -6,8 +6,11 @@ import Sortable from 'react-native-sortables';
 import type { RowsProps } from './list-context';
 import { RowFrame } from './row-frame';
 import { SwipeToDelete } from './swipe-to-delete';
+import { useAutoScroll } from './use-auto-scroll';
 
-export const GestureRows = memo(function GestureRows({ ids, actions }: RowsProps): ReactElement {
+export const GestureRows = memo(function GestureRows({ ids, actions, scrollRef }: RowsProps): ReactElement {
+  const autoScroll = useAutoScroll(scrollRef);
+  const data = useMemo(() => [...ids], [ids]);
   const renderRow = useCallback(
     ({ item: id }: { item: string }) => {
       const { remove } = actions;
@@ -21,7 +24,8 @@ export const GestureRows = memo(function GestureRows({ ids, actions }: RowsProps
     <GestureHandlerRootView style={styles.root}>
       <Sortable.Grid
         customHandle
-        data={[...ids]}
+        {...autoScroll}
+        data={data}
         renderItem={renderRow}
         dragActivationDelay={0}
         // A finger on the grip means to drag, however fast it sets off.

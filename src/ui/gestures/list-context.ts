@@ -1,4 +1,5 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, type RefObject } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 
 export interface ListRow {
   readonly name: string;
@@ -15,6 +16,8 @@ export interface ListActions {
 export interface RowsProps {
   ids: readonly string[];
   actions: ListActions;
+  /** The scroll view around the list, which then follows a drag to its edges. */
+  scrollRef?: RefObject<ScrollViewInstance | null>;
 }
 
 /** Rows reach their place by context, so that a changed row redraws none of the gestures around it. */

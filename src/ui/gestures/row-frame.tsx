@@ -1,10 +1,8 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type ComponentType, memo, type ReactElement, type ReactNode, use } from 'react';
+import { type ComponentType, Fragment, memo, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '@/i18n';
 
-import { Icon } from '../icon';
 import { onKeys } from '../keys';
 import { themedStyles, TOUCH_TARGET } from '../theme';
 import { type ListActions, RowsContext } from './list-context';
@@ -42,7 +40,7 @@ const Grip = memo(function Grip({ id, name, actions }: RowProps & { name: string
       })}
       style={styles.grip}
     >
-      <Icon glyph={GripVertical} size={16} tone="muted" />
+      <View style={styles.ridges} />
     </View>
   );
 });
@@ -57,7 +55,7 @@ function Content({ id }: { id: string }): ReactNode {
 
 /** One row, the same to the pixel with gestures and without. */
 export const RowFrame = memo(function RowFrame({
-  Handle = View,
+  Handle = Fragment,
   ...props
 }: RowProps & { Handle?: ComponentType<{ children: ReactNode }> }): ReactElement {
   const styles = useStyles();
@@ -85,4 +83,5 @@ const useStyles = themedStyles((colours) => ({
     // For the web, where the page would scroll under a quick drag.
     touchAction: 'none',
   },
+  ridges: { width: 14, height: 8, borderTopWidth: 2, borderBottomWidth: 2, borderColor: colours.outline },
 }));

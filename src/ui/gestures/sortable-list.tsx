@@ -1,15 +1,24 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { type HostInstance, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { moved } from '@/domain/data/order';
 import type { Identified } from '@/domain/data/table';
+import { rememberFocus } from '@/platform/focus';
 
-import { type ListActions, RowsContext } from './list-context';
+import { type ListActions, RowsContext, type RowsProps } from './list-context';
 import { RowFrame } from './row-frame';
 import { useGestureRows } from './use-gesture-rows';
 
-interface Props<Item> {
+interface Props<Item> extends Pick<RowsProps, 'scrollRef'> {
   items: readonly Item[];
   nameOf: (item: Item) => string;
   /** The row's content, which the list follows with a drag handle. Memoise it, and only changed rows redraw. */
@@ -54,24 +63,36 @@ function useIds(items: readonly Identified[]): readonly string[] {
   return ids;
 }
 
+/** `onLeave` is called while the rows are still on the screen. */
+function PlainRows({ ids, actions, onLeave }: RowsProps & { onLeave: () => void }): ReactElement[] {
+  useLayoutEffect(() => onLeave, [onLeave]);
+  return ids.map((id) => <RowFrame key={id} id={id} actions={actions} />);
+}
+
 /**
  * Rows to drag by a handle and swipe away. The handle offers both to keyboards and screen readers.
  * The gesture libraries are slow to start, so plain rows come first and gain their gestures when left alone.
  */
 export function SortableList<Item extends Identified>(props: Props<Item>): ReactElement {
-  const { items, nameOf, renderItem, inSheet = false } = props;
+  const { items, nameOf, renderItem, scrollRef, inSheet = false } = props;
   const ids = useIds(items);
   const actions = useListActions(props);
-  const [GestureRows, listProps] = useGestureRows(inSheet);
+  const list = useRef<HostInstance>(null);
+  const [GestureRows, listProps] = useGestureRows(list, inSheet);
+  const restoreFocus = useRef<() => void>(undefined);
+  const noteFocus = useCallback(() => {
+    restoreFocus.current = rememberFocus(list.current);
+  }, []);
+  useLayoutEffect(() => restoreFocus.current?.(), [GestureRows]);
   const rows = new Map(items.map((item) => [item.id, { name: nameOf(item), content: renderItem(item) }]));
 
   return (
-    <View testID={GestureRows ? 'gesture-rows' : 'plain-rows'} {...listProps}>
+    <View ref={list} testID={GestureRows ? 'gesture-rows' : 'plain-rows'} {...listProps}>
       <RowsContext value={rows}>
         {GestureRows ? (
-          <GestureRows ids={ids} actions={actions} />
+          <GestureRows ids={ids} actions={actions} scrollRef={scrollRef} />
         ) : (
-          ids.map((id) => <RowFrame key={id} id={id} actions={actions} />)
+          <PlainRows ids={ids} actions={actions} onLeave={noteFocus} />
         )}
       </RowsContext>
     </View>

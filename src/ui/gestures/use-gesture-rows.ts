@@ -1,65 +1,74 @@
-import { type ComponentProps, type ComponentType, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import type { HostInstance, View } from 'react-native';
+import { type ComponentType, type RefObject, startTransition, useEffect, useRef, useState } from 'react';
+import type { HostInstance, ViewProps } from 'react-native';
 
-import { isTypingIn, rememberFocus } from '@/platform/focus';
+import { isTypingIn } from '@/platform/focus';
 
 import { useAnySheetOpen } from '../sheet-stack';
 import type { RowsProps } from './list-context';
+import { useTurn } from './use-turn';
 
 /** Long enough for a screen to be drawn, and for a lifted finger's tap to arrive. */
 const QUIET_MS = 300;
+const RETRY_MS = 60;
 
-interface Upgrade {
-  readonly Rows: ComponentType<RowsProps>;
-  readonly restoreFocus: () => void;
-}
+type Rows = ComponentType<RowsProps>;
 
 /**
  * Gives the rows with gestures once they have loaded, and the props for the view around the list.
- * The change remounts every row, so it waits for a finger, an open sheet or typing, and puts the focus back.
+ * They are built in the background, one list at a time, so that a tap never waits for more than one commit.
+ * The change remounts every row, so it gives way to a finger, an open sheet or typing.
  */
 export function useGestureRows(
+  list: RefObject<HostInstance | null>,
   inSheet: boolean,
-): [ComponentType<RowsProps> | undefined, ComponentProps<typeof View>] {
-  const list = useRef<HostInstance>(null);
-  const busyUntil = useRef(0);
+): [Rows | undefined, ViewProps] {
   const covered = useAnySheetOpen() && !inSheet;
-  const [upgrade, setUpgrade] = useState<Upgrade>();
+  const [rows, setRows] = useState<Rows>();
+  const myTurn = useTurn(!rows && !covered);
+  const busyUntil = useRef(0);
+  const building = useRef(false);
+
+  const release = (): void => {
+    busyUntil.current = performance.now() + QUIET_MS;
+  };
+  const hold = (): void => {
+    busyUntil.current = Infinity;
+    // This later update overrules the one being built.
+    if (building.current) setRows(undefined);
+    building.current = false;
+  };
+  useEffect(release, []);
 
   useEffect(() => {
-    if (upgrade || covered) return undefined;
+    if (!myTurn) return undefined;
     let wanted = true;
+    const free = (): boolean =>
+      wanted && !building.current && performance.now() >= busyUntil.current && !isTypingIn(list.current);
     const attempt = async (): Promise<void> => {
       const { GestureRows } = await import('./gesture-rows');
-      if (!wanted || performance.now() < busyUntil.current || isTypingIn(list.current)) return;
-      // Not a transition: those of several lists would be joined into one long commit.
-      setUpgrade({ Rows: GestureRows, restoreFocus: rememberFocus(list.current) });
+      if (!free()) return;
+      building.current = true;
+      startTransition(() => setRows(() => GestureRows));
     };
     const attempts = setInterval(() => {
+      if (!free()) return;
       // The plain rows keep working when the code cannot be fetched.
       attempt().catch((error: unknown) => {
         clearInterval(attempts);
         console.warn(error);
       });
-    }, QUIET_MS);
+    }, RETRY_MS);
     return () => {
       wanted = false;
+      building.current = false;
       clearInterval(attempts);
     };
-  }, [upgrade, covered]);
+  }, [myTurn, list]);
 
-  useLayoutEffect(() => upgrade?.restoreFocus(), [upgrade]);
-
-  const hold = (): void => {
-    busyUntil.current = Infinity;
-  };
-  const release = (): void => {
-    busyUntil.current = performance.now() + QUIET_MS;
-  };
+  if (rows) return [rows, {}];
   return [
-    upgrade?.Rows,
+    undefined,
     {
-      ref: list,
       // Phones send only touch events, and a mouse only pointer events.
       onTouchStart: hold,
       onTouchEnd: release,
