@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from '@/platform/above-keyboard';
 import { Column } from '@/ui/layout';
 import { useAnySheetOpen } from '@/ui/sheet-stack';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
@@ -39,7 +40,7 @@ export function Screen({ title, actions, aside, footer, fill, scrollRef, childre
   const twoColumns = useIsWide() && Boolean(aside);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <View
         role="main"
         style={[styles.frame, !twoColumns && !fill && styles.narrow, !isTab && { marginBottom: bottom }]}
@@ -77,12 +78,12 @@ export function Screen({ title, actions, aside, footer, fill, scrollRef, childre
           </Column>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  page: { flex: 1, alignItems: 'center', backgroundColor: colours.ground },
+  page: { alignItems: 'center', backgroundColor: colours.ground },
   frame: { flex: 1, width: '100%', maxWidth: 1120 },
   narrow: { maxWidth: 720 },
   fill: { flex: 1 },

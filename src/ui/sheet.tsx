@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, Text } from 'react-native';
+import { Modal, Platform, ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
+import { AboveKeyboard } from '@/platform/above-keyboard';
 import { useBackCloses } from '@/platform/leaving';
 
 import { IconButton } from './button';
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       aria-hidden={Platform.OS === 'web' && !inFront}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
         {/* Text takes a tap without taking focus, as a Pressable would when the sheet opens. */}
         <Text aria-hidden suppressHighlighting onPress={onClose} style={styles.backdrop} />
         <Rise
@@ -82,13 +83,13 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
             </Column>
           )}
         </Rise>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colours.scrim },
+  scrim: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colours.scrim },
   centred: { justifyContent: 'center' },
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   panel: {
