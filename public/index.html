@@ -34,6 +34,17 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* PressArea */
+      [data-press-area] {
+        touch-action: manipulation;
+        user-select: none;
+      }
+      [data-press-area]:not([aria-disabled='true']) {
+        cursor: pointer;
+      }
+      [data-press-area]:not([aria-disabled='true']):active {
+        opacity: 0.6;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #131417;

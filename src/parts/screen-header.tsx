@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { useT } from '@/i18n';
 import { undo } from '@/store/commit';
@@ -31,7 +31,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, isTab, children }: Props): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({ title, isTab, children }: Props) {
   const t = useT();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -64,7 +64,7 @@ export function ScreenHeader({ title, isTab, children }: Props): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   header: { minHeight: 60, paddingHorizontal: space.xs, paddingTop: space.sm },

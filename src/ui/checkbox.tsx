@@ -1,9 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { space, themedStyles } from './theme';
@@ -19,8 +16,8 @@ function Box({ checked }: Pick<Props, 'checked'>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.box, checked === true && styles.checked]}>
-      {checked === true && <Icon glyph={Check} size={16} tone="onAccent" />}
-      {checked === 'mixed' && <Icon glyph={Minus} size={14} tone="muted" />}
+      {checked === true && <View style={styles.tick} />}
+      {checked === 'mixed' && <View style={styles.dash} />}
     </View>
   );
 }
@@ -82,4 +79,15 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
   },
   checked: { backgroundColor: colours.accent, borderColor: colours.onAccent },
+  // Borders, since an SVG would be a third of the work of ticking.
+  tick: {
+    width: 11,
+    height: 6,
+    marginTop: -3,
+    borderLeftWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colours.onAccent,
+    transform: [{ rotate: '-45deg' }],
+  },
+  dash: { width: 9, height: 2, borderRadius: 1, backgroundColor: colours.muted },
 }));
