@@ -19,10 +19,7 @@ test('2. Progress roll-up', async () => {
     progressNodes: [...GRAMMAR, ...nodesOf('english', 'Grammar/Articles')],
   });
   await press('Tenses', 'checkbox');
-  for (const name of ['Grammar', '영어']) {
-    expect(row(name).getByText('25%')).toBeOnTheScreen();
-    expect(row(name).getByText('1 of 4')).toBeOnTheScreen();
-  }
+  for (const name of ['Grammar', '영어']) expect(row(name).getByText('1 of 4 · 25%')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: 'Overall progress', value: { now: 25 } })).toBeOnTheScreen();
 });
 
@@ -61,7 +58,7 @@ test('a refused series keeps what was typed, and adds once it is put right', asy
   expect(await screen.findByRole('alert')).toHaveTextContent('Include a number, as in Day 1');
   await type('Last item', 'Day 60');
   await press('Add 60 items');
-  expect(row('영어').getByText('0 of 60')).toBeOnTheScreen();
+  expect(row('영어').getByText('0 of 60 · 0%')).toBeOnTheScreen();
 });
 
 test('a range typed as one title can be added as a series', async () => {

@@ -1,7 +1,7 @@
 import { type Change, editRow, putRows, saveRows } from '../data/change';
 import type { Data } from '../data/data';
 import { inOrder, nextOrder, renumbered } from '../data/order';
-import { allRows, perObject, type Table } from '../data/table';
+import { allRows, perObject, rowById, type Table } from '../data/table';
 import { nextColour } from '../palette';
 import { Problem } from '../problem';
 import { labelKey } from '../text';
@@ -44,7 +44,10 @@ export function addSubject(id: string, name: string, colour?: string): Change {
 
 export function editSubject(id: string, fields: Partial<Omit<Subject, 'id'>>): Change {
   return (data) => {
-    const namesake = fields.name === undefined ? undefined : subjectNamed(data, fields.name);
+    // A backup may hold two subjects of one name, and either can still be recoloured.
+    const { name } = fields;
+    const renames = name !== undefined && name !== rowById(data.subjects, id)?.name;
+    const namesake = renames ? subjectNamed(data, name) : undefined;
     return namesake && namesake.id !== id ? duplicateOf(namesake) : editRow(data, 'subjects', id, fields);
   };
 }

@@ -7,5 +7,5 @@ export type SheetRequest =
   | { readonly kind: 'add'; readonly place: Place }
   | { readonly kind: 'newSubject' | 'templates' | 'insights' };
 
-/** Rows are recycled as the list scrolls, so the screen holds the sheet that one of them asks for. */
+/** Rows come and go as the list scrolls, so the screen holds the sheet that one of them asks for. */
 export const OpenSheetContext = createContext<(request: SheetRequest) => void>(() => {});

@@ -1,5 +1,5 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { type ReactElement, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 
 import { overallTally, percentOf } from '@/domain/progress/roll-up';
 import { activeSubjects } from '@/domain/subjects/subjects';
@@ -11,7 +11,7 @@ import { Card, Column, Row, Rule } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Highlight } from '@/ui/marks';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
 
 import { OpenSheetContext } from './open-sheet';
 
@@ -37,14 +37,17 @@ function OverallFigures(): ReactElement {
   );
 }
 
-export function Overview({ withInsightsLink }: { withInsightsLink: boolean }): ReactElement {
+export const Overview = memo(function Overview(): ReactElement {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
+  const hasInsights = useData((data) => data.progressNodes.size > 0 || data.mistakes.size > 0);
+  // A wide window has them beside the tree.
+  const wide = useIsWide();
   return (
     <Card gap="none" style={styles.card}>
       <OverallFigures />
-      {withInsightsLink && (
+      {hasInsights && !wide && (
         <>
           <Rule />
           <ListRow
@@ -56,7 +59,7 @@ export function Overview({ withInsightsLink }: { withInsightsLink: boolean }): R
       )}
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   card: { paddingBottom: 0 },

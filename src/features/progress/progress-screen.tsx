@@ -1,5 +1,5 @@
 import ListTree from 'lucide-react-native/icons/list-tree';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { activeSubjects } from '@/domain/subjects/subjects';
@@ -10,66 +10,71 @@ import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { onDemand } from '@/ui/on-demand';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
 
 import { ArchivedSubjects } from './archived-subjects';
+import { Insights } from './insights';
 import { OpenSheetContext, type SheetRequest } from './open-sheet';
-import { Overview } from './overview';
 import { TreeList } from './tree/tree-list';
 
-const ProgressSheet = lazy(() => import('./sheets/progress-sheet'));
-const Insights = lazy(() => import('./insights/insights'));
+const ProgressSheet = onDemand(() => import('./sheets/progress-sheet'));
 
 function Syllabus(): ReactElement {
   const styles = useStyles();
   const wide = useIsWide();
-  const hasInsights = useData((data) => data.progressNodes.size > 0 || data.mistakes.size > 0);
   return (
     <Row grow gap="none" style={styles.columns}>
       <Column grow>
-        <TreeList header={<Overview withInsightsLink={hasInsights && !wide} />} />
+        <TreeList />
       </Column>
       {wide && (
         <ScrollView tabIndex={0} style={styles.aside} contentContainerStyle={styles.asideContent}>
-          <Suspense>
-            <Insights />
-          </Suspense>
+          <Insights />
         </ScrollView>
       )}
     </Row>
   );
 }
 
+function NoSubjects(): ReactElement {
+  const t = useT();
+  const openSheet = use(OpenSheetContext);
+  return (
+    <>
+      <EmptyState icon={ListTree} title={t('progress.emptyTitle')} hint={t('progress.emptyHint')}>
+        <Button
+          kind="primary"
+          label={t('progress.addSubject')}
+          onPress={() => openSheet({ kind: 'newSubject' })}
+        />
+        <TemplateOffer />
+      </EmptyState>
+      <ArchivedSubjects />
+    </>
+  );
+}
+
+/** Apart from the screen, so that opening a sheet does not redraw it. */
+function WithSheets({ children }: { children: ReactNode }): ReactElement {
+  const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  return (
+    <OpenSheetContext value={setSheet}>
+      {children}
+      {sheet && <ProgressSheet request={sheet} onClose={() => setSheet(null)} />}
+    </OpenSheetContext>
+  );
+}
+
 export default function ProgressScreen(): ReactElement {
   const t = useT();
   const hasSubjects = useData((data) => activeSubjects(data).length > 0);
-  const [sheet, setSheet] = useState<SheetRequest | null>(null);
-
   return (
-    <OpenSheetContext value={setSheet}>
+    <WithSheets>
       <Screen title={t('progress.title')} fill={hasSubjects}>
-        {hasSubjects ? (
-          <Syllabus />
-        ) : (
-          <>
-            <EmptyState icon={ListTree} title={t('progress.emptyTitle')} hint={t('progress.emptyHint')}>
-              <Button
-                kind="primary"
-                label={t('progress.addSubject')}
-                onPress={() => setSheet({ kind: 'newSubject' })}
-              />
-              <TemplateOffer />
-            </EmptyState>
-            <ArchivedSubjects />
-          </>
-        )}
+        {hasSubjects ? <Syllabus /> : <NoSubjects />}
       </Screen>
-      {sheet && (
-        <Suspense>
-          <ProgressSheet request={sheet} onClose={() => setSheet(null)} />
-        </Suspense>
-      )}
-    </OpenSheetContext>
+    </WithSheets>
   );
 }
 

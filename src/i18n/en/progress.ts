@@ -19,6 +19,9 @@ export const progress = {
   untickedAll: 'Unticked everything in {{name}}',
   archived: 'Archived',
   reorder: 'Reorder',
+  reorderRange: 'Showing {{first, number}}–{{last, number}} of {{total, number}}, around {{name}}',
+  toTop: 'Move to top',
+  toBottom: 'Move to bottom',
   reordered: 'Order changed',
   deleteTitle: 'Delete {{name}}?',
   template: {
@@ -117,7 +120,7 @@ export const progress = {
     finished: 'Everything is done',
     finish: 'Done by {{day}}',
     tooFar: 'Over two years to go at this pace',
-    basis: '{{perWeek}} items a week over the last {{days}} days, with {{left, number}} to go',
+    basis: '{{left, number}} to go, at {{perWeek}} a week over the last {{days}} days',
     before_one: '{{count}} day before your first exam, on {{day}}',
     before_other: '{{count}} days before your first exam, on {{day}}',
     after: 'That is not in time for your first exam, on {{day}}.',

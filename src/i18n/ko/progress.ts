@@ -22,6 +22,9 @@ export const progress: Translation<typeof en.progress> = {
   untickedAll: '{{name}}의 체크를 모두 해제했어요',
   archived: '보관한 과목',
   reorder: '순서 바꾸기',
+  reorderRange: '{{name}} 앞뒤 항목이에요 ({{total, number}}개 중 {{first, number}}~{{last, number}}번째)',
+  toTop: '맨 위로',
+  toBottom: '맨 아래로',
   reordered: '순서를 바꿨어요',
   deleteTitle: '‘{{name}}’ 삭제',
   template: {
@@ -111,7 +114,7 @@ export const progress: Translation<typeof en.progress> = {
     finished: '모든 항목을 끝냈어요',
     finish: '{{day}} 완료 예상',
     tooFar: '이 속도라면 2년 넘게 걸려요',
-    basis: '최근 {{days}}일 동안 일주일에 {{perWeek}}개씩, 남은 항목 {{left, number}}개',
+    basis: '남은 항목 {{left, number}}개 · 최근 {{days}}일 동안 일주일에 {{perWeek}}개씩',
     before_other: '첫 시험({{day}})보다 {{count}}일 먼저 끝나요',
     after: '첫 시험({{day}}) 전에 끝나지 않아요.',
     needed: '그 전에 끝내려면 일주일에 {{perWeek}}개씩 해야 해요.',

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
-import { type Day, daysBetween } from '@/domain/day';
+import { type Day, daysBetween, monthOf } from '@/domain/day';
 import { forecast, type Pace, PACE_MIN_TICK_DAYS, trend, weeklyPaceFor } from '@/domain/progress/pace';
 import { overallTally, percentOf, weightedLeaves } from '@/domain/progress/roll-up';
 import { seasonEvents } from '@/domain/season/events';
@@ -40,9 +40,9 @@ function FinishDate({ pace, today }: { pace: Pace; today: Day }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const { finishOn, days, left } = pace;
-  // A day that is most of a year away needs its year.
+  // Half a year out, a month is as exact as a forecast can be, and it names its year.
   const write = (day: Day): string =>
-    daysBetween(today, day) > 180 ? formats.fullDay(day) : formats.shortDay(day);
+    daysBetween(today, day) > 180 ? formats.month(monthOf(day)) : formats.shortDay(day);
   return (
     <>
       <Column gap="xs">

@@ -124,6 +124,7 @@ export function NodeMenu({ node, onClose }: Props): ReactElement {
       {step === 'reorder' && (
         <ReorderSheet
           items={siblings}
+          chosenId={node.id}
           nameOf={({ title }) => title}
           reorder={reorderNodes}
           onClose={onClose}

@@ -6,7 +6,7 @@ import { TemplateOffer } from '@/parts/template-offer';
 import { useData } from '@/store/use-data';
 import { Sheet } from '@/ui/sheet';
 
-import Insights from '../insights/insights';
+import { Insights } from '../insights';
 import type { SheetRequest } from '../open-sheet';
 import { AddItemsSheet } from './add-items-sheet';
 import { NodeMenu } from './node-menu';

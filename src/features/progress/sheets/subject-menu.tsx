@@ -82,6 +82,7 @@ export function SubjectMenu({ subject, onClose }: { subject: Subject; onClose: (
       {step === 'reorder' && (
         <ReorderSheet
           items={subjects}
+          chosenId={id}
           nameOf={(item) => item.name}
           reorder={reorderSubjects}
           onClose={onClose}

@@ -1,31 +1,25 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { percentOf, type Tally } from '@/domain/progress/roll-up';
 import { useT } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Meter } from '@/ui/charts/meter';
-import { Column, Row } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 
-export function TallyBar({ tally, colour }: { tally: Tally; colour: string }): ReactElement {
+/** "n of m" and the percentage. A subject's percentage stands out, and a topic's does not. */
+export function Figures({ tally, strong }: { tally: Tally; strong?: boolean }): ReactElement {
   const t = useT();
-  const styles = useStyles();
-  const percent = percentOf(tally);
+  const percent = t('progress.percent', { percent: percentOf(tally) });
   return (
-    <Row wrap gap="none" style={styles.line}>
-      <Column style={styles.meter}>
-        <Meter share={percent / 100} colour={colour} />
-      </Column>
-      <Row spread style={styles.figures}>
-        <Text variant="caption" tone="muted">
-          {t('progress.count', { done: tally.done, total: tally.total })}
-        </Text>
-        <Text variant="label">{t('progress.percent', { percent })}</Text>
-      </Row>
-    </Row>
+    <Text variant="caption" tone="muted">
+      {t('progress.count', { done: tally.done, total: tally.total })}
+      {' · '}
+      {strong ? <Text variant="strong">{percent}</Text> : percent}
+    </Text>
   );
 }
 
@@ -34,33 +28,24 @@ interface FoldProps {
   tally: Tally;
   collapsed: boolean;
   onChange: (collapsed: boolean) => void;
+  style?: ViewStyle;
 }
 
 /** Its name carries the figures, which the row's own name, "Edit …", hides from a screen reader. */
-export function FoldButton({ name, tally, collapsed, onChange }: FoldProps): ReactElement {
+export function FoldButton({ name, tally, collapsed, onChange, style }: FoldProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const { done, total } = tally;
   return (
-    <IconButton
-      label={t('progress.figuresOf', {
-        name,
-        percent: percentOf(tally),
-        done: tally.done,
-        total: tally.total,
-      })}
+    <Touchable
+      aria-label={t('progress.figuresOf', { name, percent: percentOf(tally), done, total })}
       aria-expanded={!collapsed}
-      icon={collapsed ? ChevronDown : ChevronUp}
-      tone="muted"
       onPress={() => onChange(!collapsed)}
-      style={styles.fold}
-    />
+      style={[styles.fold, style]}
+    >
+      <Icon glyph={collapsed ? ChevronDown : ChevronUp} size={18} tone="muted" />
+    </Touchable>
   );
 }
 
-const useStyles = themedStyles(() => ({
-  line: { columnGap: 10 },
-  meter: { flexGrow: 1, flexBasis: 32 },
-  // One width for most rows, so that their bars end in line.
-  figures: { minWidth: 92, maxWidth: '100%' },
-  fold: { alignSelf: 'stretch' },
-}));
+const useStyles = themedStyles(() => ({ fold: { alignSelf: 'stretch', alignItems: 'center' } }));

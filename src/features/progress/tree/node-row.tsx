@@ -1,22 +1,21 @@
 import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { editNode } from '@/domain/progress/arrange';
-import type { Tally } from '@/domain/progress/roll-up';
+import { percentOf, type Tally } from '@/domain/progress/roll-up';
 import { setNodeDone } from '@/domain/progress/ticks';
-import type { NodeRow as Props } from '@/domain/progress/visible-rows';
 import { useT } from '@/i18n';
 import { commitOrTell } from '@/store/commit';
+import { Meter } from '@/ui/charts/meter';
 import { Checkbox } from '@/ui/checkbox';
-import { Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { OpenSheetContext } from '../open-sheet';
-import { FoldButton, TallyBar } from './figures';
+import { Figures, FoldButton } from './figures';
+import { useNodeRow } from './use-node-row';
 
 const INDENT = 16;
 /** Levels that are told apart by indentation. Deeper rows keep their width, and say where they are. */
@@ -27,76 +26,61 @@ function stateOf({ done, total }: Tally): boolean | 'mixed' {
   return done > 0 && (done === total || 'mixed');
 }
 
-/** A tick recounts its whole subject, but most parents come out as they were. */
-function isSameRow({ tally, ...row }: Props, { tally: nextTally, ...nextRow }: Props): boolean {
-  return shallow(row, nextRow) && shallow(tally, nextTally);
-}
-
-export const NodeRow = memo(function NodeRow({
-  subject,
-  node,
-  parentTitle,
-  level,
-  tally,
-  excluded,
-}: Props): ReactElement {
+export const NodeRow = memo(function NodeRow({ id }: { id: string }): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
   const indented = INDENTED_LEVELS[useWindowDimensions().width < ROOMY_WINDOW ? 'phone' : 'roomy'];
-  const { id, title: name } = node;
-  const counts = !excluded && tally?.total !== 0;
+  const row = useNodeRow(id);
+  if (!row) return null;
+  const { node, leaf, level, counts } = row;
+  const name = node.title;
+  const checked = stateOf(row);
 
   const tick = (done: boolean): void => {
     // One tap on a parent overwrites many ticks, so it can be undone.
-    const notice = tally ? t(done ? 'progress.tickedAll' : 'progress.untickedAll', { name }) : undefined;
+    const notice = leaf ? undefined : t(done ? 'progress.tickedAll' : 'progress.untickedAll', { name });
     commitOrTell(setNodeDone(id, done), notice);
   };
 
   return (
-    <View
-      style={[
-        styles.row,
-        level === 1 && styles.topic,
-        { paddingLeft: space.xs + (Math.min(level, indented) - 1) * INDENT },
-      ]}
-    >
-      <Checkbox
-        label={name}
-        checked={tally ? stateOf(tally) : node.done}
-        disabled={!counts}
-        onChange={tick}
-      />
+    <View style={[styles.row, { paddingLeft: space.xs + (Math.min(level, indented) - 1) * INDENT }]}>
+      <Checkbox label={name} checked={checked} disabled={!counts} onChange={tick} />
       <Touchable
         aria-label={t('common.editItem', { name })}
         onPress={() => openSheet({ kind: 'node', id })}
-        style={[styles.title, !tally && styles.leaf]}
+        style={[styles.title, leaf ? styles.leaf : styles.parent]}
       >
         {level > indented && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {t('progress.level', { level, parent: parentTitle })}
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.place}>
+            {t('progress.level', { level, parent: row.parentTitle })}
           </Text>
         )}
-        <Row wrap gap="none" style={styles.name}>
-          <Text variant={tally ? 'strong' : 'body'} tone={!counts || (!tally && node.done) ? 'muted' : 'ink'}>
-            {name}
-          </Text>
-          {node.pass > 1 && <Badge label={t('progress.pass', { pass: node.pass })} />}
-          {(node.outOfScope || tally?.total === 0) && <Badge label={t('progress.outOfScope')} />}
-        </Row>
-        {tally && counts && <TallyBar tally={tally} colour={subject.colour} />}
+        <Text variant={leaf ? 'body' : 'strong'} tone={counts && checked !== true ? 'ink' : 'muted'}>
+          {name}
+        </Text>
+        {node.pass > 1 && <Badge label={t('progress.pass', { pass: node.pass })} />}
+        {(node.outOfScope || row.total === 0) && <Badge label={t('progress.outOfScope')} />}
+        {!leaf && counts && (
+          <View style={styles.figures}>
+            <Figures tally={row} />
+            <View style={styles.meter}>
+              <Meter share={percentOf(row) / 100} colour={row.colour} height={3} />
+            </View>
+          </View>
+        )}
       </Touchable>
-      {tally && (
+      {!leaf && (
         <FoldButton
           name={name}
-          tally={tally}
+          tally={row}
           collapsed={node.collapsed}
           onChange={(collapsed) => commitOrTell(editNode(id, { collapsed }))}
         />
       )}
     </View>
   );
-}, isSameRow);
+});
 
 const useStyles = themedStyles((colours) => ({
   row: {
@@ -107,8 +91,19 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
-  topic: { borderTopWidth: 1 },
-  title: { flex: 1, paddingVertical: space.sm },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+    paddingVertical: space.sm,
+  },
   leaf: { paddingRight: space.lg },
-  name: { columnGap: space.sm },
+  parent: { minHeight: 52 },
+  place: { width: '100%' },
+  figures: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  meter: { width: 72 },
 }));

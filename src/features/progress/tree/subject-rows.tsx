@@ -1,33 +1,33 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, use } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
-import type { Tally } from '@/domain/progress/roll-up';
-import type { Subject } from '@/domain/subjects/schema';
+import { rowById } from '@/domain/data/table';
+import { percentOf, subjectTally } from '@/domain/progress/roll-up';
 import { editSubject } from '@/domain/subjects/subjects';
 import { useT } from '@/i18n';
 import { commitOrTell } from '@/store/commit';
+import { useData } from '@/store/use-data';
+import { Meter } from '@/ui/charts/meter';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { OpenSheetContext } from '../open-sheet';
-import { FoldButton, TallyBar } from './figures';
+import { Figures, FoldButton } from './figures';
 
 /** The top of a subject's card, or all of it while the subject is collapsed. */
-export const SubjectRow = memo(function SubjectRow({
-  subject: { id, name, colour, collapsed },
-  tally,
-}: {
-  subject: Subject;
-  tally: Tally;
-}): ReactElement {
+export const SubjectRow = memo(function SubjectRow({ id }: { id: string }): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
+  const subject = useData((data) => rowById(data.subjects, id));
+  const tally = useData(useShallow((data) => subjectTally(data.progressNodes, id)));
+  if (!subject) return null;
+  const { name, colour, collapsed } = subject;
   return (
     <View style={[styles.card, styles.top, collapsed && styles.bottom]}>
       <Touchable
@@ -35,37 +35,40 @@ export const SubjectRow = memo(function SubjectRow({
         onPress={() => openSheet({ kind: 'subject', id })}
         style={styles.title}
       >
-        <Row>
-          <Swatch colour={colour} size={14} />
-          <Text variant="heading">{name}</Text>
-        </Row>
-        <TallyBar tally={tally} colour={colour} />
+        <View style={styles.line}>
+          <Swatch colour={colour} />
+          <Text variant="heading" style={styles.name}>
+            {name}
+          </Text>
+          <Figures strong tally={tally} />
+        </View>
+        <Meter share={percentOf(tally) / 100} colour={colour} />
       </Touchable>
       <FoldButton
         name={name}
         tally={tally}
         collapsed={collapsed}
         onChange={(folded) => commitOrTell(editSubject(id, { collapsed: folded }))}
+        style={styles.fold}
       />
     </View>
   );
 });
 
-export const SubjectEnd = memo(function SubjectEnd({ subject }: { subject: Subject }): ReactElement {
+export const SubjectEnd = memo(function SubjectEnd({ id }: { id: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
+  const name = useData((data) => rowById(data.subjects, id)?.name);
   return (
     <View style={[styles.card, styles.bottom]}>
       <Touchable
-        aria-label={t('progress.addItemsTo', { name: subject.name })}
-        onPress={() => openSheet({ kind: 'add', place: { subjectId: subject.id, parentId: null } })}
+        aria-label={t('progress.addItemsTo', { name })}
+        onPress={() => openSheet({ kind: 'add', place: { subjectId: id, parentId: null } })}
         style={styles.add}
       >
-        <Row gap="md">
-          <Icon glyph={Plus} tone="muted" />
-          <Text tone="muted">{t('progress.addItems')}</Text>
-        </Row>
+        <Icon glyph={Plus} tone="muted" />
+        <Text tone="muted">{t('progress.addItems')}</Text>
       </Touchable>
     </View>
   );
@@ -74,13 +77,31 @@ export const SubjectEnd = memo(function SubjectEnd({ subject }: { subject: Subje
 const useStyles = themedStyles((colours) => ({
   card: {
     flexDirection: 'row',
-    borderWidth: 1,
-    borderBottomWidth: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
-  top: { marginTop: space.lg, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  top: {
+    marginTop: space.lg,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   bottom: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  title: { flex: 1, gap: space.xs, paddingLeft: space.lg, paddingVertical: space.md },
-  add: { flex: 1, minHeight: 48, paddingHorizontal: space.lg },
+  title: { flex: 1, gap: space.sm, paddingLeft: space.lg, paddingVertical: space.lg },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  // A long name wraps beside its swatch, and sends the figures to the next line.
+  name: { flexGrow: 1, maxWidth: '85%' },
+  // Level with the name, above the bar.
+  fold: { paddingBottom: 14 },
+  add: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+  },
 }));

@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, use, useMemo } from 'react';
+import { memo, type ReactElement, use } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
-import { type TreeRow, visibleRows } from '@/domain/progress/visible-rows';
+import { readRowKey, type RowKey, visibleRows } from '@/domain/progress/visible-rows';
 import { activeSubjects } from '@/domain/subjects/subjects';
 import { useT } from '@/i18n';
 import { TemplateOffer } from '@/parts/template-offer';
@@ -13,26 +14,24 @@ import { space, themedStyles } from '@/ui/theme';
 
 import { ArchivedSubjects } from '../archived-subjects';
 import { OpenSheetContext } from '../open-sheet';
+import { Overview } from '../overview';
 import { NodeRow } from './node-row';
 import { SubjectEnd, SubjectRow } from './subject-rows';
 
-// The list would otherwise scroll to hold a row still as a branch above it opens or a template is added.
-const NO_ANCHOR = { disabled: true };
+const ROWS = { subject: SubjectRow, node: NodeRow, end: SubjectEnd };
+/** The overview above the rows, and the header and tab bar around the list. */
+const HEIGHT_BESIDE_ROWS = 300;
+const LIKELY_ROW_HEIGHT = 52;
 
-function keyOf(row: TreeRow): string {
-  return `${row.kind}/${row.kind === 'node' ? row.node.id : row.subject.id}`;
+const keyOf = (key: RowKey): string => key;
+
+function renderRow({ item }: { item: RowKey }): ReactElement {
+  const { kind, id } = readRowKey(item);
+  const TreeRow = ROWS[kind];
+  return <TreeRow id={id} />;
 }
 
-function typeOf(row: TreeRow): string {
-  return row.kind === 'node' && row.tally ? 'parent' : row.kind;
-}
-
-function renderRow({ item }: { item: TreeRow }): ReactElement {
-  if (item.kind === 'node') return <NodeRow {...item} />;
-  return item.kind === 'subject' ? <SubjectRow {...item} /> : <SubjectEnd {...item} />;
-}
-
-function ListEnd(): ReactElement {
+const ListEnd = memo(function ListEnd(): ReactElement {
   const t = useT();
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
@@ -59,21 +58,21 @@ function ListEnd(): ReactElement {
       <ArchivedSubjects />
     </Column>
   );
-}
+});
 
-export function TreeList({ header }: { header: ReactElement }): ReactElement {
+/** Not a FlashList, whose recycled rows reach a keyboard or screen reader out of order once a branch opens. */
+export function TreeList(): ReactElement {
   const styles = useStyles();
-  const nodes = useData((data) => data.progressNodes);
-  const subjects = useData(activeSubjects);
-  const rows = useMemo(() => visibleRows(nodes, subjects), [nodes, subjects]);
+  const { height } = useWindowDimensions();
+  const rows = useData(useShallow((data) => visibleRows(data.progressNodes, activeSubjects(data))));
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={keyOf}
-      getItemType={typeOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      ListHeaderComponent={header}
+      initialNumToRender={Math.max(4, Math.ceil((height - HEIGHT_BESIDE_ROWS) / LIKELY_ROW_HEIGHT))}
+      windowSize={3}
+      ListHeaderComponent={Overview}
       ListFooterComponent={ListEnd}
       contentContainerStyle={styles.content}
     />
