@@ -21,7 +21,7 @@ test('4. Timer rounding', async () => {
   expect(screen.getByTestId('stroke', { includeHiddenElements: true })).toHaveStyle({
     top: `${1000 / 24}%`,
     left: '0%',
-    width: `${200 / 6}%`,
+    right: `${400 / 6}%`,
   });
 });
 

@@ -6,7 +6,7 @@ import { earnedBlocks, earnedCells, onCurrentSubject, startTimer, stopTimer } fr
 import { i18n, useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { commitOrTell } from '@/store/commit';
-import { useData } from '@/store/use-data';
+import { plannerStore } from '@/store/planner';
 
 /** Runs a change on the picked subject. A student who has none yet gets one, "Study". */
 export function onSubject(subjectId: string | null, change: (subjectId: string) => Change): Change {
@@ -21,9 +21,8 @@ export function start(): void {
 export function useFillNotice(): (cells: readonly Cell[], editedId?: string) => string {
   const t = useT();
   const formats = useFormats();
-  const sessions = useData((data) => data.studySessions);
   return (cells, editedId) => {
-    const count = freeCells(sessions, cells, editedId).length;
+    const count = freeCells(plannerStore.getState().data.studySessions, cells, editedId).length;
     return [
       count > 0 && t('timer.saved', { count, duration: formats.duration(count * BLOCK_MINUTES) }),
       count < cells.length && t('timer.alreadyFilled', { count: cells.length - count }),

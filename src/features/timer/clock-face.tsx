@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/instant';
@@ -14,13 +14,24 @@ import { useLegible } from '@/ui/theme/legible';
 import { Clock } from './clock';
 import { useTicking } from './use-ticking';
 
-/** The clock, and how far the present block has come, so that rounding down is no surprise. */
-export function ClockFace(): ReactElement {
-  const t = useT();
+const Minutes = memo(function Minutes({ filled }: { filled: number }) {
   const styles = useStyles();
   const { ink } = useColours();
-  const timer = useData(timerOf);
   const backgroundColor = useLegible()(useData(currentSubject)?.colour ?? ink);
+  return (
+    <Row aria-hidden gap="xs">
+      {Array.from({ length: BLOCK_MINUTES }, (_, minute) => (
+        <View key={minute} style={[styles.minute, minute < filled && { backgroundColor }]} />
+      ))}
+    </Row>
+  );
+});
+
+/** The clock, and how far the present block has come, so that rounding down is no surprise. */
+export const ClockFace = memo(function ClockFace(): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const timer = useData(timerOf);
   const running = isRunning(timer);
   const elapsed = useTicking(running, (nowMs) =>
     timer ? Math.floor(elapsedMs(timer, nowMs) / MINUTE_MS) : 0,
@@ -36,18 +47,14 @@ export function ClockFace(): ReactElement {
   return (
     <Column gap="sm" style={styles.face}>
       <Clock timer={timer} variant="figure" maxFontSizeMultiplier={1.2} style={styles.digits} />
-      <Row aria-hidden gap="xs">
-        {Array.from({ length: BLOCK_MINUTES }, (_, minute) => (
-          <View key={minute} style={[styles.minute, minute < intoBlock && { backgroundColor }]} />
-        ))}
-      </Row>
+      <Minutes filled={intoBlock} />
       <Text variant="caption" tone="muted" centred>
         {timer && !running && `${t('timer.paused')} · `}
         {timer ? progress : t('timer.clock.idle')}
       </Text>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   face: { alignItems: 'center' },

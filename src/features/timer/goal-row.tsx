@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { setDailyGoal } from '@/domain/time/goal';
@@ -42,7 +42,7 @@ function GoalSheet({ goal, onClose }: { goal: number; onClose: () => void }): Re
 }
 
 /** Shows the daily goal, and opens it for editing. */
-export function GoalRow(): ReactElement {
+export const GoalRow = memo(function GoalRow(): ReactElement {
   const t = useT();
   const formats = useFormats();
   const goal = useSetting('dailyGoalMinutes');
@@ -57,4 +57,4 @@ export function GoalRow(): ReactElement {
       {editing && <GoalSheet goal={goal ?? 0} onClose={() => setEditing(false)} />}
     </>
   );
-}
+});

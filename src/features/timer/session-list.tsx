@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
-import type { Day } from '@/domain/day';
 import { timesOf } from '@/domain/time/cells';
 import type { StudySession } from '@/domain/time/schema';
 import { minutesIn, type Studied } from '@/domain/time/totals';
@@ -16,14 +15,19 @@ import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
 import { SessionSheet } from './session-sheet';
+import { useShownDay } from './use-shown-day';
 import { useStudied } from './use-studied';
 
 // A note can run to pages: its row shows the start of the first line.
 const BEYOND_PREVIEW = /^(.{60}|.*(?=[\r\n]))[^]+/u;
 
-function SessionRow({ part, onPress }: { part: Studied; onPress: () => void }): ReactElement | null {
+interface RowProps extends Studied {
+  onEdit: (session: StudySession) => void;
+}
+
+const SessionRow = memo(function SessionRow({ session, onEdit, ...span }: RowProps): ReactElement | null {
   const formats = useFormats();
-  const { subjectId, nodeId, note } = part.session;
+  const { subjectId, nodeId, note } = session;
   const subject = useData((data) => rowById(data.subjects, subjectId));
   const topic = useData((data) => rowById(data.progressNodes, nodeId));
   if (!subject) return null;
@@ -31,38 +35,46 @@ function SessionRow({ part, onPress }: { part: Studied; onPress: () => void }): 
     <ListRow
       leading={<Swatch colour={subject.colour} />}
       title={topic ? `${subject.name} · ${topic.title}` : subject.name}
-      detail={[timesOf(part).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')].filter(Boolean).join(' · ')}
-      trailing={<Text variant="label">{formats.duration(minutesIn([part]))}</Text>}
-      onPress={onPress}
+      detail={[timesOf(span).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')].filter(Boolean).join(' · ')}
+      trailing={<Text variant="label">{formats.duration(minutesIn([span]))}</Text>}
+      onPress={() => onEdit(session)}
     />
   );
+});
+
+interface RowsProps extends Pick<RowProps, 'onEdit'> {
+  studied: readonly Studied[];
 }
 
-/** The day's sessions: the grid in words, and the way to edit them. */
-export const SessionList = memo(function SessionList({ day }: { day: Day }): ReactElement {
+const SessionRows = memo(function SessionRows({ studied, onEdit }: RowsProps): ReactElement {
   const t = useT();
-  const studied = useStudied(day);
-  const [open, setOpen] = useState<{ session?: StudySession } | null>(null);
+  if (studied.length === 0) return <Text tone="muted">{t('timer.sessions.empty')}</Text>;
+  return (
+    <RuledList>
+      {studied.map((part, index) => (
+        <SessionRow key={index} {...part} onEdit={onEdit} />
+      ))}
+    </RuledList>
+  );
+});
+
+/** The day's sessions: the grid in words, and the way to edit them. */
+export function SessionList(): ReactElement {
+  const t = useT();
+  const [day] = useShownDay();
+  // On a phone the list lies below the screen's edge, so the grid is drawn first.
+  const studied = useDeferredValue<readonly Studied[] | null>(useStudied(day), null);
+  const [open, setOpen] = useState<StudySession | 'new' | null>(null);
 
   return (
     <Section
       title={t('timer.sessions.title')}
-      action={<Button small icon={Plus} label={t('timer.sessions.enter')} onPress={() => setOpen({})} />}
+      action={<Button small icon={Plus} label={t('timer.sessions.enter')} onPress={() => setOpen('new')} />}
     >
-      {studied.length === 0 ? (
-        <Text tone="muted">{t('timer.sessions.empty')}</Text>
-      ) : (
-        <RuledList>
-          {studied.map((part) => (
-            <SessionRow
-              key={part.session.id}
-              part={part}
-              onPress={() => setOpen({ session: part.session })}
-            />
-          ))}
-        </RuledList>
+      {studied && <SessionRows studied={studied} onEdit={setOpen} />}
+      {open && (
+        <SessionSheet day={day} session={open === 'new' ? undefined : open} onClose={() => setOpen(null)} />
       )}
-      {open && <SessionSheet day={day} session={open.session} onClose={() => setOpen(null)} />}
     </Section>
   );
-});
+}

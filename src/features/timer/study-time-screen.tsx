@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
-import { type Day, monthOf } from '@/domain/day';
+import { type Day, type Month, monthOf } from '@/domain/day';
 import {
   partsOf,
   type Period,
@@ -45,6 +45,8 @@ export default function StudyTimeScreen(): ReactElement {
   const [view, setView] = useState<View>({ unit: 'week' });
   const { unit, day = today, selected } = view;
   const period = periodAround(day, unit);
+  // On a phone the calendar lies below the screen's edge, so the chart is drawn first.
+  const calendarMonth = useDeferredValue<Month | null>(monthOf(day), null);
   const summary = summarise(
     useData((data) => data.studySessions),
     period,
@@ -57,7 +59,7 @@ export default function StudyTimeScreen(): ReactElement {
       title={t('timer.views.title')}
       aside={
         <>
-          <HeatMap month={monthOf(day)} />
+          {calendarMonth && <HeatMap month={calendarMonth} />}
           <RuledList>
             <GoalRow />
           </RuledList>

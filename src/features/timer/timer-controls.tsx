@@ -11,16 +11,22 @@ import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
-interface Props {
-  onStart: () => void;
-  onStop: () => void;
-  onPaint: () => void;
-}
+import { start } from './actions';
+import { usePaintSheet } from './grid/use-paint-sheet';
+import { useShownDay } from './use-shown-day';
+import { useStop } from './use-stop';
 
 /** The same two buttons throughout, so that keyboard focus stays put as Start turns into Pause. */
-export function TimerControls({ onStart, onStop, onPaint }: Props): ReactElement {
+export function TimerControls(): ReactElement {
   const t = useT();
   const timer = useData(timerOf);
+  const [day, show] = useShownDay();
+  const [stop, question] = useStop();
+  const [paint, paintSheet] = usePaintSheet();
+  const startToday = (): void => {
+    start();
+    show();
+  };
   const running = isRunning(timer);
   const main = running
     ? { label: t('timer.pause'), icon: Pause, onPress: () => commitOrTell(pauseTimer) }
@@ -29,15 +35,17 @@ export function TimerControls({ onStart, onStop, onPaint }: Props): ReactElement
   return (
     <Row wrap>
       {timer ? (
-        <Button icon={CircleStop} label={t('timer.stop')} onPress={onStop} />
+        <Button icon={CircleStop} label={t('timer.stop')} onPress={() => stop()} />
       ) : (
-        <Button icon={Highlighter} label={t('timer.grid.paintCells')} onPress={onPaint} />
+        <Button icon={Highlighter} label={t('timer.grid.paintCells')} onPress={() => paint({ day })} />
       )}
       <Button
         grow
         kind="primary"
-        {...(timer ? main : { label: t('timer.start'), icon: Play, onPress: onStart })}
+        {...(timer ? main : { label: t('timer.start'), icon: Play, onPress: startToday })}
       />
+      {paintSheet}
+      {question}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
@@ -7,21 +7,25 @@ import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SubjectPicker } from '@/parts/subject-picker';
 import { commitOrTell } from '@/store/commit';
+import { plannerStore } from '@/store/planner';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
+import { useStop } from './use-stop';
+
 /** Picks the timer's subject. Once a block is earned, a pick may mean a new session or a correction, so it asks. */
-export function TimerSubject({ onSwitch }: { onSwitch: (nextSubjectId: string) => void }): ReactElement {
+export const TimerSubject = memo(function TimerSubject(): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const timer = useData(timerOf);
+  const [stop, question] = useStop();
   const subject = useData(currentSubject);
   const [pick, setPick] = useState<{ id: string; blocks: number } | null>(null);
   const next = useData((data) => rowById(data.subjects, pick?.id ?? null));
 
   const choose = (id: string): void => {
     if (id === subject?.id) return;
+    const timer = timerOf(plannerStore.getState().data);
     const blocks = timer ? earnedBlocks(timer, Date.now()) : 0;
     if (blocks > 0) setPick({ id, blocks });
     else commitOrTell(chooseSubject(id));
@@ -40,7 +44,7 @@ export function TimerSubject({ onSwitch }: { onSwitch: (nextSubjectId: string) =
             })}
             onPress={() => {
               setPick(null);
-              onSwitch(next.id);
+              stop(next.id);
             }}
           />
           <Button
@@ -52,6 +56,7 @@ export function TimerSubject({ onSwitch }: { onSwitch: (nextSubjectId: string) =
           />
         </Sheet>
       )}
+      {question}
     </>
   );
-}
+});

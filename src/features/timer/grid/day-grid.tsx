@@ -1,34 +1,28 @@
-import { memo, type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
 import { GRID_ROWS } from '@/domain/time/strokes';
-import { minutesIn } from '@/domain/time/totals';
+import { minutesIn, type Studied } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { useStudied } from '../use-studied';
 import { EarnedMarks } from './earned-marks';
 import { StudiedMarks } from './marks';
 import { MinuteScale, Paper } from './paper';
 import { useGrid } from './use-grid';
+import { usePaintSheet } from './use-paint-sheet';
 
 // On a phone the whole day fits under the clock.
 const ROW_HEIGHT = { narrow: 18, wide: 24 };
 
 /** The whole day at a glance. Its cells are too small for a thumb, so a tap opens them enlarged, at that row. */
-export const DayGrid = memo(function DayGrid({
-  day,
-  onOpen,
-}: {
-  day: Day;
-  onOpen: (place: { day: Day; row?: number }) => void;
-}): ReactElement {
+export function DayGrid({ day, studied }: { day: Day; studied: readonly Studied[] }): ReactElement {
   const t = useT();
   const { gridStart, ...hours } = useGrid(day);
-  const studied = useStudied(day);
+  const [paint, paintSheet] = usePaintSheet();
   const rowHeight = useIsWide() ? ROW_HEIGHT.wide : ROW_HEIGHT.narrow;
   const height = useRef(GRID_ROWS * rowHeight);
   const touchedRow = useRef<number>(undefined);
@@ -47,7 +41,7 @@ export const DayGrid = memo(function DayGrid({
           touchedRow.current =
             locationY > 0 ? Math.floor((GRID_ROWS * locationY) / height.current) : undefined;
         }}
-        onPress={() => onOpen({ day, row: touchedRow.current })}
+        onPress={() => paint({ day, row: touchedRow.current })}
       >
         <View style={{ pointerEvents: 'none' }}>
           <Paper {...hours} rowHeight={rowHeight}>
@@ -56,6 +50,7 @@ export const DayGrid = memo(function DayGrid({
           </Paper>
         </View>
       </Touchable>
+      {paintSheet}
     </View>
   );
-});
+}

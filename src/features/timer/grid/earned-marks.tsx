@@ -16,6 +16,6 @@ export function EarnedMarks({ gridStart }: { gridStart: Cell }): ReactElement[] 
   const blocks = useTicking(isRunning(timer), (nowMs) => (timer ? earnedBlocks(timer, nowMs) : 0));
   if (!timer || !subject) return null;
   return spansOf(freeCells(sessions, earnedCells(timer, blocks))).map((span) => (
-    <Mark key={span.first} pending span={span} gridStart={gridStart} colour={subject.colour} />
+    <Mark key={span.first} pending {...span} gridStart={gridStart} colour={subject.colour} />
   ));
 }

@@ -9,18 +9,18 @@ import { useData } from '@/store/use-data';
 import { Text } from '@/ui/text';
 import { radius, themedStyles } from '@/ui/theme';
 import { useLegible } from '@/ui/theme/legible';
+import { translucent } from '@/ui/theme/translucent';
 
 function placeOf({ row, column, cells }: Stroke): ViewStyle {
   return {
     top: `${(100 * row) / GRID_ROWS}%`,
-    height: `${100 / GRID_ROWS}%`,
+    bottom: `${(100 * (GRID_ROWS - row - 1)) / GRID_ROWS}%`,
     left: `${(100 * column) / CELLS_PER_HOUR}%`,
-    width: `${(100 * cells) / CELLS_PER_HOUR}%`,
+    right: `${(100 * (CELLS_PER_HOUR - column - cells)) / CELLS_PER_HOUR}%`,
   };
 }
 
-interface MarkProps {
-  span: Span;
+interface MarkProps extends Span {
   gridStart: Cell;
   colour: string;
   /** Written on the widest stroke, so that the colour never speaks alone. */
@@ -30,48 +30,45 @@ interface MarkProps {
 }
 
 /** A span as strokes of highlighter, one for each row. The ruling shows through, so cells can be counted. */
-export function Mark({ span, gridStart, colour, name, pending }: MarkProps): ReactElement {
+export const Mark = memo(function Mark({ gridStart, colour, name, pending, ...span }: MarkProps) {
   const styles = useStyles();
   const shade = useLegible()(colour);
+  const ink = { backgroundColor: translucent(shade, pending ? 0.14 : 0.55), borderColor: shade };
   const strokes = strokesOf(span, gridStart);
   const named = strokes.find(({ cells }) => strokes.every((other) => other.cells <= cells));
-  return (
-    <>
-      {strokes.map((stroke) => (
-        <View
-          key={stroke.row}
-          aria-hidden
-          testID={pending ? 'pending-stroke' : 'stroke'}
-          style={[styles.stroke, placeOf(stroke)]}
-        >
-          <View style={[styles.ink, pending ? styles.faint : styles.tint, { backgroundColor: shade }]} />
-          {pending && <View style={[styles.ink, styles.outline, { borderColor: shade }]} />}
-          {name !== undefined && stroke === named && (
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-          )}
-        </View>
-      ))}
-    </>
-  );
-}
+  return strokes.map((stroke, index) => (
+    <View
+      key={index}
+      aria-hidden
+      testID={pending ? 'pending-stroke' : 'stroke'}
+      style={[styles.stroke, pending && styles.outline, ink, placeOf(stroke)]}
+    >
+      {name !== undefined && stroke === named && (
+        <Text variant="label" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      )}
+    </View>
+  ));
+});
 
-export const StudiedMarks = memo(function StudiedMarks({
+export function StudiedMarks({
   studied,
   gridStart,
 }: {
   studied: readonly Studied[];
   gridStart: Cell;
-}) {
+}): (ReactElement | undefined)[] {
   const subjects = useData((data) => data.subjects);
-  return studied.map((part) => {
-    const subject = rowById(subjects, part.session.subjectId);
+  // Keyed by place, so that another day moves the strokes that are there and makes few new ones.
+  return studied.map(({ session, first, blocks }, index) => {
+    const subject = rowById(subjects, session.subjectId);
     return (
       subject && (
         <Mark
-          key={part.session.id}
-          span={part}
+          key={index}
+          first={first}
+          blocks={blocks}
           gridStart={gridStart}
           colour={subject.colour}
           name={subject.name}
@@ -79,13 +76,17 @@ export const StudiedMarks = memo(function StudiedMarks({
       )
     );
   });
-});
+}
 
 const useStyles = themedStyles(() => ({
-  stroke: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
-  ink: { position: 'absolute', top: 1.5, right: 1, bottom: 1.5, left: 1, borderRadius: radius.cell },
-  tint: { opacity: 0.55 },
-  faint: { opacity: 0.14 },
+  stroke: {
+    position: 'absolute',
+    justifyContent: 'center',
+    marginVertical: 1.5,
+    marginHorizontal: 1,
+    borderRadius: radius.cell,
+    pointerEvents: 'none',
+  },
   outline: { borderWidth: 1.5, borderStyle: 'dashed' },
-  name: { fontSize: 11, lineHeight: 15, paddingHorizontal: 6 },
+  name: { flexShrink: 0, fontSize: 11, lineHeight: 14, paddingHorizontal: 5 },
 }));

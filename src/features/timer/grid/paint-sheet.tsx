@@ -11,13 +11,10 @@ import { currentSubject } from '@/domain/time/timer';
 import { minutesIn } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { SubjectPicker } from '@/parts/subject-picker';
 import { commitOrTell } from '@/store/commit';
 import { showNotice } from '@/store/notice';
 import { useData } from '@/store/use-data';
-import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
+import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET, useColours } from '@/ui/theme';
@@ -27,10 +24,10 @@ import { useStudied } from '../use-studied';
 import { EarnedMarks } from './earned-marks';
 import { StudiedMarks } from './marks';
 import { PaintSurface } from './paint-surface';
+import { type Brush, PaintTools } from './paint-tools';
 import { MinuteScale, Paper } from './paper';
 import { useGrid } from './use-grid';
 
-const TOOLS = ['paint', 'erase'] as const;
 const MORNING_HOUR = 10;
 const ROWS_ABOVE_CURSOR = 3;
 
@@ -49,9 +46,8 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
   const studied = useStudied(day);
   const fillNotice = useFillNotice();
   const sessions = useData((data) => data.studySessions);
-  const [pickedId, setPickedId] = useState<string | null>(null);
-  const subject = useData((data) => rowById(data.subjects, pickedId) ?? currentSubject(data));
-  const [tool, setTool] = useState<(typeof TOOLS)[number]>('paint');
+  const [{ tool, subjectId }, setBrush] = useState<Brush>({ tool: 'paint', subjectId: null });
+  const subject = useData((data) => rowById(data.subjects, subjectId) ?? currentSubject(data));
   const [painting, setPainting] = useState(false);
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const rowHeight = useRef<number>(null);
@@ -85,35 +81,11 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
       );
   };
 
-  const tools = (
-    <>
-      <SubjectPicker
-        oneLine
-        value={subject?.id ?? null}
-        onChange={(id) => {
-          setPickedId(id);
-          setTool('paint');
-        }}
-      />
-      <Row>
-        <Column grow>
-          <Segmented
-            label={t('timer.grid.tool')}
-            options={TOOLS.map((value) => ({ value, label: t(`timer.grid.${value}`) }))}
-            value={tool}
-            onChange={setTool}
-          />
-        </Column>
-        <Button kind="primary" label={t('timer.grid.done')} onPress={onClose} />
-      </Row>
-    </>
-  );
-
   return (
     <Sheet
       fill
       title={`${formats.day(day)} · ${formats.duration(minutesIn(studied))}`}
-      footer={tools}
+      footer={<PaintTools tool={tool} subjectId={subject?.id ?? null} onChange={setBrush} onDone={onClose} />}
       onClose={onClose}
     >
       <Text variant="caption" tone="muted">

@@ -98,13 +98,13 @@ export function PaintSurface({
       {dragged && (
         <Mark
           pending
-          span={dragged}
+          {...dragged}
           gridStart={gridStart}
           colour={colour}
           name={formats.duration(minutesIn([dragged]))}
         />
       )}
-      {cursorShown && <Mark pending span={cursor} gridStart={gridStart} colour={ink} />}
+      {cursorShown && <Mark pending {...cursor} gridStart={gridStart} colour={ink} />}
     </View>
   );
 }

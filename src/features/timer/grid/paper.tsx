@@ -21,22 +21,24 @@ const QUARTER_RULES = rules([0, 6, 12, 18], hourRule);
 const Ruling = memo(function Ruling() {
   const { line, outline } = useColours();
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={`0 0 ${CELLS_PER_HOUR} ${GRID_ROWS}`}
-      preserveAspectRatio="none"
-      style={StyleSheet.absoluteFill}
-    >
-      <Path d={FINE_RULES} stroke={line} strokeWidth={1} vectorEffect="non-scaling-stroke" />
-      <Path
-        d={QUARTER_RULES}
-        stroke={outline}
-        strokeOpacity={0.5}
-        strokeWidth={1}
-        vectorEffect="non-scaling-stroke"
-      />
-    </Svg>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${CELLS_PER_HOUR} ${GRID_ROWS}`}
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path d={FINE_RULES} stroke={line} strokeWidth={1} vectorEffect="non-scaling-stroke" />
+        <Path
+          d={QUARTER_RULES}
+          stroke={outline}
+          strokeOpacity={0.5}
+          strokeWidth={1}
+          vectorEffect="non-scaling-stroke"
+        />
+      </Svg>
+    </View>
   );
 });
 
@@ -51,24 +53,23 @@ interface HoursProps {
 const Hours = memo(function Hours({ firstHour, currentRow, rowHeight }: HoursProps) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.hours}>
+    <View aria-hidden style={[styles.hours, { minHeight: GRID_ROWS * rowHeight }]}>
       {upTo(GRID_ROWS).map((row) => (
-        <View key={row} style={[styles.hour, { minHeight: rowHeight }]}>
-          <Text
-            variant="caption"
-            tone={row === currentRow ? 'onAccent' : 'muted'}
-            style={[styles.small, row === currentRow && styles.current]}
-          >
-            {String((firstHour + row) % GRID_ROWS).padStart(2, '0')}
-          </Text>
-        </View>
+        <Text
+          key={row}
+          variant="caption"
+          tone={row === currentRow ? 'onAccent' : 'muted'}
+          style={[styles.small, row === currentRow && styles.current]}
+        >
+          {String((firstHour + row) % GRID_ROWS).padStart(2, '0')}
+        </Text>
       ))}
     </View>
   );
 });
 
 /** The minute at which each column ends. */
-export function MinuteScale(): ReactElement {
+export const MinuteScale = memo(function MinuteScale(): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.page}>
@@ -82,7 +83,7 @@ export function MinuteScale(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 /** The ruled page of a paper 10-minute planner: 24 rows of 6. Its children lie over the cells. */
 export function Paper({ children, ...hours }: HoursProps & { children: ReactNode }): ReactElement {
@@ -91,9 +92,7 @@ export function Paper({ children, ...hours }: HoursProps & { children: ReactNode
     <View style={styles.page}>
       <Hours {...hours} />
       <View style={styles.cells}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Ruling />
-        </View>
+        <Ruling />
         {children}
       </View>
     </View>
@@ -102,8 +101,7 @@ export function Paper({ children, ...hours }: HoursProps & { children: ReactNode
 
 const useStyles = themedStyles((colours) => ({
   page: { flexDirection: 'row' },
-  hours: { marginRight: space.xs },
-  hour: { flexGrow: 1, justifyContent: 'center' },
+  hours: { marginRight: space.xs, justifyContent: 'space-around' },
   small: { fontSize: 11, lineHeight: 15, paddingHorizontal: 3 },
   current: { borderRadius: radius.cell, overflow: 'hidden', backgroundColor: colours.accent },
   spacer: { marginRight: space.xs, opacity: 0 },

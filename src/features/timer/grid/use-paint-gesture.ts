@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { type ComponentProps, useEffect, useRef, useState } from 'react';
+import type { GestureResponderEvent, HostInstance, View } from 'react-native';
 
 import { type Cell, CELLS_PER_HOUR, type Span, spanBetween } from '@/domain/time/cells';
 import { GRID_ROWS } from '@/domain/time/strokes';
+import { holdTouchMoves } from '@/platform/touch-hold';
 
 // Under the 8 points at which Android begins to scroll.
 const SLOP = 6;
@@ -26,11 +27,13 @@ export function usePaintGesture(
   gridStart: Cell,
   onSpan: (span: Span) => void,
   onPainting: (painting: boolean) => void,
-): [dragged: Span | null, handlers: ViewProps] {
+): [dragged: Span | null, handlers: ComponentProps<typeof View>] {
+  const surface = useRef<HostInstance>(null);
   const size = useRef({ width: 0, height: 0 });
   const touch = useRef<Touch>(null);
   const byMouse = useRef(false);
   const [dragged, setDragged] = useState<Span | null>(null);
+  useEffect(() => holdTouchMoves(surface.current, () => touch.current?.kind === 'paint'), []);
 
   const cellAt = (x: number, y: number): Cell =>
     gridStart +
@@ -45,7 +48,8 @@ export function usePaintGesture(
     onPainting(false);
   };
 
-  const handlers: ViewProps = {
+  const handlers: ComponentProps<typeof View> = {
+    ref: surface,
     onLayout: ({ nativeEvent }) => (size.current = nativeEvent.layout),
     onPointerDown: ({ nativeEvent }) => (byMouse.current = nativeEvent.pointerType === 'mouse'),
     onStartShouldSetResponder: () => true,

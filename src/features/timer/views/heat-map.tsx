@@ -1,8 +1,7 @@
 import { memo, type ReactElement, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type Day, daysOfMonth, type Month, weekday } from '@/domain/day';
-import { settingsOf } from '@/domain/settings/settings';
 import { minutesOnDay } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -11,7 +10,8 @@ import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { radius, SchemeContext, space, themedStyles } from '@/ui/theme';
+import { radius, SchemeContext, space, themedStyles, useColours } from '@/ui/theme';
+import { translucent } from '@/ui/theme/translucent';
 import { Touchable } from '@/ui/touchable';
 
 /** The deepest shade stands for the daily goal, or for this much without one. */
@@ -19,45 +19,43 @@ const FULL_DAY_MINUTES = 9 * 60;
 // In the dark, no text can be read on the shades between these last two.
 const OPACITIES = { light: [0.2, 0.42, 0.68, 1], dark: [0.12, 0.25, 0.4, 1] };
 const DEEPEST = 3;
+/** The window width, over the text scale, from which "12.5" fits in a seventh of the card. */
+const FIGURES_FIT = 280;
 
-function Shade({ level }: { level: number }): ReactElement {
-  return (
-    <View
-      style={[StyleSheet.absoluteFill, useStyles().shade, { opacity: OPACITIES[use(SchemeContext)][level] }]}
-    />
-  );
+interface TileProps {
+  day: Day;
+  minutes: number;
+  isToday: boolean;
+  deepest: boolean;
+  backgroundColor: string;
+  withFigure: boolean;
 }
 
-function DayTile({ day, isToday, fullDay }: { day: Day; isToday: boolean; fullDay: number }): ReactElement {
+function DayTile({ day, minutes, isToday, deepest, backgroundColor, withFigure }: TileProps): ReactElement {
   const formats = useFormats();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const minutes = useData((data) => minutesOnDay(data.studySessions, day, settingsOf(data).dayStartHour));
-  const level = Math.min(DEEPEST, Math.floor((DEEPEST * minutes) / fullDay));
-  const ink = level === DEEPEST ? 'onAccent' : 'ink';
-
+  const ink = deepest ? 'onAccent' : 'ink';
   return (
     <Touchable
       aria-label={`${formats.fullDay(day)}: ${formats.duration(minutes)}`}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => navigation.navigate('timer', isToday ? undefined : { day })}
-      style={styles.column}
+      style={[styles.column, styles.tile, minutes > 0 && { backgroundColor }, isToday && styles.today]}
     >
-      <View style={styles.tile}>
-        {minutes > 0 && <Shade level={level} />}
-        {isToday && <View style={[StyleSheet.absoluteFill, styles.today]} />}
-        <Text
-          variant="caption"
-          tone={minutes > 0 ? ink : 'muted'}
-          maxFontSizeMultiplier={1.4}
-          style={styles.date}
-        >
-          {Number(day.slice(8))}
+      <Text
+        variant="caption"
+        tone={minutes > 0 ? ink : 'muted'}
+        maxFontSizeMultiplier={1.6}
+        style={styles.date}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {withFigure && minutes > 0 && (
+        <Text variant="label" tone={ink} centred style={styles.hours}>
+          {formats.number(minutes / 60, 1)}
         </Text>
-        <Text variant="label" tone={ink} centred maxFontSizeMultiplier={1.2} style={styles.hours}>
-          {minutes > 0 && formats.number(minutes / 60, 1)}
-        </Text>
-      </View>
+      )}
     </Touchable>
   );
 }
@@ -69,6 +67,27 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
   const styles = useStyles();
   const today = useToday();
   const fullDay = useSetting('dailyGoalMinutes') ?? FULL_DAY_MINUTES;
+  const dayStartHour = useSetting('dayStartHour');
+  const sessions = useData((data) => data.studySessions);
+  const { accent } = useColours();
+  const shades = OPACITIES[use(SchemeContext)].map((opacity) => translucent(accent, opacity));
+  const { width, fontScale } = useWindowDimensions();
+
+  const tile = (day: Day, index: number): ReactElement => {
+    const minutes = minutesOnDay(sessions, day, dayStartHour);
+    const level = Math.min(DEEPEST, Math.floor((DEEPEST * minutes) / fullDay));
+    return (
+      <DayTile
+        key={index}
+        day={day}
+        minutes={minutes}
+        isToday={day === today}
+        deepest={level === DEEPEST}
+        backgroundColor={shades[level] ?? accent}
+        withFigure={width / fontScale >= FIGURES_FIT}
+      />
+    );
+  };
 
   return (
     <Section title={formats.month(month)} caption={t('timer.views.calendarHint')}>
@@ -90,15 +109,11 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
           {Array.from({ length: weekday(`${month}-01`) }, (_, index) => (
             <View key={index} style={styles.column} />
           ))}
-          {daysOfMonth(month).map((day) => (
-            <DayTile key={day} day={day} isToday={day === today} fullDay={fullDay} />
-          ))}
+          {daysOfMonth(month).map(tile)}
         </View>
         <Row aria-hidden gap="xs" style={styles.legend}>
-          {OPACITIES.light.map((_, level) => (
-            <View key={level} style={styles.key}>
-              <Shade level={level} />
-            </View>
+          {shades.map((backgroundColor) => (
+            <View key={backgroundColor} style={[styles.key, { backgroundColor }]} />
           ))}
           <Text variant="caption" tone="muted">
             {t('timer.views.atLeast', { duration: formats.duration(fullDay) })}
@@ -112,18 +127,19 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
 const useStyles = themedStyles((colours) => ({
   card: { padding: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { width: '14.28%', minWidth: 0, padding: 1.5 },
+  column: { width: '14.28%', minWidth: 0 },
+  // The border is the gap between tiles.
   tile: {
-    flexGrow: 1,
-    minHeight: 44,
-    paddingVertical: 2,
-    borderRadius: radius.cell,
+    minHeight: 48,
+    justifyContent: 'flex-start',
+    borderWidth: 1.5,
+    borderRadius: radius.cell + 2,
+    borderColor: colours.surface,
     backgroundColor: colours.ground,
   },
-  shade: { borderRadius: radius.cell, backgroundColor: colours.accent },
-  today: { borderRadius: radius.cell, borderWidth: 1.5, borderColor: colours.ink },
-  date: { fontSize: 11, lineHeight: 15, paddingLeft: space.xs },
+  today: { borderColor: colours.ink },
+  date: { fontSize: 11, lineHeight: 17, paddingLeft: 3 },
   hours: { fontSize: 13 },
   legend: { justifyContent: 'flex-end', paddingHorizontal: space.xs },
-  key: { width: 14, height: 14 },
+  key: { width: 14, height: 14, borderRadius: radius.cell },
 }));

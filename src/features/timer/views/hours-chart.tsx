@@ -8,6 +8,9 @@ import { minutesIn, studiedBetween } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useData, useSetting } from '@/store/use-data';
+import { LABEL_HEIGHT, LABEL_SIZE, labelWidth } from '@/ui/charts/axis';
+import { ValueAxis } from '@/ui/charts/axis-marks';
+import { useWidth } from '@/ui/charts/use-width';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { useLegible } from '@/ui/theme/legible';
@@ -19,22 +22,25 @@ import { useSubjectMinutes } from './use-subject-minutes';
 const PLOT_HEIGHT = 140;
 // Room above the tallest bar for its figure.
 const HEADROOM = 24;
-const MAX_LABEL_SCALE = 1.2;
+const AXIS_WIDTH = 26;
 
 interface BarProps {
   part: Period;
   label: string;
   heightOf: (minutes: number) => number;
+  /** The column's width. A figure that is wider is left out, and a tap gives it under the chart. */
+  room: number;
   selected: boolean;
   onPress: () => void;
 }
 
-function Bar({ part, label, heightOf, selected, onPress }: BarProps): ReactElement {
+function Bar({ part, label, heightOf, room, selected, onPress }: BarProps): ReactElement {
   const formats = useFormats();
   const styles = useStyles();
   const legible = useLegible();
   const stack = useSubjectMinutes(part);
   const total = stack.reduce((sum, { minutes }) => sum + minutes, 0);
+  const figure = formats.number(total / 60, 1);
   const subjects = stack.map(({ subject, minutes }) => `${subject.name} ${formats.duration(minutes)}`);
 
   return (
@@ -45,13 +51,9 @@ function Bar({ part, label, heightOf, selected, onPress }: BarProps): ReactEleme
       style={[styles.column, selected && styles.selected]}
     >
       <View style={styles.plot}>
-        {total > 0 && (
-          <Text
-            variant="label"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            style={[styles.small, !selected && styles.figure]}
-          >
-            {formats.number(total / 60, 1)}
+        {total > 0 && labelWidth(figure) <= room && (
+          <Text variant="label" allowFontScaling={false} style={[styles.small, !selected && styles.figure]}>
+            {figure}
           </Text>
         )}
         <View style={[styles.bar, { height: heightOf(total) }]}>
@@ -64,7 +66,7 @@ function Bar({ part, label, heightOf, selected, onPress }: BarProps): ReactEleme
         variant="caption"
         tone={selected ? 'ink' : 'muted'}
         centred
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        allowFontScaling={false}
         style={[styles.small, styles.name]}
       >
         {label}
@@ -86,6 +88,7 @@ export function HoursChart({ parts, unit, selected, onSelect }: Props): ReactEle
   const formats = useFormats();
   const styles = useStyles();
   const dayStartHour = useSetting('dayStartHour');
+  const [width, onLayout] = useWidth();
   const most = useData((data) =>
     Math.max(
       ...parts.map(({ from, to }) => minutesIn(studiedBetween(data.studySessions, from, to, dayStartHour))),
@@ -96,32 +99,26 @@ export function HoursChart({ parts, unit, selected, onSelect }: Props): ReactEle
     unit === 'week'
       ? formats.weekday(weekday(from))
       : [...new Set([from, to])].map((day) => Number(day.slice(8))).join('–');
-  const ticks = scale.ticks(3).filter(Number.isInteger);
+  const ticks = scale
+    .ticks(3)
+    .filter(Number.isInteger)
+    .map((hours) => ({ text: String(hours), y: HEADROOM + PLOT_HEIGHT - scale(hours) }));
 
   return (
-    <View style={styles.chart}>
-      {ticks.map((hours) => (
-        <View key={hours} aria-hidden style={[styles.tick, { top: HEADROOM + PLOT_HEIGHT - scale(hours) }]}>
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            style={[styles.small, styles.tickLabel]}
-          >
-            {hours}
-          </Text>
-          <View style={styles.gridline} />
-        </View>
-      ))}
+    <View style={styles.chart} onLayout={onLayout}>
+      <View aria-hidden>
+        <ValueAxis ticks={ticks} left={AXIS_WIDTH} right={width} />
+      </View>
       <View role="group" aria-label={t(`timer.views.chart.${unit}`)} style={styles.columns}>
-        {parts.map((part) => {
+        {parts.map((part, index) => {
           const isSelected = part.from === selected?.from;
           return (
             <Bar
-              key={part.from}
+              key={index}
               part={part}
               label={labelOf(part)}
               heightOf={(minutes) => scale(minutes / 60)}
+              room={(width - AXIS_WIDTH) / parts.length}
               selected={isSelected}
               onPress={() => onSelect(isSelected ? undefined : part)}
             />
@@ -134,7 +131,7 @@ export function HoursChart({ parts, unit, selected, onSelect }: Props): ReactEle
 
 const useStyles = themedStyles((colours) => ({
   chart: { marginLeft: -space.xs },
-  columns: { flexDirection: 'row', marginLeft: 22 },
+  columns: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
   column: { flex: 1, minWidth: 0, justifyContent: 'flex-start', borderRadius: radius.control },
   selected: { backgroundColor: colours.accentSoft },
   plot: { height: HEADROOM + PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
@@ -147,10 +144,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopLeftRadius: radius.cell,
     borderTopRightRadius: radius.cell,
   },
-  small: { fontSize: 12, lineHeight: 16 },
+  small: { fontSize: LABEL_SIZE, lineHeight: LABEL_HEIGHT },
   figure: { backgroundColor: colours.surface },
-  name: { fontSize: 11, paddingVertical: space.xs },
-  tick: { position: 'absolute', left: 0, right: 0 },
-  tickLabel: { position: 'absolute', top: -8 },
-  gridline: { height: 1, marginLeft: 22, backgroundColor: colours.line },
+  name: { paddingVertical: space.xs },
 }));
