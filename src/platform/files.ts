@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+
+import type { BackupFile } from '@/domain/backup/backup-file';
 
 export interface TextFile {
   readonly name: string;
@@ -14,12 +16,6 @@ export interface TextFile {
  * only starts a download, so neither may be reported as saved.
  */
 export type SaveOutcome = 'saved' | 'cancelled' | 'unknown' | 'downloading';
-
-/** The size is known before the content is read, so that a huge file is refused unread. */
-export interface PickedFile {
-  readonly size: number;
-  read(): Promise<Uint8Array>;
-}
 
 const OUTGOING = 'Outgoing';
 /** Where the document picker puts its copy of a chosen file. */
@@ -42,11 +38,22 @@ export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<
 }
 
 /** Any type of file may be chosen, since messengers and cloud drives rename them. Null when cancelled. */
-export async function pickTextFile(): Promise<PickedFile | null> {
+export async function pickTextFile(): Promise<BackupFile | null> {
   const [asset] = (await getDocumentAsync()).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { size: file.size, read: () => file.bytes() };
+  return {
+    size: file.size,
+    async read(from, to) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = from;
+        return await handle.readBytes(to - from);
+      } finally {
+        handle.close();
+      }
+    },
+  };
 }
 
 /** Removes the app's own temporary copies of exported and imported files. */

@@ -15,11 +15,15 @@ export const saveTextFile: typeof native.saveTextFile = async ({ name, mimeType,
 };
 
 export const pickTextFile: typeof native.pickTextFile = async () => {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
+  // By default the picker first reads the whole file, of any size, into a data URL.
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!asset?.file) return null;
   const { file, uri } = asset;
   URL.revokeObjectURL(uri);
-  return { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+  return {
+    size: file.size,
+    read: async (from, to) => new Uint8Array(await file.slice(from, to).arrayBuffer()),
+  };
 };
 
 /** A browser leaves the app no copies. */

@@ -14,12 +14,12 @@ export function fixture(name: string) {
 
 export function fileOf(content: string | Uint8Array) {
   const bytes = Buffer.from(content);
-  return { size: bytes.length, read: async () => bytes };
+  return { size: bytes.length, read: async (from: number, to: number) => bytes.subarray(from, to) };
 }
 
 /** Reads a backup that must be accepted. */
 export async function accepted(content: string | Uint8Array, migrations?: Migration[]) {
-  const result = await readBackup(fileOf(content), undefined, migrations);
+  const result = await readBackup(fileOf(content), { migrations });
   if (result instanceof Refusal) throw new Error(`Refused: ${JSON.stringify(result)}`);
   return result;
 }

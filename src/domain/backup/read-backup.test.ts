@@ -150,6 +150,27 @@ test.each([
   expect(await refusalOf(backupWith({ subjects: [ENGLISH], ...tables }))).toMatchObject(refusal);
 });
 
+test.each([
+  [2027, '2026-11-10', NOW, 'paperYear'],
+  [2027, '2026-12-01', NOW, undefined],
+  [2026, '2001-01-01', NOW, undefined],
+  [2999, '2026-11-10', undefined, 'paperYear'],
+])('a paper of %i, read on %s from a file of %s, gives %s', async (year, today, exportedAt, code) => {
+  const examRecords = [mock('a'), { ...mock('b'), kind: 'past', schoolId: 'hanyang', year }];
+  const result = await readBackup(fileOf(backupWith({ examRecords, exportedAt })), { today });
+  const refusal = result instanceof Refusal ? [result.problem.code, result.place?.id] : undefined;
+  expect(refusal).toEqual(code && [code, 'b']);
+});
+
+test('a letter or an escape that straddles two parts of a file is read whole', async () => {
+  const text = backupWith({ subjects: [{ ...ENGLISH, name: '📚"]\\' }] });
+  const start = Buffer.from(text).indexOf('📚');
+  for (let inside = 1; inside <= 9; inside++) {
+    const { data } = await accepted(' '.repeat(1_000_000 - start - inside) + text);
+    expect(allRows(data.subjects)[0].name).toBe('📚"]\\');
+  }
+});
+
 test('same-day exams with no order keep the order of the file', async () => {
   const { data } = await accepted(backupWith({ examRecords: [mock('z'), mock('a'), mock('m')] }));
   expect(inOrder(allRows(data.examRecords)).map(({ id }) => id)).toEqual(['z', 'a', 'm']);
@@ -212,6 +233,13 @@ describe('past a limit', () => {
       problem: { code: 'fileTooLarge' },
     });
     expect(read).not.toHaveBeenCalled();
+  });
+
+  test('reading stops at the part in which a limit is passed', async () => {
+    const file = fileOf(`{"tasks":[${'{},'.repeat(LIMITS.rows * 10)}{}]}`);
+    const read = jest.spyOn(file, 'read');
+    expect(await readBackup(file)).toMatchObject({ problem: { code: 'tooManyRows' } });
+    expect(read.mock.calls).toEqual([[0, 1_000_000]]);
   });
 
   test.each([

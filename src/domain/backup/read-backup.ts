@@ -1,12 +1,17 @@
 import { type Data, TABLE_NAMES, type TableName } from '../data/data';
+import { allRows } from '../data/table';
+import type { Day } from '../day';
+import { isPaper, latestPaperYear } from '../exams/papers';
 import { instant, parse } from '../fields';
-import type { Instant } from '../instant';
+import { FIRST_YEAR } from '../fit/schema';
+import { type Instant, wallDay } from '../instant';
 import { LIMITS } from '../limits';
 import { isProblem, Problem } from '../problem';
+import { type BackupFile, partsOf } from './backup-file';
 import { exceededLimit, MEGABYTE_LIMIT } from './capacity';
 import { migrate, type Migration, MIGRATIONS, type RawTables, versionAfter } from './migrations';
 import { during, type Pace, UNPACED } from './pace';
-import { isObject, readTables, Refusal } from './read-tables';
+import { isObject, readTables, Refusal, refusalAt } from './read-tables';
 import { surveyJson } from './survey-json';
 import { BACKUP_APP } from './write-backup';
 
@@ -32,25 +37,34 @@ export interface Backup {
   readonly ignored: readonly string[];
 }
 
-export interface BackupFile {
-  readonly size: number;
-  read(): Promise<Uint8Array>;
+interface ReadOptions {
+  /** The device's date. Without it, papers' years are not checked against the calendar. */
+  readonly today?: Day;
+  readonly pace?: Pace;
+  readonly migrations?: readonly Migration[];
+}
+
+async function readText(file: BackupFile): Promise<string | Problem> {
+  // Streaming also holds back half a letter at the end, so that a cut file is not taken for a wrong encoding.
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
+  for (const { from, to } of partsOf(file)) {
+    const bytes = await file.read(from, to);
+    try {
+      text += decoder.decode(bytes, { stream: true });
+    } catch {
+      return new Problem('notUtf8');
+    }
+  }
+  return /\S/.test(text) ? text : new Problem('fileEmpty');
 }
 
 async function readJson(file: BackupFile, pace: Pace): Promise<RawTables | Problem> {
   if (file.size > LIMITS.backupBytes) return new Problem('fileTooLarge', undefined, MEGABYTE_LIMIT);
-  const bytes = await file.read();
-  const survey = await surveyJson(bytes, pace);
+  const survey = await surveyJson(file, pace);
   if (isProblem(survey)) return survey;
-
-  let text: string;
-  try {
-    // Streaming holds back half a letter at the end, so that a cut file is not taken for a wrong encoding.
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    return new Problem('notUtf8');
-  }
-  if (!/\S/.test(text)) return new Problem('fileEmpty');
+  const text = await readText(file);
+  if (isProblem(text)) return text;
 
   let json: unknown;
   try {
@@ -63,11 +77,24 @@ async function readJson(file: BackupFile, pace: Pace): Promise<RawTables | Probl
   return Object.keys(json).length === survey.topKeys ? json : new Problem('repeatedKey');
 }
 
+/** The file's own date counts too, so that a device whose clock is behind still takes a sound backup. */
+function futurePaper(data: Data, today: Day, exportedAt: Instant | null): Refusal | null {
+  const max = Math.max(latestPaperYear(today), latestPaperYear(exportedAt ? wallDay(exportedAt) : today));
+  const exams = allRows(data.examRecords);
+  const index = exams.findIndex((exam) => isPaper(exam) && exam.year > max);
+  if (index < 0) return null;
+  return refusalAt(
+    new Problem('paperYear', 'year', { min: FIRST_YEAR, max }),
+    'examRecords',
+    index,
+    exams[index],
+  );
+}
+
 /** Checks a whole file by its content, and gives its records or the first reason to refuse it. */
 export async function readBackup(
   file: BackupFile,
-  pace: Pace = UNPACED,
-  migrations: readonly Migration[] = MIGRATIONS,
+  { today, pace = UNPACED, migrations = MIGRATIONS }: ReadOptions = {},
 ): Promise<Backup | Refusal> {
   const json = await readJson(file, during(pace, 0, 0.2));
   if (isProblem(json)) return new Refusal(json);
@@ -91,10 +118,14 @@ export async function readBackup(
   const excess = exceededLimit(data);
   if (excess) return new Refusal(excess);
 
-  const exportedAt = parse(instant, json.exportedAt);
+  const stamp = parse(instant, json.exportedAt);
+  const exportedAt = isProblem(stamp) ? null : stamp;
+  const untimely = today === undefined ? null : futurePaper(data, today, exportedAt);
+  if (untimely) return untimely;
+
   return {
     data,
-    exportedAt: isProblem(exportedAt) ? null : exportedAt,
+    exportedAt,
     ignored: [...Object.keys(tables).filter((key) => !KNOWN_KEYS.has(key)), ...unknownFields],
   };
 }

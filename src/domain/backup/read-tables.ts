@@ -31,7 +31,7 @@ export function isObject(value: unknown): value is Readonly<Record<string, unkno
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function refusalAt(problem: Problem, table: TableName, index: number, row: unknown): Refusal {
+export function refusalAt(problem: Problem, table: TableName, index: number, row: unknown): Refusal {
   const id = isObject(row) && typeof row.id === 'string' ? row.id : null;
   const value = problem.field
     ?.split('.')

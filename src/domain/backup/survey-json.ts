@@ -1,12 +1,12 @@
 import { LIMITS } from '../limits';
 import { Problem } from '../problem';
+import { type BackupFile, partsOf } from './backup-file';
 import { tooManyRows } from './capacity';
 import type { Pace } from './pace';
 
 /** More than the largest backup that the app can write. Each costs the parser far more than its bytes. */
 const MOST = { containers: 5_000_000, values: 25_000_000, depth: 64 };
 const ROW_DEPTH = 3;
-const BYTES_PER_STEP = 1_000_000;
 
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_OBJECT, CLOSE_OBJECT, OPEN_LIST, CLOSE_LIST] = [
   ...'"\\,:{}[]',
@@ -20,14 +20,15 @@ export interface JsonSurvey {
 }
 
 /** Counts a file's parts without building them, so that one past a limit never fills the memory. */
-export async function surveyJson(bytes: Uint8Array, pace: Pace): Promise<JsonSurvey | Problem> {
-  const seen = { at: 0, inString: false, depth: 0, rows: 0, containers: 0, values: 0, topKeys: 0 };
+export async function surveyJson(file: BackupFile, pace: Pace): Promise<JsonSurvey | Problem> {
+  const seen = { escaped: false, inString: false, depth: 0, rows: 0, containers: 0, values: 0, topKeys: 0 };
 
-  const readUpTo = (end: number): void => {
-    for (; seen.at < end; seen.at++) {
-      const byte = bytes[seen.at];
-      if (byte === QUOTE) seen.inString = !seen.inString;
-      else if (seen.inString) seen.at += byte === BACKSLASH ? 1 : 0;
+  const count = (bytes: Uint8Array): void => {
+    for (let at = 0; at < bytes.length; at++) {
+      const byte = bytes[at];
+      if (seen.escaped) seen.escaped = false;
+      else if (byte === QUOTE) seen.inString = !seen.inString;
+      else if (seen.inString) seen.escaped = byte === BACKSLASH;
       else if (byte === COMMA) seen.values++;
       else if (byte === COLON) seen.topKeys += seen.depth === 1 ? 1 : 0;
       else if (byte === CLOSE_OBJECT || byte === CLOSE_LIST) seen.depth--;
@@ -39,14 +40,14 @@ export async function surveyJson(bytes: Uint8Array, pace: Pace): Promise<JsonSur
     }
   };
 
-  while (seen.at < bytes.length) {
-    readUpTo(Math.min(bytes.length, seen.at + BYTES_PER_STEP));
+  for (const { from, to } of partsOf(file)) {
+    count(await file.read(from, to));
     // The settings are a row but not a record.
     if (seen.rows > LIMITS.rows + 1) return tooManyRows();
     if (seen.depth > MOST.depth || seen.containers > MOST.containers || seen.values > MOST.values) {
       return new Problem('fileTooComplex');
     }
-    await pace(seen.at / bytes.length);
+    await pace(to / file.size);
   }
   return { unfinished: seen.inString || seen.depth > 0, topKeys: seen.topKeys };
 }

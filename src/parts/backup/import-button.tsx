@@ -7,8 +7,10 @@ import type { Pace } from '@/domain/backup/pace';
 import { type Backup, readBackup } from '@/domain/backup/read-backup';
 import { Refusal } from '@/domain/backup/read-tables';
 import type { Data } from '@/domain/data/data';
+import { wallDay } from '@/domain/instant';
 import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
+import { now } from '@/platform/clock';
 import { pickTextFile } from '@/platform/files';
 import { noteBackup } from '@/store/backup-notes';
 import { dismissNotice } from '@/store/notice';
@@ -63,7 +65,7 @@ export function ImportButton({ current, replace }: Props): ReactElement {
     setResult(null);
     job.run(async (pace) => {
       const file = await picking;
-      if (file) setResult(await readBackup(file, pace));
+      if (file) setResult(await readBackup(file, { today: wallDay(now()), pace }));
     });
   };
 
