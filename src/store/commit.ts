@@ -1,4 +1,4 @@
-import { checkCapacity } from '@/domain/backup/capacity';
+import { checkImportable } from '@/domain/backup/capacity';
 import type { Change } from '@/domain/data/change';
 import { studyDay } from '@/domain/instant';
 import { isProblem, type Problem } from '@/domain/problem';
@@ -21,7 +21,7 @@ export function commit(change: Change, notice?: string): Problem | null {
   const next = change(data, { now: instant, today: studyDay(instant, settingsOf(data).dayStartHour), newId });
   if (isProblem(next)) return next;
   if (next === data) return null;
-  const size = checkCapacity(data, next, bytesAtMost);
+  const size = checkImportable(data, next, bytesAtMost);
   if (isProblem(size)) return size;
 
   plannerStore.setState({ data: next, undoData: notice ? data : null, bytesAtMost: size });

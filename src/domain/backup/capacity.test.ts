@@ -1,13 +1,13 @@
 import { accepted } from '@tests/support/backups';
-import { apply, NOW } from '@tests/support/data';
+import { apply, dataWith, ENGLISH, NOW } from '@tests/support/data';
 
-import { type Change, removeRows } from '../data/change';
+import { type Change, putRows, removeRows } from '../data/change';
 import { type Data, EMPTY_DATA } from '../data/data';
 import { allRows } from '../data/table';
 import { LIMITS } from '../limits';
 import { isProblem } from '../problem';
 import { addTask } from '../tasks/add-task';
-import { bytesAtMostFor, checkCapacity, countRecords } from './capacity';
+import { bytesAtMostFor, checkImportable, countRecords } from './capacity';
 import { writeBackup } from './write-backup';
 
 jest.mock('../limits', () => ({
@@ -21,7 +21,7 @@ function fill(title: string) {
   let ceiling = bytesAtMostFor(0);
   for (;;) {
     const next = apply(data, addTask({ date: '2026-11-10', title }));
-    const size = checkCapacity(data, next, ceiling);
+    const size = checkImportable(data, next, ceiling);
     if (isProblem(size)) return { data, ceiling, code: size.code };
     [data, ceiling] = [next, size];
   }
@@ -39,10 +39,21 @@ test('a planner fills up just short of the largest backup, in bytes and not char
   expect(code).toBe('plannerTooLarge');
   expect(Buffer.byteLength(text)).toBeGreaterThan(LIMITS.backupBytes - 5000);
   expect(countRecords((await accepted(text)).data)).toBe(countRecords(data));
-  expect(checkCapacity(data, apply(data, removeOne), ceiling)).toEqual(expect.any(Number));
+  expect(checkImportable(data, apply(data, removeOne), ceiling)).toEqual(expect.any(Number));
 });
 
 test('a ceiling that has only drifted up refuses nothing', () => {
   const next = apply(EMPTY_DATA, addTask({ date: '2026-11-10', title: 'a' }));
-  expect(checkCapacity(EMPTY_DATA, next, LIMITS.backupBytes)).toBeLessThan(5000);
+  expect(checkImportable(EMPTY_DATA, next, LIMITS.backupBytes)).toBeLessThan(5000);
+});
+
+test('a row that was drawn before its syllabus item was deleted cannot be written back', () => {
+  const drawn = dataWith({
+    subjects: [ENGLISH],
+    progressNodes: [{ id: 'leaf', subjectId: ENGLISH.id, title: '시제', createdAt: NOW }],
+    tasks: [{ id: 'task', date: '2026-11-10', title: '시제', nodeId: 'leaf' }],
+  });
+  const before = apply(drawn, (data) => removeRows(data, 'progressNodes', ['leaf']));
+  const after = putRows(before, 'tasks', allRows(drawn.tasks));
+  expect(checkImportable(before, after, 0)).toMatchObject({ code: 'missingReference', field: 'nodeId' });
 });

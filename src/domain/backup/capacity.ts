@@ -1,5 +1,6 @@
 import { type Data, TABLE_NAMES, tableOf } from '../data/data';
 import { entriesBetween } from '../data/entries';
+import { danglingReference } from '../data/references';
 import { type Bucket, countRows, type Identified, perObject } from '../data/table';
 import { LIMITS } from '../limits';
 import { Problem } from '../problem';
@@ -43,11 +44,18 @@ export function exceededLimit(data: Data): Problem | null {
 }
 
 /**
- * Refuses a change that would make the planner's own backup too large to import, and otherwise gives the
- * new ceiling on its size. Only the changed rows are measured, until the ceiling reaches the limit.
+ * Refuses a change after which the planner's own backup could not be imported, and otherwise gives the
+ * new ceiling on its size. Only the changed rows are looked at, until the ceiling reaches the limit.
  */
-export function checkCapacity(before: Data, after: Data, bytesAtMost: number): number | Problem {
-  const ceiling = bytesAtMost + bytesOf(entriesBetween(before, after).map(([, , row]) => row));
+export function checkImportable(before: Data, after: Data, bytesAtMost: number): number | Problem {
+  const entries = entriesBetween(before, after);
+  for (const [name, , row] of entries) {
+    // A screen can hand back a row that it drew before an undo or a delete took what the row points at.
+    const dangling = row && danglingReference(after, name, row);
+    if (dangling) return dangling;
+  }
+
+  const ceiling = bytesAtMost + bytesOf(entries.map(([, , row]) => row));
   if (ceiling <= LIMITS.backupBytes && countRecords(after) <= LIMITS.rows) return ceiling;
   const grows = countRecords(after) > countRecords(before) || backupBytes(after) > backupBytes(before);
   return (grows ? exceededLimit(after) : null) ?? backupBytes(after);
