@@ -4,7 +4,7 @@ import { entriesBetween, type Entry } from '@/domain/data/entries';
 
 import { COPY_AREAS, type Disk, otherSlot, type Slot } from './areas';
 import { leaveMark, type Mark } from './mark';
-import { logKey, writeSlot } from './slot';
+import { HEAD, logKey, writeSlot } from './slot';
 
 const LOGS_PER_CHECKPOINT = 500;
 const LARGE_CHANGE_ROWS = 2000;
@@ -61,7 +61,7 @@ export class SaveFile {
       const outdated = !current && this.saved.version !== null;
       const entries = entriesBetween(this.saved.data, data);
       if (entries.length === 0 && !this.logInDoubt && !outdated) return;
-      if (current && entries.length <= LARGE_CHANGE_ROWS) await this.append(data, entries);
+      if (current && entries.length <= LARGE_CHANGE_ROWS) await this.append(data, entries, pace);
       else await this.fillSpare(data, pace, false);
     });
   }
@@ -99,11 +99,16 @@ export class SaveFile {
     this.saved = { ...this.saved, sweepDue: false };
   }
 
-  private async append(data: Data, entries: readonly Entry[]): Promise<void> {
+  private async append(data: Data, entries: readonly Entry[], pace: Pace): Promise<void> {
     const { slot, logs, characters } = this.saved;
     const text = JSON.stringify(entries);
     this.logInDoubt = true;
     await this.disk.set(slot, logKey(logs), text);
+    // A browser can clear its storage under an open page, whose memory then holds the only copy.
+    if ((await this.disk.get(slot, HEAD)) === undefined) {
+      await this.fillSpare(data, pace, false);
+      return this.disk.wipe(slot);
+    }
     this.advance({ ...this.saved, data, logs: logs + 1, characters: characters + text.length });
   }
 

@@ -1,5 +1,6 @@
 import type { Data } from '@/domain/data/data';
 import { addTask } from '@/domain/tasks/add-task';
+import { AREAS } from '@/storage/areas';
 import { opened, plannerFrom } from '@tests/support/backups';
 import { apply } from '@tests/support/data';
 import { MemoryDisk, rowsOf } from '@tests/support/memory-disk';
@@ -42,4 +43,12 @@ test('a failed save is not tried again over a later one', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
   expect(rowsOf((await opened(disk)).position.data)).toEqual(rowsOf(second));
   expect(useSaveFailed.getState()).toBe(false);
+});
+
+test.each([0, 3])('storage that is cleared after %i changes is filled again by the next', async (changes) => {
+  const { disk, data } = await attached(changes);
+  for (const area of AREAS) await disk.wipe(area);
+  const next = withTask(data);
+  await save(next);
+  expect(rowsOf((await opened(disk)).position.data)).toEqual(rowsOf(next));
 });

@@ -1,4 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -81,4 +82,45 @@ test('a second tab waits, and takes over with all that the first one saved', asy
   await addTask(second, '둘째 탭');
   await second.reload();
   for (const title of ['첫 탭', '기다리는 동안', '둘째 탭']) await expect(task(second, title)).toBeVisible();
+});
+
+test('site data that is cleared under an open tab is written again with the next change', async ({
+  page,
+  baseURL,
+}) => {
+  await openApp(page, '/today');
+  await addTask(page, '지워지기 전');
+  await expect.poll(() => storedText(page)).toContain('"records":1');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin: baseURL!, storageTypes: 'indexeddb' });
+  await addTask(page, '지워진 뒤');
+  await expect.poll(() => storedText(page)).toContain('"records":2');
+  await page.reload();
+  for (const title of ['지워지기 전', '지워진 뒤']) await expect(task(page, title)).toBeVisible();
+});
+
+test("a value whose file has gone from the browser's profile leads to recovery with the rest", async ({
+  launchOptions,
+}) => {
+  const profile = await mkdtemp(join(tmpdir(), 'planner-profile-'));
+  const launch = async () => (await chromium.launchPersistentContext(profile, launchOptions)).newPage();
+  // Text that does not compress, so that each chunk of 500 is large enough for a file of its own.
+  const tasks = Array.from({ length: 1000 }, (_, n) => ({
+    id: `${n}`,
+    date: '2025-01-01',
+    title: createHash('sha512').update(`${n}`).digest('hex'),
+  }));
+  const first = await launch();
+  await openApp(first, '/today', { rows: { tasks } });
+  await first.context().close();
+
+  const files = await readdir(profile, { recursive: true, withFileTypes: true });
+  const chunk = files.find((file) => file.isFile() && file.parentPath.includes('.indexeddb.blob'))!;
+  await rm(join(chunk.parentPath, chunk.name));
+
+  const second = await launch();
+  await second.goto('/today');
+  await expect(button(second, /^Keep what can be read.*500 records$/)).toBeVisible();
+  await second.context().close();
+  await rm(profile, { recursive: true, maxRetries: 5 });
 });
