@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
+import '@/shell/start-early';
+
 import { keepOfflineCopy } from '@/platform/updates';
 import { App } from '@/shell/app';
 

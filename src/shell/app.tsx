@@ -18,9 +18,9 @@ const sheetNotices = { bar: <NoticeBar />, clear: dismissNotice };
 function Frame(): ReactElement {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: useColours().ground }}>
+      <NotSavedBanner />
       <ErrorBoundary>
         <StartGate>
-          <NotSavedBanner />
           <Banners />
           <Navigation />
         </StartGate>

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
@@ -8,6 +8,7 @@ import { removeRows } from '@/domain/data/change';
 import { allRows } from '@/domain/data/table';
 import { settingsOf } from '@/domain/settings/settings';
 import { addTask } from '@/domain/tasks/add-task';
+import { App } from '@/shell/app';
 import { disk } from '@/storage/disk';
 import { rawDump } from '@/storage/recovery';
 import { commit } from '@/store/commit';
@@ -49,7 +50,7 @@ async function choose(text: string) {
 
 async function replace() {
   await press('Replace my data');
-  await screen.findByText('Your data was replaced');
+  await screen.findByText('Records restored');
 }
 
 async function sharedFile() {
@@ -169,6 +170,16 @@ test('a failed write shows a lasting banner, is in the export, and is saved once
   expect(screen.queryByRole('alert')).toBeNull();
   await restartApp();
   expect(titles()).toContain('저장 안 됨');
+});
+
+test('a change that is not yet saved outlasts the app being mounted again', async () => {
+  await renderApp(OWN);
+  fillDisk();
+  await add('저장 안 됨');
+  await screen.unmount();
+  await render(<App />);
+  expect(await screen.findByRole('checkbox', { name: '저장 안 됨' })).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Not saved/);
 });
 
 test('a screen that throws offers Export and another try, and the rest of the app goes on', async () => {

@@ -7,7 +7,7 @@ import { openSaveFile } from '@/storage/open';
 import { dismissNotice } from '@/store/notice';
 import { plannerStore } from '@/store/planner';
 import { attachSaveFile } from '@/store/saving';
-import { useStartState } from '@/store/start';
+import { startPlanner } from '@/store/start';
 
 import { dataWith, NOW, type Rows } from './data';
 
@@ -27,8 +27,8 @@ export async function renderApp(rows: Rows = {}, now = NOW) {
 export async function launchApp() {
   attachSaveFile(null);
   dismissNotice();
-  useStartState.setState('loading', true);
   plannerStore.setState(plannerStore.getInitialState(), true);
+  await startPlanner();
   await render(<App />);
 }
 

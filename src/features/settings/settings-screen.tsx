@@ -12,7 +12,7 @@ import { LookSection } from './look-section';
 interface Props {
   /** Sections of settings that belong to other features. */
   preferences: ReactNode;
-  /** Further ways to take records out, shown after the backup. */
+  /** Further ways to take records out. */
   exports: ReactNode;
 }
 
@@ -24,14 +24,14 @@ export function SettingsScreen({ preferences, exports }: Props): ReactElement {
       title={t('settings.title')}
       aside={
         <>
-          {preferences}
+          <LookSection />
+          {!isSample && exports}
           {!isSample && <EraseSection />}
         </>
       }
     >
       {isSample ? <Callout text={t('settings.inSample')} /> : <BackupSection />}
-      {!isSample && exports}
-      <LookSection />
+      {preferences}
     </Screen>
   );
 }

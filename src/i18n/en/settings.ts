@@ -45,7 +45,8 @@ export const settings = {
     replace: 'Replace my data',
     replacing: 'Saving',
     failed: 'The data could not be saved, so nothing was replaced. Free some space and try again.',
-    done: 'Your data was replaced',
+    done: 'Records restored',
+    invitation: 'Have records from another device?',
   },
   tables: {
     subjects: 'Subjects',

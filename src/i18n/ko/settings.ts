@@ -36,7 +36,7 @@ export const settings: Translation<typeof en.settings> = {
     row: '{{table}} {{row}}번째 행',
     title: '이 백업을 가져올까요?',
     madeAt: '{{time}} 기준',
-    kept: '지금 기록을 모두 바꿔요. 바꾸기 전 기록은 설정에 보관되어 다시 되돌릴 수 있어요.',
+    kept: '지금 기록을 모두 바꿔요. 바꾸기 전 기록은 설정에 보관되니 되돌릴 수 있어요.',
     ignored_other: '알 수 없는 항목 {{count}}개는 가져오지 않아요: {{names}}',
     counts: '바꾸기 전과 후의 기록 수',
     kind: '기록',
@@ -45,7 +45,8 @@ export const settings: Translation<typeof en.settings> = {
     replace: '내 데이터 바꾸기',
     replacing: '저장 중',
     failed: '저장하지 못해 아무것도 바꾸지 않았어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
-    done: '데이터를 바꿨어요',
+    done: '기록을 불러왔어요',
+    invitation: '다른 기기에서 쓰던 기록이 있나요?',
   },
   tables: {
     subjects: '과목',
@@ -82,7 +83,7 @@ export const settings: Translation<typeof en.settings> = {
     done: '모든 데이터를 삭제했어요',
   },
   reminder: {
-    text: '최근 {{days}}일 동안의 기록이 백업되지 않았어요.',
+    text: '{{days}}일째 백업하지 않았어요.',
     export: '지금 백업',
     later: '나중에',
   },
