@@ -1,7 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { identifySchool, type SchoolIdentity, schoolKey } from '@/domain/schools/identity';
-import { allTargets } from '@/domain/targets/list';
+import { allTargets, type TargetFacts } from '@/domain/targets/list';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useLanguage } from '@/i18n';
 
@@ -20,5 +20,15 @@ export function useSchoolIdentity(): (school: TargetSchool | string) => SchoolId
       return identifySchool(key, target, catalogue, language);
     },
     [catalogue, targets, language],
+  );
+}
+
+/** For one target, in a component that need not redraw when another changes. */
+export function useTargetIdentity(target: TargetFacts): SchoolIdentity {
+  const catalogue = useSchools();
+  const language = useLanguage();
+  return useMemo(
+    () => identifySchool(schoolKey(target), target, catalogue, language),
+    [target, catalogue, language],
   );
 }

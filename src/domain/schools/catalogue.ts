@@ -1,5 +1,4 @@
 import { admissionCycle, type Day } from '../day';
-import { searchMatcher } from '../search';
 import type { Schedule, School } from './school';
 
 /** The incoming entries that the list lacks, or holds in an older version. */
@@ -17,17 +16,6 @@ export function mergeSchools(current: readonly School[], incoming: readonly Scho
 
 export function namesOf({ name, nameEn, aliases }: School): string[] {
   return [name, nameEn, ...aliases];
-}
-
-/** By name, English name, alias or 초성. A whole alias comes first: 성대 finds 성균관대 before 한성대. */
-export function searchSchools(schools: readonly School[], query: string): School[] {
-  const matches = searchMatcher(query);
-  const typed = query.normalize('NFC').replace(/\s+/g, '');
-  const isExact = ({ aliases }: School): boolean =>
-    aliases.some((alias) => alias.length === typed.length && matches(alias));
-  return schools
-    .filter((school) => [...namesOf(school), school.shortNameEn, school.id].some(matches))
-    .sort((a, b) => Number(isExact(b)) - Number(isExact(a)));
 }
 
 export function currentSchedule(school: School, today: Day): Schedule | undefined {

@@ -1,6 +1,6 @@
 import { PALETTE } from '../palette';
 import type { Language } from '../settings/schema';
-import type { TargetSchool } from '../targets/schema';
+import type { TargetFacts } from '../targets/list';
 import type { School } from './school';
 
 /** How a school is shown, whether it comes from the catalogue, a target or only a past paper. */
@@ -13,14 +13,14 @@ export interface SchoolIdentity {
   readonly school: School | undefined;
 }
 
-export function schoolKey(target: TargetSchool): string {
+export function schoolKey(target: TargetFacts): string {
   return target.schoolId ?? target.id;
 }
 
 /** The target's own name and colour win over the catalogue's. An id that neither knows shows as itself. */
 export function identifySchool(
   key: string,
-  target: TargetSchool | undefined,
+  target: TargetFacts | undefined,
   catalogue: readonly School[],
   language: Language,
 ): SchoolIdentity {

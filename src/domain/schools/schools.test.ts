@@ -6,7 +6,8 @@ import { CUSTOM, HANYANG } from '@tests/support/season';
 
 import type { Data } from '../data/data';
 import { allTargets } from '../targets/list';
-import { currentSchedule, mergeSchools, pastSchedule, searchSchools } from './catalogue';
+import { currentSchedule, mergeSchools, pastSchedule } from './catalogue';
+import { searchSchools } from './search-schools';
 import { readCoordinates, writeCoordinates } from './coordinates';
 import { identifySchool, schoolKey } from './identity';
 import { naverLinks, setExamSite, siteOf } from './site';

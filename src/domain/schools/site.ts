@@ -1,7 +1,7 @@
 import type { Change } from '../data/change';
 import { Problem } from '../problem';
 import { editTarget } from '../targets/changes';
-import type { TargetSchool } from '../targets/schema';
+import type { TargetFacts } from '../targets/list';
 import { type Coordinates, readCoordinates } from './coordinates';
 import type { SchoolIdentity } from './identity';
 
@@ -13,11 +13,11 @@ export interface Site {
   readonly pinIsCampus: boolean;
 }
 
-export function ownPin({ lat, lng }: TargetSchool): Coordinates | null {
+export function ownPin({ lat, lng }: TargetFacts): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-export function siteOf(target: TargetSchool, { name, school }: SchoolIdentity): Site {
+export function siteOf(target: TargetFacts, { name, school }: SchoolIdentity): Site {
   const own = ownPin(target);
   const campus = own ? undefined : school;
   return {

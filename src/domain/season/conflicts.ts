@@ -13,8 +13,8 @@ export interface Conflict {
 }
 
 function conflictOf(a: SeasonEvent, b: SeasonEvent): Conflict | null {
+  if (lastDay(a) < b.date || lastDay(b) < a.date) return null;
   const [first, second] = startOf(b) < startOf(a) ? [b, a] : [a, b];
-  if (lastDay(first) < second.date) return null;
   const conflict = (kind: Conflict['kind'], gap: number | null = null): Conflict => ({
     kind,
     first,

@@ -1,47 +1,13 @@
+import { perObject } from '../data/table';
 import { daysBetween } from '../day';
-import { type ChecklistItem, DATE_KINDS, type TargetSchool, type TargetStatus } from '../targets/schema';
-import {
-  countsToEnd,
-  type Dated,
-  endOf,
-  type EventKind,
-  inDateOrder,
-  isDeadline,
-  isPast,
-  isSitting,
-  koreaDay,
-  startOf,
-} from './when';
+import type { ChecklistItem, TargetSchool } from '../targets/schema';
+import { isSettled } from './standing';
+import { countsToEnd, type Dated, endOf, inDateOrder, isPast, isSitting, koreaDay, startOf } from './when';
 
 export interface SeasonEvent extends Dated {
   /** Unique across targets, and the same for as long as the date or item lives. */
   readonly key: string;
   readonly target: TargetSchool;
-}
-
-const UP_TO_RESULT = ['apply', 'exam', 'stage1', 'interview', 'first'] as const;
-
-// Documents stay until a rejection, since originals are sent after an offer.
-const SETTLED_KINDS: Record<TargetStatus, readonly EventKind[]> = {
-  interested: [],
-  applied: ['apply'],
-  sat: ['apply', 'exam'],
-  stage1: ['apply', 'exam', 'stage1'],
-  waiting: UP_TO_RESULT,
-  offer: [...UP_TO_RESULT, 'extra'],
-  lateOffer: [...UP_TO_RESULT, 'extra'],
-  registered: [...UP_TO_RESULT, 'extra', 'register'],
-  rejected: [...DATE_KINDS, 'checklist'],
-};
-
-/** Whether the target's status has made the date pointless. */
-export function isSettled(dated: Dated, { status, dates }: TargetSchool): boolean {
-  // Where stage 1 is a review of documents, the written exam comes after it.
-  const examFollows =
-    status === 'stage1' &&
-    dated.kind === 'exam' &&
-    dates.some(({ kind, date }) => kind === 'stage1' && date < dated.date);
-  return !examFollows && SETTLED_KINDS[status].includes(dated.kind);
 }
 
 export function dueDateOf({ id, text, dueDate, dueTime }: ChecklistItem): Dated | null {
@@ -59,20 +25,28 @@ export function eventOf(dated: Dated, target: TargetSchool): SeasonEvent {
   return { ...dated, target, key: parts.map(encodeURIComponent).join('/') };
 }
 
+// The same objects while the target is unchanged, so that only a changed target's rows redraw.
+const unsettledDates = perObject((target: TargetSchool) =>
+  target.dates.filter((date) => !isSettled(date, target)).map((date) => eventOf(date, target)),
+);
+
 /** Every date and unticked due date that still matters to its target, in date order. */
 export function seasonEvents(
   targets: readonly TargetSchool[],
   items: readonly ChecklistItem[],
 ): SeasonEvent[] {
-  const open = items.filter(({ done, dueDate }) => !done && dueDate !== null);
-  return inDateOrder(
-    targets.flatMap((target) => {
-      const dues = open.flatMap((item) => (item.targetSchoolId === target.id && dueDateOf(item)) || []);
-      return [...target.dates, ...dues]
-        .filter((dated) => !isSettled(dated, target))
-        .map((dated) => eventOf(dated, target));
-    }),
-  );
+  const byId = new Map(targets.map((target) => [target.id, target]));
+  const dues = items.flatMap((item) => {
+    const due = !item.done && dueDateOf(item);
+    const target = byId.get(item.targetSchoolId);
+    return due && target && !isSettled(due, target) ? eventOf(due, target) : [];
+  });
+  return inDateOrder([...targets.flatMap(unsettledDates), ...dues]);
+}
+
+/** The exams and interviews that are still to come, the soonest first. */
+export function sittingsAhead(targets: readonly TargetSchool[], now: number): SeasonEvent[] {
+  return upcoming(targets.flatMap(unsettledDates).filter(isSitting), now);
 }
 
 /** What is not yet past, the most pressing first. */
@@ -87,13 +61,6 @@ export function upcoming(events: readonly SeasonEvent[], now: number): SeasonEve
 /** From the day before a sitting until it ends. */
 export function isImminent(event: Dated, now: number): boolean {
   return isSitting(event) && !isPast(event, now) && daysBetween(koreaDay(now), event.date) <= 1;
-}
-
-/** The next sitting, any other that is imminent, and the next deadline; the most pressing first. */
-export function dueNext(events: readonly SeasonEvent[], now: number): SeasonEvent[] {
-  const ahead = upcoming(events, now);
-  const next = [ahead.find(isSitting), ahead.find(isDeadline)];
-  return ahead.filter((event) => next.includes(event) || isImminent(event, now));
 }
 
 export function feeTotal(targets: readonly TargetSchool[]): { won: number; missing: number } {

@@ -10,10 +10,12 @@ import { identifySchool } from '../schools/identity';
 import { allTargets } from '../targets/list';
 import { DATE_KINDS, type TargetStatus } from '../targets/schema';
 import { conflictsAmong } from './conflicts';
-import { dueNext, feeTotal, seasonEvents } from './events';
+import { dueNext } from './due-next';
+import { feeTotal, seasonEvents } from './events';
 import { unresolvedFromSchool } from './paper-mistakes';
+import { missingStep } from './standing';
 import { monthStarts, timelineOf } from './timeline';
-import { countdown } from './when';
+import { countdown, hoursAtMost } from './when';
 
 function eventsOf(rows: Rows) {
   const data = dataWith(rows);
@@ -107,6 +109,16 @@ describe('two exams', () => {
   });
 });
 
+test.each<[SeasonDate, string, number | null]>([
+  [{ kind: 'apply', date: '2026-12-04' }, '2026-12-04T09:30', 15],
+  [{ kind: 'apply', date: '2026-12-04' }, '2026-12-04T23:59', 1],
+  [{ kind: 'apply', date: '2026-12-04' }, '2026-12-03T23:59', null],
+  [{ kind: 'apply', date: '2026-12-04', endTime: '17:00' }, '2026-12-04T09:30', null],
+  [{ kind: 'exam', date: '2026-12-04' }, '2026-12-04T09:30', null],
+])('%j at %s has at most %s hours left', (date, now, expected) => {
+  expect(hoursAtMost(eventsOn(date)[0]!, inKorea(now))).toBe(expected);
+});
+
 describe('a status', () => {
   const left = (status: TargetStatus, kinds: readonly SeasonDate['kind'][] = DATE_KINDS) =>
     eventsOf({
@@ -131,7 +143,26 @@ describe('a status', () => {
     ['lateOffer', 'documents register checklist'],
     ['registered', 'documents checklist'],
     ['rejected', ''],
+    ['withdrawn', ''],
   ])('of %s leaves "%s"', (status, expected) => expect(left(status)).toBe(expected));
+
+  test('of waiting drops the first round’s payment, and keeps one that follows an additional round', () => {
+    expect(left('waiting', ['first', 'register', 'extra'])).toBe('extra checklist');
+    expect(left('waiting', ['first', 'register', 'extra', 'register'])).toBe('extra register checklist');
+  });
+
+  test.each<[TargetStatus, string, string | null]>([
+    ['interested', '2025-12-11T16:59', null],
+    ['interested', '2025-12-11T17:00', 'application'],
+    ['applied', '2025-12-11T17:00', null],
+    ['interested', '2026-02-20T09:00', null],
+    ['offer', '2026-02-05T09:00', null],
+    ['lateOffer', '2026-02-10T09:00', 'payment'],
+  ])('of %s at %s lacks %s', (status, now, expected) => {
+    const hanyang = SEASON_TARGETS.find(({ id }) => id === 'hanyang')!;
+    const [target] = allTargets(dataWith({ targetSchools: [{ ...hanyang, status }] }));
+    expect(missingStep(target!, inKorea(now))).toBe(expected);
+  });
 
   test('of stage 1 keeps an exam that comes after that result', () => {
     expect(left('stage1', ['stage1', 'exam'])).toBe('exam checklist');
@@ -143,12 +174,15 @@ describe('a twelve-school season', () => {
   const events = seasonEvents(targets, []);
 
   test.each([
-    ['2025-12-04T17:00', ['sookmyung apply', 'korea exam']],
-    ['2025-12-13T12:00', ['sookmyung exam', 'ewha exam', 'hufs apply']],
-    ['2026-01-19T09:00', ['hanyang register']],
-    ['2026-02-07T09:00', []],
-  ])('at %s has %j due next', (now, expected) => {
-    expect(dueNext(events, inKorea(now)).map(({ target, kind }) => `${target.id} ${kind}`)).toEqual(expected);
+    ['2025-12-04T17:00', ['sookmyung apply'], ['korea exam'], 2],
+    ['2025-12-13T12:00', ['sookmyung exam', 'ewha exam'], ['hufs apply'], 0],
+    ['2026-01-19T09:00', [], [], 0],
+    ['2026-02-04T09:00', ['hanyang first', 'hanyang register'], [], 0],
+    ['2026-02-07T09:00', [], [], 0],
+  ])('at %s has %j pressing, %j later and %i more deadlines that day', (now, pressing, later, moreToday) => {
+    const due = dueNext(events, inKorea(now));
+    const names = (list: typeof due.later) => list.map(({ target, kind }) => `${target.id} ${kind}`);
+    expect([names(due.pressing), names(due.later), due.moreToday]).toEqual([pressing, later, moreToday]);
   });
 
   test('adds up its fees, and counts those not entered', () => {

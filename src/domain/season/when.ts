@@ -81,3 +81,9 @@ export function countdown(dated: Dated, now: number): Countdown {
     ? { unit: 'minutes', count: minutes }
     : { unit: 'hours', count: Math.floor(minutes / 60) };
 }
+
+/** On the last day of a deadline with no closing time: the hours to midnight, which it cannot outlast. */
+export function hoursAtMost(dated: Dated, now: number): number | null {
+  const untimed = isDeadline(dated) && countdown(dated, now).unit === 'today';
+  return untimed ? Math.ceil((endOf(dated) - now) / (60 * MINUTE_MS)) : null;
+}

@@ -4,6 +4,7 @@ import { allRows, rowById } from '../data/table';
 import { toInstant } from '../instant';
 import { nextColour } from '../palette';
 import { Problem } from '../problem';
+import { schoolKey } from '../schools/identity';
 import type { School } from '../schools/school';
 import { allTargets } from './list';
 
@@ -25,8 +26,23 @@ export function addCatalogueTarget(id: string, school: School, fields: TargetFie
   return addTarget(id, school.id, { themeColor: school.themeColor, ...fields });
 }
 
-export function addCustomTarget(id: string, name: string, fields: TargetFields = {}): Change {
-  return addTarget(id, null, { ...fields, customName: name });
+/** With `papersOf`, it gives its name to the school that those past papers hold. */
+export function addCustomTarget(
+  id: string,
+  name: string,
+  fields: TargetFields = {},
+  papersOf: string | null = null,
+): Change {
+  return addTarget(id, papersOf, { ...fields, customName: name });
+}
+
+/** Schools that only past papers name, as an import can leave them. They show as their bare ids. */
+export function unnamedSchools(data: Data, catalogue: readonly School[]): string[] {
+  const named = new Set([...catalogue.map(({ id }) => id), ...allTargets(data).map(schoolKey)]);
+  const papers = allRows(data.examRecords).filter(({ kind }) => kind === 'past');
+  return [
+    ...new Set(papers.flatMap(({ schoolId }) => (schoolId === null || named.has(schoolId) ? [] : schoolId))),
+  ];
 }
 
 export function editTarget(id: string, fields: TargetFields): Change {

@@ -9,6 +9,13 @@ const sorted = perObject((table: Table<TargetSchool>) =>
   ),
 );
 
+/** A target without its lists: plain values, which compare equal for as long as only a date or figure changes. */
+export type TargetFacts = Omit<TargetSchool, 'dates' | 'yearlyStats' | 'weights'>;
+
+export function factsOf({ dates, yearlyStats, weights, ...facts }: TargetSchool): TargetFacts {
+  return facts;
+}
+
 /** In the order that they were added. */
 export function allTargets(data: Data): readonly TargetSchool[] {
   return sorted(data.targetSchools);

@@ -27,6 +27,7 @@ export const STATUSES = [
   'lateOffer',
   'rejected',
   'registered',
+  'withdrawn',
 ] as const;
 
 /** Its days and times are Korea's. */

@@ -9,17 +9,24 @@ import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
 import { joined, useDateWords } from './use-date-words';
+import { usePaged } from './use-paged';
 import { useTargetName } from './use-target-name';
 
+const SHOWN_AT_FIRST = 3;
 const STATUS = { clash: 'bad', tight: 'caution', sameDay: 'muted' } as const;
 const KINDS = Object.keys(STATUS) as Conflict['kind'][];
 
-export function ConflictNotes({ conflicts }: { conflicts: readonly Conflict[] }): ReactElement | null {
+interface Props {
+  conflicts: readonly Conflict[];
+}
+
+function Notes({ conflicts }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const words = useDateWords();
   const nameOf = useTargetName();
-  if (conflicts.length === 0) return null;
+  const gravestFirst = KINDS.flatMap((kind) => conflicts.filter((conflict) => conflict.kind === kind));
+  const [shown, more] = usePaged(gravestFirst, SHOWN_AT_FIRST);
 
   const hours = ({ time, endTime }: SeasonEvent): string => {
     if (!time) return t('goals.season.timeUnknown');
@@ -27,11 +34,10 @@ export function ConflictNotes({ conflicts }: { conflicts: readonly Conflict[] })
   };
   const sitting = (event: SeasonEvent): string =>
     joined([nameOf(event.target), event.kind === 'interview' && words.name(event), hours(event)]);
-  const gravestFirst = KINDS.flatMap((kind) => conflicts.filter((conflict) => conflict.kind === kind));
 
   return (
     <Card role="status">
-      {gravestFirst.map(({ kind, first, second, gap }) => (
+      {shown.map(({ kind, first, second, gap }) => (
         <Column key={`${first.key} ${second.key}`} gap="xs">
           <Row wrap>
             <Badge status={STATUS[kind]} label={t(`goals.season.conflicts.${kind}`)} />
@@ -45,6 +51,11 @@ export function ConflictNotes({ conflicts }: { conflicts: readonly Conflict[] })
           <Text variant="caption">{`${sitting(first)}\n${sitting(second)}`}</Text>
         </Column>
       ))}
+      {more}
     </Card>
   );
+}
+
+export function ConflictNotes({ conflicts }: Props): ReactElement | null {
+  return conflicts.length > 0 ? <Notes conflicts={conflicts} /> : null;
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { conflictsWith } from '@/domain/season/conflicts';
-import { isImminent, upcoming } from '@/domain/season/events';
-import { isSitting } from '@/domain/season/when';
-import type { TargetSchool } from '@/domain/targets/schema';
+import { isImminent } from '@/domain/season/events';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
 import { useMinute } from '@/store/use-clock';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
 import { Card, Column, Row } from '@/ui/layout';
 import { Highlight, Swatch } from '@/ui/marks';
@@ -20,17 +19,17 @@ import { PaperMistakes } from './eve/paper-mistakes';
 import { SiteSection } from './site/site-section';
 import { WithTarget } from './targets/with-target';
 import { joined, useDateWords } from './use-date-words';
-import { useTargetDates } from './use-season';
+import { useSittingsAhead } from './use-season';
 
-function ExamEvePage({ target }: { target: TargetSchool }): ReactElement {
+function ExamEvePage({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
   const words = useDateWords();
   const now = useMinute();
   const navigation = useAppNavigation();
-  const { name } = useSchoolIdentity()(target);
-  const ahead = upcoming(useTargetDates(), now);
+  const { name } = useTargetIdentity(target);
+  const ahead = useSittingsAhead(now);
   const sittings = ahead
-    .filter((event) => event.target.id === target.id && isSitting(event))
+    .filter((event) => event.target.id === target.id)
     .filter((event, index) => index === 0 || isImminent(event, now));
 
   return (
@@ -75,8 +74,8 @@ function ExamEvePage({ target }: { target: TargetSchool }): ReactElement {
         </Card>
         <ConflictNotes conflicts={sittings.flatMap((event) => conflictsWith(event, ahead))} />
       </Column>
-      <SiteSection target={target} />
       <BringList targetId={target.id} />
+      <SiteSection target={target} />
     </Screen>
   );
 }

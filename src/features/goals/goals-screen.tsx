@@ -1,6 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
-import { lazy, type ReactElement, Suspense, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { conflictsAmong } from '@/domain/season/conflicts';
 import { upcoming } from '@/domain/season/events';
@@ -10,17 +10,20 @@ import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
 import { useMinute } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
+import { useTargetFits } from '@/store/use-fits';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
+import { onDemand } from '@/ui/on-demand';
 
+import { AfterPaint } from './after-paint';
 import { SeasonOverview } from './board/season-overview';
 import { TargetList } from './board/target-list';
 import { UpNext } from './board/up-next';
 import { ConflictNotes } from './conflict-notes';
 import { useSeasonEvents } from './use-season';
 
-const AddSchoolSheet = lazy(() => import('./targets/add-school-sheet'));
+const AddSchoolSheet = onDemand(() => import('./targets/add-school-sheet'));
 
 function AddSchoolButton(): ReactElement {
   const t = useT();
@@ -33,38 +36,45 @@ function AddSchoolButton(): ReactElement {
   return (
     <>
       <Button kind="primary" icon={Plus} label={t('goals.add.title')} onPress={() => setAdding(true)} />
-      <Suspense>{adding && <AddSchoolSheet onAdded={open} onClose={() => setAdding(false)} />}</Suspense>
+      {adding && <AddSchoolSheet onAdded={open} onClose={() => setAdding(false)} />}
     </>
   );
 }
 
 export default function GoalsScreen(): ReactElement {
   const t = useT();
-  const now = useMinute();
-  const targets = useData(allTargets);
-  const events = useSeasonEvents();
-  const ahead = upcoming(events, now);
-  // What is due comes first. The rest is drawn once that has been painted.
-  const painted = useDeferredValue(true, ahead.length === 0);
+  const board = {
+    targets: useData(allTargets),
+    events: useSeasonEvents(),
+    fits: useTargetFits(),
+    now: useMinute(),
+  };
+  const ahead = upcoming(board.events, board.now);
+  const hasTargets = board.targets.length > 0;
 
   return (
     <Screen
       title={t('goals.title')}
       footer={<AddSchoolButton />}
       aside={
-        targets.length > 0 && <>{painted && <SeasonOverview targets={targets} events={events} now={now} />}</>
+        hasTargets && (
+          <AfterPaint>
+            <SeasonOverview {...board} />
+          </AfterPaint>
+        )
       }
     >
-      {targets.length === 0 && (
-        <EmptyState icon={GraduationCap} title={t('goals.empty')} hint={t('goals.emptyHint')} />
-      )}
       {ahead.length > 0 && (
         <Column gap="sm">
-          <UpNext events={ahead} now={now} />
+          <UpNext events={ahead} now={board.now} />
           <ConflictNotes conflicts={conflictsAmong(ahead)} />
         </Column>
       )}
-      {targets.length > 0 && painted && <TargetList targets={targets} events={events} now={now} />}
+      {hasTargets ? (
+        <TargetList {...board} />
+      ) : (
+        <EmptyState icon={GraduationCap} title={t('goals.empty')} hint={t('goals.emptyHint')} />
+      )}
     </Screen>
   );
 }

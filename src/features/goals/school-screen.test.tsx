@@ -158,3 +158,48 @@ test('an imported id that the catalogue lacks is kept and can be renamed', async
   expect(screen.getByRole('heading', { name: '옛 대학교' })).toBeOnTheScreen();
   expect(allTargets(currentData())[0]?.schoolId).toBe('old-id');
 });
+
+test('a school that only imported past papers name can be given a name', async () => {
+  const paper = { kind: 'past', date: '2026-10-01', year: 2025, score: 70, maxScore: 100 } as const;
+  await renderApp({ examRecords: ['old-id', 'hanyang'].map((id) => ({ ...paper, id, schoolId: id })) });
+  await openTab('Goals');
+  await press('Add a school');
+  await press(/Tap to name it/);
+  await type('School name', '옛 대학교');
+  await press('Save');
+  expect(allTargets(currentData())).toMatchObject([{ schoolId: 'old-id', customName: '옛 대학교' }]);
+  await press('Back');
+  await openTab('Exams');
+  expect(screen.queryByText(/old-id/)).toBeNull();
+});
+
+test('a track can be cleared again', async () => {
+  await openSchool(/Hanyang University/, { targetSchools: [{ ...HANYANG, track: 'graduate' }] });
+  await press('Edit school');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Not set', checked: false }));
+  await press('Save');
+  expect(allTargets(currentData())[0]?.track).toBeNull();
+});
+
+test('Today counts the other deadlines of the day, and bounds one that has no closing time', async () => {
+  const dates = [{ kind: 'apply', date: '2026-12-04' } as const];
+  await renderApp(
+    { targetSchools: [HANYANG, CUSTOM].map((target) => ({ ...target, dates })) },
+    '2026-12-04T09:30:00+09:00',
+  );
+  expect(
+    screen.getByRole('button', { name: /No closing time entered: 15 hours at most.*Due today/ }),
+  ).toBeOnTheScreen();
+  await press('1 more deadline today');
+  expect(await screen.findByRole('heading', { name: 'Goals' })).toBeOnTheScreen();
+});
+
+test('a very long list of schools is drawn a page at a time', async () => {
+  const targetSchools = Array.from({ length: 45 }, (_, index) => ({ ...CUSTOM, id: `t${index}` }));
+  await renderApp({ targetSchools });
+  await openTab('Goals');
+  expect(await screen.findAllByText('가온대학교')).toHaveLength(20);
+  await press('Show 20 more');
+  await press('Show 5 more');
+  expect(screen.getAllByText('가온대학교')).toHaveLength(45);
+});

@@ -1,13 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button, IconButton } from '@/ui/button';
 
+import { AfterPaint } from './after-paint';
 import { ChecklistSection } from './school/checklist-section';
 import { DateSheet } from './school/date-sheet';
 import { DatesSection } from './school/dates-section';
@@ -20,55 +21,50 @@ import { DeleteTarget } from './targets/delete-target';
 import { EditTargetSheet } from './targets/target-sheet';
 import { WithTarget } from './targets/with-target';
 
-const Facts = memo(function Facts({ target }: { target: TargetSchool | null }): ReactElement | null {
-  return (
-    target && (
-      <>
-        <SiteSection target={target} />
-        <FitSection targetId={target.id} />
-        <FactsSection target={target} />
-        <DeleteTarget target={target} />
-      </>
-    )
-  );
-});
-
-function AddDateButton({ target }: { target: TargetSchool }): ReactElement {
+function AddDateButton({ targetId }: { targetId: string }): ReactElement {
   const t = useT();
   const [adding, setAdding] = useState(false);
   return (
     <>
       <Button kind="primary" icon={Plus} label={t('goals.dates.add')} onPress={() => setAdding(true)} />
-      {adding && <DateSheet target={target} onClose={() => setAdding(false)} />}
+      {adding && <DateSheet targetId={targetId} onClose={() => setAdding(false)} />}
     </>
   );
 }
 
-function SchoolPage({ target }: { target: TargetSchool }): ReactElement {
+function EditButton({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
-  const { name } = useSchoolIdentity()(target);
-  const [editing, setEditing] = useState<'details' | 'links' | null>(null);
-  const edit = (): void => setEditing('details');
-  // The lower half follows a frame behind, so that opening the page and saving a date paint at once.
-  const drawnLater = useDeferredValue<TargetSchool | null>(target, null);
-
+  const [editing, setEditing] = useState(false);
   return (
     <>
-      <Screen
-        title={name}
-        actions={<IconButton label={t('goals.form.title')} icon={Pencil} tone="muted" onPress={edit} />}
-        footer={<AddDateButton target={target} />}
-        aside={<Facts target={drawnLater} />}
-      >
-        <TargetSummary target={target} onEdit={edit} />
-        <DatesSection target={target} />
-        <GuidelineSection target={target} onAddLink={() => setEditing('links')} />
-        {drawnLater && <ChecklistSection targetId={target.id} />}
-      </Screen>
-      {editing && (
-        <EditTargetSheet target={target} factsOpen={editing === 'links'} onClose={() => setEditing(null)} />
-      )}
+      <IconButton label={t('goals.form.title')} icon={Pencil} tone="muted" onPress={() => setEditing(true)} />
+      {editing && <EditTargetSheet target={target} onClose={() => setEditing(false)} />}
     </>
+  );
+}
+
+function SchoolPage({ target }: { target: TargetFacts }): ReactElement {
+  return (
+    <Screen
+      title={useTargetIdentity(target).name}
+      actions={<EditButton target={target} />}
+      footer={<AddDateButton targetId={target.id} />}
+      aside={
+        <AfterPaint>
+          <SiteSection target={target} />
+          <FactsSection target={target} />
+          <DeleteTarget target={target} />
+        </AfterPaint>
+      }
+    >
+      <TargetSummary target={target} />
+      <DatesSection targetId={target.id} />
+      <AfterPaint>
+        <GuidelineSection target={target} />
+        <FitSection targetId={target.id} />
+        <ChecklistSection targetId={target.id} />
+      </AfterPaint>
+    </Screen>
   );
 }
 

@@ -7,9 +7,11 @@ import {
   countdown,
   countsToEnd,
   type Dated,
+  hoursAtMost,
   isDeadline,
   isRange,
   lastDay,
+  startOf,
 } from '@/domain/season/when';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -25,11 +27,15 @@ interface DateWords {
   name(dated: Dated): string;
   /** From its start to its end. */
   when(dated: Dated): string;
-  /** The name and time of one end of it: 원서접수 마감, 12월 4일 (금) 17:00. */
-  edge(dated: Dated, atEnd: boolean): { name: string; when: string };
-  /** The end that the countdown runs to. */
-  due(dated: Dated, now: number): { name: string; when: string };
+  /** The name of its end: 원서접수 마감. */
+  endName(dated: Dated): string;
+  /** The name of the end that the countdown runs to. */
+  dueName(dated: Dated, now: number): string;
+  /** The time of that end. A window shows its start too until it has opened. */
+  dueWhen(dated: Dated, now: number): string;
   countdown(dated: Dated, now: number): string;
+  /** A warning for the last day of a deadline whose closing time is not known. */
+  untimed(dated: Dated, now: number): string | null;
 }
 
 export function useDateWords(): DateWords {
@@ -52,18 +58,20 @@ export function useDateWords(): DateWords {
         if (!endTime) return start;
         return time ? `${start}–${endTime}` : `${start} ${t('goals.dates.until', { time: endTime })}`;
       },
-      edge: (dated, atEnd) => {
+      endName: (dated) => {
         const name = words.name(dated);
-        if (!atEnd) return { name, when: words.when(dated) };
-        return {
-          name:
-            dated.kind === 'checklist'
-              ? name
-              : t(isDeadline(dated) ? 'goals.dates.closes' : 'goals.dates.ends', { name }),
-          when: joined([words.day(lastDay(dated)), closingTime(dated)], ' '),
-        };
+        if (dated.kind === 'checklist') return name;
+        return t(isDeadline(dated) ? 'goals.dates.closes' : 'goals.dates.ends', { name });
       },
-      due: (dated, now) => words.edge(dated, countsToEnd(dated, now)),
+      dueName: (dated, now) => (countsToEnd(dated, now) ? words.endName(dated) : words.name(dated)),
+      dueWhen: (dated, now) =>
+        countsToEnd(dated, now) && startOf(dated) <= now
+          ? joined([words.day(lastDay(dated)), closingTime(dated)], ' ')
+          : words.when(dated),
+      untimed: (dated, now) => {
+        const count = hoursAtMost(dated, now);
+        return count === null ? null : t('goals.dates.untimed', { count });
+      },
       countdown: (dated, now) => {
         const left = countdown(dated, now);
         if ('count' in left) return t(`goals.dates.countdown.${left.unit}`, { count: left.count });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { allRows } from '@/domain/data/table';
-import { type SeasonEvent, seasonEvents } from '@/domain/season/events';
+import { type SeasonEvent, seasonEvents, sittingsAhead } from '@/domain/season/events';
 import { allTargets } from '@/domain/targets/list';
 import { useData } from '@/store/use-data';
 
@@ -11,8 +11,7 @@ export function useSeasonEvents(): readonly SeasonEvent[] {
   return useMemo(() => seasonEvents(targets, items), [targets, items]);
 }
 
-/** Without the checklists' due dates, for screens that need not redraw on a tick. */
-export function useTargetDates(): readonly SeasonEvent[] {
+export function useSittingsAhead(now: number): readonly SeasonEvent[] {
   const targets = useData(allTargets);
-  return useMemo(() => seasonEvents(targets, []), [targets]);
+  return useMemo(() => sittingsAhead(targets, now), [targets, now]);
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
 import { allTargets } from '@/domain/targets/list';
 import type { TargetSchool } from '@/domain/targets/schema';
@@ -9,14 +9,12 @@ import { useSchoolIdentity } from '@/store/use-school-identity';
 export function useTargetName(): (target: TargetSchool) => string {
   const targets = useData(allTargets);
   const identify = useSchoolIdentity();
-  return useCallback(
-    (target) => {
+  return useMemo(() => {
+    const names = targets.map((target) => identify(target).shortName);
+    return (target) => {
       const { shortName } = identify(target);
-      const twice = targets.some(
-        (other) => other.id !== target.id && identify(other).shortName === shortName,
-      );
+      const twice = names.indexOf(shortName) !== names.lastIndexOf(shortName);
       return twice ? `${shortName} ${target.department}`.trim() : shortName;
-    },
-    [targets, identify],
-  );
+    };
+  }, [targets, identify]);
 }

@@ -15,6 +15,7 @@ export const goals = {
     noMatch: 'No school matches. You can add it as a custom school.',
     custom: 'Add a custom school',
     customTitle: 'Custom school',
+    unnamed: 'On your past papers, but not in this list. Tap to name it.',
     already: 'Added',
     anotherDepartment: 'Another department at {{name}}',
     added: 'Added {{name}}',
@@ -25,6 +26,7 @@ export const goals = {
     department: 'Department',
     track: 'Track',
     stream: 'Stream',
+    unset: 'Not set',
     fee: 'Fee (₩)',
     applicantNumber: 'Applicant number',
     facts: 'Links, eligibility and selection',
@@ -48,6 +50,7 @@ export const goals = {
       lateOffer: 'Additional offer',
       rejected: 'Rejected',
       registered: 'Registered',
+      withdrawn: 'Withdrawn',
     },
   },
   catalogue: {

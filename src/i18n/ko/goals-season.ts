@@ -14,7 +14,9 @@ export const dates: Translation<typeof en.dates> = {
   endTime: '종료 시각',
   label: '이름',
   labelHint: '선택 사항 (예: 2차)',
-  koreaTime: '날짜만 입력해도 돼요. 시각은 한국 시간으로 1700처럼 적어요.',
+  koreaTime: '날짜만 입력해도 돼요. 시각은 한국 시간이에요.',
+  timeHint: '예: {{time}}',
+  added: '{{kind}} 일정을 추가했어요',
   settled: '해당 없음',
   available_other: '{{year}}학년도 일정 {{count}}개가 있어요. 가져온 뒤 모집요강과 맞는지 확인하세요.',
   copy: '일정 가져오기',
@@ -35,6 +37,7 @@ export const dates: Translation<typeof en.dates> = {
   closes: '{{name}} 마감',
   ends: '{{name}} 종료',
   until: '{{time}}까지',
+  untimed_other: '마감 시각 미입력 · 길어야 {{count}}시간',
   countdown: {
     past: '지남',
     today: 'D-Day',
@@ -47,7 +50,8 @@ export const dates: Translation<typeof en.dates> = {
 
 export const season: Translation<typeof en.season> = {
   dueNext: '다가오는 일정',
-  showAll: '{{count}}개 모두 보기',
+  showMore: '{{count}}개 더 보기',
+  moreToday_other: '오늘 마감이 {{count}}개 더 있어요',
   showFewer: '접기',
   timeline: '전체 일정',
   slider: '전체 일정 타임라인',
@@ -55,6 +59,7 @@ export const season: Translation<typeof en.season> = {
   fees: '전형료 합계',
   feesMissing_other: '{{count}}곳 미입력',
   mix: '지원 조합',
+  missing: { payment: '등록금 납부 기한을 입력해 주세요', application: '접수했나요? 상태를 바꿔 주세요' },
   unrated: '미정',
   conflicts: { clash: '시험 시간이 겹쳐요', tight: '이동이 빠듯해요', sameDay: '같은 날 시험이 있어요' },
   gap: '간격 {{gap}}',
@@ -68,7 +73,7 @@ export const calendar: Translation<typeof en.calendar> = {
   hint: '파일을 캘린더 앱에서 열면 일정마다 알림을 받을 수 있어요.',
   name: '편입 일정',
   inKorea: '{{when}} (한국 시간)',
-  nothing: '내보낼 일정이 아직 없어요. 학교 정보에서 일정을 추가해 주세요.',
+  nothing: '내보낼 일정이 남아 있지 않아요',
   saved: '캘린더 파일을 내보냈어요',
   downloading: '다운로드를 시작했어요. 파일을 캘린더 앱에서 열어 주세요.',
   failed: '캘린더 파일을 내보내지 못했어요',
@@ -83,6 +88,5 @@ export const eve: Translation<typeof en.eve> = {
   bring: '준비물',
   addBring: '체크리스트에 추가',
   mistakes: '이 학교 기출의 미해결 오답',
-  noMistakes: '남은 오답이 없어요. 푹 주무세요.',
-  more: '{{count}}개 더 보기',
+  noMistakes: '기록된 미해결 오답이 없어요',
 };

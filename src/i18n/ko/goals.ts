@@ -17,9 +17,10 @@ export const goals: Translation<typeof en.goals> = {
     noMatch: '찾는 학교가 없어요. 직접 추가할 수 있어요.',
     custom: '직접 추가',
     customTitle: '학교 직접 추가',
+    unnamed: '기출 성적에만 있는 학교예요. 눌러서 이름을 붙여 주세요.',
     already: '추가됨',
     anotherDepartment: '{{name}} 다른 학과 추가',
-    added: '{{name}}, 목표에 추가했어요',
+    added: '{{name}} 추가 완료',
   },
   form: {
     title: '학교 정보 수정',
@@ -27,6 +28,7 @@ export const goals: Translation<typeof en.goals> = {
     department: '학과',
     track: '전형',
     stream: '계열',
+    unset: '미정',
     fee: '전형료 (원)',
     applicantNumber: '수험번호',
     facts: '링크, 지원 자격, 전형 방법',
@@ -50,6 +52,7 @@ export const goals: Translation<typeof en.goals> = {
       lateOffer: '추합',
       rejected: '불합격',
       registered: '등록',
+      withdrawn: '포기',
     },
   },
   catalogue: {
@@ -75,6 +78,6 @@ export const goals: Translation<typeof en.goals> = {
 };
 
 export const goalsProblems: Translation<typeof en.goalsProblems> = {
-  endBeforeStart: '끝이 시작보다 빠를 수 없어요',
+  endBeforeStart: '종료가 시작보다 빠를 수 없어요',
   badCoordinates: '37.5572, 127.0453처럼 위도와 경도를 입력해 주세요',
 };

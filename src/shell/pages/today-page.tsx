@@ -10,9 +10,10 @@ export function TodayPage(): ReactElement {
   return (
     <TodayScreen
       renderSummary={(day) => <DaySummary day={day} />}
-      due={<DueNext />}
+      due={<DueNext pressing />}
       prompts={
         <>
+          <DueNext pressing={false} />
           <ResolvePrompt />
           <BackupReminder />
         </>

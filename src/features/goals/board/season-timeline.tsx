@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { type Day, daysBetween, monthOf } from '@/domain/day';
@@ -15,16 +15,17 @@ import { radius, space, themedStyles, useColours } from '@/ui/theme';
 import { DateMark } from '../date-mark';
 import { TodayTag } from '../today-tag';
 import { joined, useDateWords } from '../use-date-words';
+import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
-import { LaneMarks, LaneNames } from './timeline-lanes';
+import { LANE_HEIGHT, LaneMarks, LaneNames } from './timeline-lanes';
 
 const LABEL_WIDTH = 44;
-const LANE_HEIGHT = 26;
+const MONTH_WIDTH = 32;
 const CURSOR = 16;
 const EDGE = CURSOR / 2;
 const LEGEND = { deadline: 'apply', sitting: 'exam', result: 'first' } as const;
 
-function Legend(): ReactElement {
+const Legend = memo(function Legend(): ReactElement {
   const t = useT();
   const { muted } = useColours();
   return (
@@ -39,7 +40,7 @@ function Legend(): ReactElement {
       ))}
     </Row>
   );
-}
+});
 
 /** All targets on one time axis. Scrubbing it reads out each day that has something on it. */
 export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: number }): ReactElement {
@@ -53,6 +54,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
 
   const { from, to, lanes, stops } = timeline;
+  const [shownLanes, moreLanes] = usePaged(lanes);
   const xOf = useCallback(
     (day: Day) => EDGE + ((width - 2 * EDGE) * daysBetween(from, day)) / daysBetween(from, to),
     [width, from, to],
@@ -64,27 +66,28 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
       .filter((event) => event.date === picked || lastDay(event) === picked)
       .map((event) => {
         const atEnd = lastDay(event) === picked && (isRange(event) || isDeadline(event));
-        return `${nameOf(target)} · ${words.edge(event, atEnd).name}`;
+        return `${nameOf(target)} · ${atEnd ? words.endName(event) : words.name(event)}`;
       }),
   );
 
   const labelWidth = LABEL_WIDTH * fontScale;
+  const monthWidth = MONTH_WIDTH * fontScale;
   const height = LANE_HEIGHT * fontScale;
-  const months = monthStarts(from, to, Math.floor(width / labelWidth));
+  const months = monthStarts(from, to, Math.floor(width / monthWidth));
   // A span in which no month begins is labelled with its first day.
-  const labelled = months.filter((day) => xOf(day) + labelWidth * 0.75 <= width);
+  const labelled = months.filter((day) => xOf(day) + monthWidth <= width);
   const showsToday = today >= from && today <= to;
 
   return (
     <Section
       title={t('goals.season.timeline')}
-      caption={`${formats.shortDay(stops[0] ?? from)} – ${formats.shortDay(stops.at(-1) ?? to)}`}
+      caption={`${words.day(stops[0] ?? from)} – ${words.day(stops.at(-1) ?? to)}`}
     >
       <Card>
         <Legend />
         <Row>
           <View aria-hidden style={[styles.names, showsToday && { paddingTop: height }]}>
-            <LaneNames lanes={lanes} height={height} />
+            <LaneNames lanes={shownLanes} height={height} />
           </View>
           <Column grow onLayout={onLayout}>
             <Scrubber
@@ -108,7 +111,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
                   <View key={day} style={[styles.upright, styles.grid, { left: xOf(day) }]} />
                 ))}
                 {showsToday && <View style={[styles.upright, styles.today, { left: xOf(today) - 1 }]} />}
-                <LaneMarks lanes={lanes} height={height} xOf={xOf} now={now} />
+                <LaneMarks lanes={shownLanes} height={height} width={width} xOf={xOf} now={now} />
               </View>
               <View style={{ height }}>
                 {(labelled.length > 0 ? labelled : [from]).map((day) => (
@@ -120,6 +123,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
             </Scrubber>
           </Column>
         </Row>
+        {moreLanes}
         <Column gap="none" aria-hidden style={styles.readout}>
           <Text variant="label">{words.day(picked)}</Text>
           <Text variant="caption">{onPickedDay.join('\n')}</Text>

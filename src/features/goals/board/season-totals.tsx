@@ -2,32 +2,33 @@ import type { ReactElement } from 'react';
 
 import type { FitLabel } from '@/domain/fit/z-score';
 import { feeTotal } from '@/domain/season/events';
-import type { TargetSchool } from '@/domain/targets/schema';
+import { isUndecided } from '@/domain/season/standing';
 import { useT } from '@/i18n';
 import { FIT_STATUS } from '@/parts/fit-badge';
-import { useTargetFits } from '@/store/use-fits';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
 import { useWon } from '../use-won';
+import type { BoardProps } from './board-props';
 
 // Percentile readings are on another scale, so they are counted apart, and only where there are any.
 const ALWAYS_COUNTED: readonly FitLabel[] = ['safe', 'target', 'reach'];
 
-export function SeasonTotals({ targets }: { targets: readonly TargetSchool[] }): ReactElement | null {
+export function SeasonTotals({ targets, fits }: Pick<BoardProps, 'targets' | 'fits'>): ReactElement | null {
   const t = useT();
   const won = useWon();
-  const fits = useTargetFits();
   const fees = feeTotal(targets);
-  const labels = targets.flatMap(({ id }) => fits.get(id)?.headline?.label ?? []);
+  const undecided = targets.filter(isUndecided);
+  const labels = undecided.flatMap(({ id }) => fits.get(id)?.headline?.label ?? []);
   const hasFees = fees.missing < targets.length;
   if (!hasFees && labels.length === 0) return null;
 
-  const anyByScore = labels.some((label) => ALWAYS_COUNTED.includes(label));
+  // "Safe 0" is news only once there are enough schools to have one of each.
+  const namesGaps = labels.filter((label) => ALWAYS_COUNTED.includes(label)).length >= ALWAYS_COUNTED.length;
   const mix = (Object.keys(FIT_STATUS) as FitLabel[])
     .map((label) => ({ label, count: labels.filter((other) => other === label).length }))
-    .filter(({ label, count }) => count > 0 || (anyByScore && ALWAYS_COUNTED.includes(label)));
+    .filter(({ label, count }) => count > 0 || (namesGaps && ALWAYS_COUNTED.includes(label)));
 
   return (
     <Card gap="lg">
@@ -44,8 +45,8 @@ export function SeasonTotals({ targets }: { targets: readonly TargetSchool[] }):
                 label={`${t(`exams.fit.labels.${label}`)} ${count}`}
               />
             ))}
-            {labels.length < targets.length && (
-              <Badge label={`${t('goals.season.unrated')} ${targets.length - labels.length}`} />
+            {labels.length < undecided.length && (
+              <Badge label={`${t('goals.season.unrated')} ${undecided.length - labels.length}`} />
             )}
           </Row>
         </Column>

@@ -1,61 +1,58 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import type { Day } from '@/domain/day';
 import type { Timeline } from '@/domain/season/timeline';
-import { isPast, isSitting, lastDay } from '@/domain/season/when';
+import { isPast, lastDay } from '@/domain/season/when';
 import { Text } from '@/ui/text';
-import { themedStyles } from '@/ui/theme';
+import { useColours } from '@/ui/theme';
 
-import { DateMark, MARK_SIZE } from '../date-mark';
+import { DateMarks, type Mark } from '../date-mark';
 import { useTargetName } from '../use-target-name';
+
+export const LANE_HEIGHT = 26;
 
 interface Props {
   lanes: Timeline['lanes'];
-  /** Of one lane. Names and marks are separate columns that share it. */
+  /** Of one lane at the student's text size. Names and marks are separate columns that share it. */
   height: number;
 }
 
 export const LaneNames = memo(function LaneNames({ lanes, height }: Props): ReactElement[] {
-  const styles = useStyles();
   const nameOf = useTargetName();
   return lanes.map(({ target }) => (
-    <View key={target.id} style={[styles.lane, { height }]}>
-      <Text variant="caption" numberOfLines={1}>
-        {nameOf(target)}
-      </Text>
-    </View>
+    <Text key={target.id} variant="caption" numberOfLines={1} style={{ height, lineHeight: LANE_HEIGHT }}>
+      {nameOf(target)}
+    </Text>
   ));
 });
+
+interface MarksProps extends Props {
+  width: number;
+  xOf: (day: Day) => number;
+  now: number;
+}
 
 export const LaneMarks = memo(function LaneMarks({
   lanes,
   height,
+  width,
   xOf,
   now,
-}: Props & { xOf: (day: Day) => number; now: number }): ReactElement[] {
-  const styles = useStyles();
-  return lanes.map(({ target, events }) => (
-    <View key={target.id} style={[styles.lane, { height }]}>
-      <View style={styles.rule} />
-      {events.map((event) => (
-        <DateMark
-          key={event.key}
-          kind={event.kind}
-          colour={isPast(event, now) ? null : target.themeColor}
-          width={Math.max(MARK_SIZE, xOf(lastDay(event)) - xOf(event.date) + MARK_SIZE / 2)}
-          style={{
-            position: 'absolute',
-            left: xOf(event.date) - MARK_SIZE / 2,
-            zIndex: Number(isSitting(event)),
-          }}
-        />
-      ))}
-    </View>
-  ));
+}: MarksProps): ReactElement {
+  const yOf = (lane: number): number => (lane + 0.5) * height;
+  const marks = lanes.flatMap(({ target, events }, lane) =>
+    events.map((event): Mark => ({
+      kind: event.kind,
+      colour: isPast(event, now) ? null : target.themeColor,
+      x: xOf(event.date),
+      toX: xOf(lastDay(event)),
+      y: yOf(lane),
+    })),
+  );
+  return (
+    <DateMarks marks={marks} width={width} height={lanes.length * height}>
+      <Path d={lanes.map((_, lane) => `M0 ${yOf(lane)}H${width}`).join('')} stroke={useColours().line} />
+    </DateMarks>
+  );
 });
-
-const useStyles = themedStyles((colours) => ({
-  lane: { justifyContent: 'center' },
-  rule: { height: 1, backgroundColor: colours.line },
-}));

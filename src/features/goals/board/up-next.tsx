@@ -1,9 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { SeasonEvent } from '@/domain/season/events';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
-import { Button } from '@/ui/button';
 import { Column, Row, RuledList } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Highlight, Swatch } from '@/ui/marks';
@@ -12,7 +11,8 @@ import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { CountdownText } from '../countdown-text';
-import { useDateWords } from '../use-date-words';
+import { joined, useDateWords } from '../use-date-words';
+import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
 
 const SHOWN_AT_FIRST = 3;
@@ -30,15 +30,10 @@ export function UpNext({
   const words = useDateWords();
   const nameOf = useTargetName();
   const navigation = useAppNavigation();
-  const [showingAll, setShowingAll] = useState(false);
-  const [first, ...following] = showingAll ? events : events.slice(0, SHOWN_AT_FIRST);
+  const [[first, ...following], more] = usePaged(events, SHOWN_AT_FIRST);
   if (!first) return null;
 
   const open = ({ target }: SeasonEvent): void => navigation.navigate('school', { targetId: target.id });
-  const detailOf = (event: SeasonEvent): string => {
-    const { name, when } = words.due(event, now);
-    return `${name} · ${when}`;
-  };
 
   return (
     <Column gap="none" role="region" aria-label={t('goals.season.dueNext')}>
@@ -51,34 +46,24 @@ export function UpNext({
           <Row>
             <Swatch colour={first.target.themeColor} />
             <Text variant="strong">
-              {nameOf(first.target)} · {words.due(first, now).name}
+              {nameOf(first.target)} · {words.dueName(first, now)}
             </Text>
           </Row>
           <Text variant="caption" tone="muted">
-            {words.due(first, now).when}
+            {joined([words.dueWhen(first, now), words.untimed(first, now)], '\n')}
           </Text>
         </Touchable>
         {following.map((event) => (
           <ListRow
             key={event.key}
             title={nameOf(event.target)}
-            detail={detailOf(event)}
+            detail={`${words.dueName(event, now)} · ${words.dueWhen(event, now)}`}
             leading={<Swatch colour={event.target.themeColor} />}
             trailing={<CountdownText dated={event} now={now} />}
             onPress={() => open(event)}
           />
         ))}
-        {events.length > SHOWN_AT_FIRST && (
-          <Button
-            small
-            kind="quiet"
-            aria-expanded={showingAll}
-            label={
-              showingAll ? t('goals.season.showFewer') : t('goals.season.showAll', { count: events.length })
-            }
-            onPress={() => setShowingAll(!showingAll)}
-          />
-        )}
+        {more}
       </RuledList>
     </Column>
   );

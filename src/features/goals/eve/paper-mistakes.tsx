@@ -1,35 +1,33 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { allRows, rowById } from '@/domain/data/table';
 import { unresolvedFromSchool } from '@/domain/season/paper-mistakes';
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { useSchools } from '@/store/catalogue';
 import { useData } from '@/store/use-data';
-import { useSchoolIdentity } from '@/store/use-school-identity';
-import { Button } from '@/ui/button';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Card, Column, RuledList, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 
 import { joined } from '../use-date-words';
+import { usePaged } from '../use-paged';
 
-const PAGE = 20;
-
-export function PaperMistakes({ target }: { target: TargetSchool }): ReactElement {
+export function PaperMistakes({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const identify = useSchoolIdentity();
+  const identity = useTargetIdentity(target);
   const catalogue = useSchools();
   const all = useData((data) => allRows(data.mistakes));
   const exams = useData((data) => allRows(data.examRecords));
   const reasons = useData((data) => data.mistakeReasons);
   const nodes = useData((data) => data.progressNodes);
-  const [shown, setShown] = useState(PAGE);
   const mistakes = useMemo(
-    () => unresolvedFromSchool(all, exams, identify(target), catalogue),
-    [all, exams, identify, target, catalogue],
+    () => unresolvedFromSchool(all, exams, identity, catalogue),
+    [all, exams, identity, catalogue],
   );
+  const [shown, more] = usePaged(mistakes);
 
   return (
     <Section
@@ -42,7 +40,7 @@ export function PaperMistakes({ target }: { target: TargetSchool }): ReactElemen
         </Card>
       ) : (
         <RuledList>
-          {mistakes.slice(0, shown).map(({ id, source, reasonId, nodeId, note }) => (
+          {shown.map(({ id, source, reasonId, nodeId, note }) => (
             <Column key={id} gap="none" style={styles.row}>
               <Text variant="strong">
                 {joined([rowById(reasons, reasonId)?.label, rowById(nodes, nodeId)?.title])}
@@ -55,13 +53,8 @@ export function PaperMistakes({ target }: { target: TargetSchool }): ReactElemen
               {note !== '' && <Text>{note}</Text>}
             </Column>
           ))}
+          {more}
         </RuledList>
-      )}
-      {mistakes.length > shown && (
-        <Button
-          label={t('goals.eve.more', { count: Math.min(PAGE, mistakes.length - shown) })}
-          onPress={() => setShown(shown + PAGE)}
-        />
       )}
     </Section>
   );

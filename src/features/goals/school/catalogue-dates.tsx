@@ -7,7 +7,7 @@ import { copySchedule, datesOfSchedule, uncopiedDates } from '@/domain/targets/d
 import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { commitOrTell } from '@/store/commit';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
 import { Disclosure } from '@/ui/disclosure';
 import { Card, Column, Row } from '@/ui/layout';
@@ -36,7 +36,7 @@ function DateLines({ dates }: { dates: readonly TargetDate[] }): ReactElement {
 /** This cycle's dates to copy in, and the last cycle's to look at. Neither is a deadline until it is copied. */
 export function CatalogueDates({ target, now }: { target: TargetSchool; now: number }): ReactElement | null {
   const t = useT();
-  const { school } = useSchoolIdentity()(target);
+  const { school } = useTargetIdentity(target);
   if (!school) return null;
   const current = currentSchedule(school, koreaDay(now));
   const past = pastSchedule(school, koreaDay(now));

@@ -66,11 +66,7 @@ const ItemRow = memo(function ItemRow({ item, overdue, onEdit }: RowProps): Reac
   );
 });
 
-export const ChecklistSection = memo(function ChecklistSection({
-  targetId,
-}: {
-  targetId: string;
-}): ReactElement {
+export function ChecklistSection({ targetId }: { targetId: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const table = useData((data) => data.checklistItems);
@@ -117,7 +113,7 @@ export const ChecklistSection = memo(function ChecklistSection({
       {editing && <ItemSheet item={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
-});
+}
 
 const useStyles = themedStyles(() => ({
   list: { padding: space.xs },

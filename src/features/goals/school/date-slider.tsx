@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Day } from '@/domain/day';
-import { isSettled } from '@/domain/season/events';
-import { isPast, koreaDay } from '@/domain/season/when';
+import { isSettled } from '@/domain/season/standing';
+import { isPast, koreaDay, lastDay } from '@/domain/season/when';
 import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { useWidth } from '@/ui/charts/use-width';
@@ -11,9 +11,9 @@ import { Column } from '@/ui/layout';
 import { Highlight } from '@/ui/marks';
 import { Scrubber } from '@/ui/scrubber';
 import { Text } from '@/ui/text';
-import { radius, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
-import { DateMark, MARK_SIZE } from '../date-mark';
+import { DateMarks } from '../date-mark';
 import { TodayTag } from '../today-tag';
 import { joined, useDateWords } from '../use-date-words';
 
@@ -42,16 +42,20 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
 
   const isOver = (date: TargetDate): boolean => isPast(date, now) || isSettled(date, target);
   const today = koreaDay(now);
-  const todayAt = dates.filter((date) => date.date < today || isPast(date, now)).length;
+  const begun = dates.filter((date) => date.date <= today);
+  // Today stands on a date that is under way, and otherwise has a place of its own between two.
+  const onADate = begun.slice(-1).some((date) => lastDay(date) >= today);
+  const todayAt = begun.length - Number(onADate);
   const picked =
     dates.find(({ id }) => id === pickedId) ?? dates.find((date) => !isOver(date)) ?? dates.at(-1);
   const index = dates.findIndex((date) => date === picked);
 
   const labelWidth = LABEL_WIDTH * fontScale;
   const labelHeight = LABEL_HEIGHT * fontScale;
-  const step = (width - labelWidth) / dates.length;
-  const xOf = (slot: number): number => labelWidth / 2 + slot * step;
-  const stops = dates.map((_, at) => xOf(at < todayAt ? at : at + 1));
+  const gaps = dates.length - Number(onADate);
+  const step = (width - labelWidth) / Math.max(1, gaps);
+  const xOf = (slot: number): number => (gaps === 0 ? width / 2 : labelWidth / 2 + slot * step);
+  const stops = dates.map((_, at) => xOf(onADate || at < todayAt ? at : at + 1));
   // Labels that would touch take turns on two rows. Past that they are thinned, counting from the picked stop.
   const rows = step < labelWidth ? 2 : 1;
   const every = Math.ceil(labelWidth / step / rows);
@@ -65,7 +69,7 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
   const summary = picked ? [words.name(picked), words.when(picked)] : [];
 
   return (
-    <Column gap="sm" onLayout={onLayout}>
+    <Column gap="sm" onLayout={onLayout} style={styles.slider}>
       <Column gap="none" aria-hidden>
         <Highlight variant="title">{standing ?? ''}</Highlight>
         <Text variant="strong" numberOfLines={1}>
@@ -89,14 +93,16 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
           <View style={styles.line} />
           <View style={[styles.needle, centred(xOf(todayAt), 2)]} />
           <View style={[styles.thumb, centred(stops[index] ?? 0, THUMB)]} />
-          {dates.map((date, at) => (
-            <DateMark
-              key={date.id}
-              kind={date.kind}
-              colour={isOver(date) ? null : target.themeColor}
-              style={{ position: 'absolute', ...centred(stops[at] ?? 0, MARK_SIZE) }}
-            />
-          ))}
+          <DateMarks
+            width={width}
+            height={TRACK_HEIGHT}
+            marks={dates.map((date, at) => ({
+              kind: date.kind,
+              colour: isOver(date) ? null : target.themeColor,
+              x: stops[at] ?? 0,
+              y: TRACK_HEIGHT / 2,
+            }))}
+          />
         </View>
         <View style={{ height: labelHeight * rows }}>
           {dates.map(
@@ -125,8 +131,16 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
+  slider: { paddingVertical: space.md },
   track: { height: TRACK_HEIGHT, justifyContent: 'center' },
-  line: { height: 4, borderRadius: 2, backgroundColor: colours.sunken },
+  line: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colours.sunken,
+  },
   needle: { position: 'absolute', top: -1, bottom: 6, backgroundColor: colours.accent },
   thumb: {
     position: 'absolute',

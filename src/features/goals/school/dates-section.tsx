@@ -1,11 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
 
+import { rowById } from '@/domain/data/table';
 import { conflictsWith } from '@/domain/season/conflicts';
-import { isSettled, upcoming } from '@/domain/season/events';
+import { isSettled } from '@/domain/season/standing';
 import { inDateOrder, isPast } from '@/domain/season/when';
-import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
+import type { TargetDate } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { useMinute } from '@/store/use-clock';
+import { useData } from '@/store/use-data';
 import { Card, RuledList, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -14,34 +16,33 @@ import { ConflictNotes } from '../conflict-notes';
 import { CountdownText } from '../countdown-text';
 import { DateMark } from '../date-mark';
 import { useDateWords } from '../use-date-words';
-import { useTargetDates } from '../use-season';
+import { useSittingsAhead } from '../use-season';
 import { CatalogueDates } from './catalogue-dates';
 import { DateSheet } from './date-sheet';
 import { DateSlider } from './date-slider';
 
-export const DatesSection = memo(function DatesSection({ target }: { target: TargetSchool }): ReactElement {
+// The date is spread out, since saving one rebuilds them all and only their values stay equal.
+interface RowProps extends TargetDate {
+  targetId: string;
+  colour: string;
+  settled: boolean;
+  now: number;
+}
+
+const DateRow = memo(function DateRow({ targetId, colour, settled, now, ...date }: RowProps): ReactElement {
   const t = useT();
   const words = useDateWords();
-  const now = useMinute();
-  const [editing, setEditing] = useState<TargetDate | null>(null);
-  const dates = inDateOrder(target.dates);
-  const ahead = upcoming(useTargetDates(), now);
-  const conflicts = ahead.flatMap((event) =>
-    event.target.id === target.id ? conflictsWith(event, ahead) : [],
-  );
-
-  const row = (date: TargetDate): ReactElement => {
-    const settled = isSettled(date, target) && !isPast(date, now);
-    const over = settled || isPast(date, now);
-    return (
+  const [editing, setEditing] = useState(false);
+  const past = isPast(date, now);
+  return (
+    <>
       <ListRow
-        key={date.id}
         title={words.name(date)}
         detail={words.when(date)}
-        tone={over ? 'muted' : 'ink'}
-        leading={<DateMark kind={date.kind} colour={over ? null : target.themeColor} />}
+        tone={settled || past ? 'muted' : 'ink'}
+        leading={<DateMark kind={date.kind} colour={settled || past ? null : colour} />}
         trailing={
-          settled ? (
+          settled && !past ? (
             <Text variant="label" tone="muted">
               {t('goals.dates.settled')}
             </Text>
@@ -49,24 +50,47 @@ export const DatesSection = memo(function DatesSection({ target }: { target: Tar
             <CountdownText dated={date} now={now} />
           )
         }
-        onPress={() => setEditing(date)}
+        onPress={() => setEditing(true)}
       />
-    );
-  };
+      {editing && <DateSheet targetId={targetId} date={date} onClose={() => setEditing(false)} />}
+    </>
+  );
+});
+
+export function DatesSection({ targetId }: { targetId: string }): ReactElement | null {
+  const t = useT();
+  const now = useMinute();
+  const sittings = useSittingsAhead(now);
+  const target = useData((data) => rowById(data.targetSchools, targetId));
+  if (!target) return null;
+  const dates = inDateOrder(target.dates);
+  const conflicts = sittings.flatMap((event) =>
+    event.target === target ? conflictsWith(event, sittings) : [],
+  );
 
   return (
     <Section title={t('goals.dates.title')}>
-      <Card>
-        {dates.length > 0 ? (
+      {dates.length > 0 ? (
+        <RuledList>
           <DateSlider target={target} dates={dates} now={now} />
-        ) : (
+          {dates.map((date) => (
+            <DateRow
+              key={date.id}
+              {...date}
+              targetId={targetId}
+              colour={target.themeColor}
+              settled={isSettled(date, target)}
+              now={now}
+            />
+          ))}
+        </RuledList>
+      ) : (
+        <Card>
           <Text tone="muted">{t('goals.dates.empty')}</Text>
-        )}
-      </Card>
+        </Card>
+      )}
       <ConflictNotes conflicts={conflicts} />
-      {dates.length > 0 && <RuledList>{dates.map(row)}</RuledList>}
       <CatalogueDates target={target} now={now} />
-      {editing && <DateSheet target={target} date={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
-});
+}

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { TRACKS } from '@/domain/fit/schema';
 import type { DatedNote } from '@/domain/schools/school';
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useLanguage, useT } from '@/i18n';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useSetting } from '@/store/use-data';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Card, Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -29,9 +30,10 @@ function SchoolFact({ own, note }: { own: string; note: DatedNote | null | undef
   return note ? <Fact label={t('common.admissionYear', { year: note.year })} text={note[language]} /> : null;
 }
 
-export function FactsSection({ target }: { target: TargetSchool }): ReactElement {
+export function FactsSection({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
-  const { school } = useSchoolIdentity()(target);
+  const { school } = useTargetIdentity(target);
+  const ownTrack = useSetting('track');
   return (
     <>
       {Boolean(target.selection || school?.selection) && (
@@ -44,7 +46,7 @@ export function FactsSection({ target }: { target: TargetSchool }): ReactElement
       <Section title={t('goals.school.eligibility')}>
         <Card gap="lg">
           <SchoolFact own={target.eligibility} note={school?.eligibility} />
-          {TRACKS.filter((track) => (target.track ?? track) === track).map((track) => (
+          {TRACKS.filter((track) => (target.track ?? ownTrack ?? track) === track).map((track) => (
             <Fact
               small
               key={track}

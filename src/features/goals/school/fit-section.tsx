@@ -11,7 +11,9 @@ import { Text } from '@/ui/text';
 
 export function FitSection({ targetId }: { targetId: string }): ReactElement {
   const t = useT();
-  const headline = useTargetFits().get(targetId)?.headline;
+  const fit = useTargetFits().get(targetId);
+  const headline = fit?.headline;
+  const hasDoubts = Boolean(headline?.caveats.length || fit?.dissent.length);
   const [editing, setEditing] = useState(false);
   return (
     <Section title={t('goals.school.fit')}>
@@ -23,6 +25,11 @@ export function FitSection({ targetId }: { targetId: string }): ReactElement {
           </Row>
           <Button small label={t('goals.school.figures')} onPress={() => setEditing(true)} />
         </Row>
+        {hasDoubts && (
+          <Text variant="caption" tone="caution">
+            {t('goals.school.fitDoubts')}
+          </Text>
+        )}
       </Card>
       {editing && <ReferenceSheet targetId={targetId} onClose={() => setEditing(false)} />}
     </Section>

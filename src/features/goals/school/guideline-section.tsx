@@ -1,28 +1,24 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { openPage } from '@/platform/browser';
 import { copyText } from '@/platform/clipboard';
 import { showNotice } from '@/store/notice';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button, IconButton } from '@/ui/button';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { openOrTell } from '../open-or-tell';
+import { EditTargetSheet } from '../targets/target-sheet';
 
-export function GuidelineSection({
-  target,
-  onAddLink,
-}: {
-  target: TargetSchool;
-  onAddLink: () => void;
-}): ReactElement {
+export function GuidelineSection({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
-  const { school } = useSchoolIdentity()(target);
+  const { school } = useTargetIdentity(target);
+  const [adding, setAdding] = useState(false);
   const url = target.guidelineUrl ?? school?.guidelineUrl;
   const office = target.admissionHomeUrl ?? school?.admissionHomeUrl;
 
@@ -52,7 +48,7 @@ export function GuidelineSection({
             small
             icon={url ? ExternalLink : undefined}
             label={t(url ? 'goals.school.openGuideline' : 'goals.school.addLink')}
-            onPress={url ? () => openOrTell(openPage(url)) : onAddLink}
+            onPress={url ? () => openOrTell(openPage(url)) : () => setAdding(true)}
           />
           {office && (
             <Button
@@ -64,6 +60,7 @@ export function GuidelineSection({
           )}
         </Row>
       </Card>
+      {adding && <EditTargetSheet factsOpen target={target} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

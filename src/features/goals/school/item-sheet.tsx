@@ -34,7 +34,7 @@ export function ItemSheet({ item, onClose }: { item: ChecklistItem; onClose: () 
         control={control}
         name="dueTime"
         label={t('goals.checklist.dueTime')}
-        placeholder="HH:MM"
+        placeholder={t('goals.dates.timeHint', { time: '1700' })}
         inputMode="numeric"
       />
       <FormCheck control={control} name="bring" label={t('goals.checklist.bring')} />

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -11,21 +11,16 @@ import { Touchable } from '@/ui/touchable';
 
 import { statusText } from '../targets/status-badge';
 import { StatusSheet } from '../targets/status-sheet';
+import { EditTargetSheet } from '../targets/target-sheet';
 import { useTargetLine } from '../targets/use-target-line';
 import { joined } from '../use-date-words';
 import { useWon } from '../use-won';
 
-export function TargetSummary({
-  target,
-  onEdit,
-}: {
-  target: TargetSchool;
-  onEdit: () => void;
-}): ReactElement {
+export function TargetSummary({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
   const won = useWon();
   const line = useTargetLine()(target);
-  const [changing, setChanging] = useState(false);
+  const [sheet, setSheet] = useState<'details' | 'status' | null>(null);
   const status = statusText(target, t);
   const details = joined([
     target.fee !== null && t('goals.school.fee', { fee: won(target.fee) }),
@@ -34,7 +29,7 @@ export function TargetSummary({
 
   return (
     <Row wrap>
-      <Touchable onPress={onEdit} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
+      <Touchable onPress={() => setSheet('details')} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
         <Row gap="md">
           <Swatch colour={target.themeColor} size={24} />
           <Column gap="none" grow>
@@ -54,9 +49,10 @@ export function TargetSummary({
         icon={ChevronDown}
         label={status}
         aria-label={t('goals.status.change', { status })}
-        onPress={() => setChanging(true)}
+        onPress={() => setSheet('status')}
       />
-      {changing && <StatusSheet target={target} onClose={() => setChanging(false)} />}
+      {sheet === 'details' && <EditTargetSheet target={target} onClose={() => setSheet(null)} />}
+      {sheet === 'status' && <StatusSheet target={target} onClose={() => setSheet(null)} />}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { changeSettings } from '@/domain/settings/settings';
@@ -10,10 +10,11 @@ import { commitOrTell } from '@/store/commit';
 import { useSetting } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { onDemand } from '@/ui/on-demand';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 
-const PinMap = lazy(() => import('@/platform/map'));
+const PinMap = onDemand(() => import('@/platform/map'));
 
 // Phone maps report no tile errors, so silence for this long counts as failure everywhere.
 const LOAD_LIMIT_MS = 8000;
@@ -42,8 +43,14 @@ function InPlaceOfMap({
 function LoadedMap(props: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
+  const [state, setState] = useState<'fetching' | 'loading' | 'shown' | 'failed'>('fetching');
   useEffect(() => {
+    // Code that cannot be fetched is one more way for the map to fail, and must not take the page with it.
+    if (state === 'fetching')
+      PinMap.preload().then(
+        () => setState('loading'),
+        () => setState('failed'),
+      );
     if (state !== 'loading') return undefined;
     const timer = setTimeout(() => setState('failed'), LOAD_LIMIT_MS);
     return () => clearTimeout(timer);
@@ -54,16 +61,14 @@ function LoadedMap(props: Props): ReactElement {
       <InPlaceOfMap
         text={t('goals.site.mapFailed')}
         action={t('goals.site.retry')}
-        onPress={() => setState('loading')}
+        onPress={() => setState('fetching')}
       />
     );
   }
   return (
     <>
       <View style={styles.frame}>
-        <Suspense>
-          <PinMap {...props} onLoad={() => setState('shown')} />
-        </Suspense>
+        {state !== 'fetching' && <PinMap {...props} onLoad={() => setState('shown')} />}
       </View>
       {props.onPick && (
         <Text variant="caption" tone="muted">

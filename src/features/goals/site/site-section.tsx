@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 
 import { writeCoordinates } from '@/domain/schools/coordinates';
 import { siteOf } from '@/domain/schools/site';
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useLanguage, useT } from '@/i18n';
 import { openInMapApp } from '@/platform/browser';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
@@ -18,10 +18,10 @@ import { joined } from '../use-date-words';
 import { SiteMap } from './site-map';
 import { SiteSheet } from './site-sheet';
 
-export function SiteSection({ target }: { target: TargetSchool }): ReactElement {
+export function SiteSection({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const identity = useSchoolIdentity()(target);
+  const identity = useTargetIdentity(target);
   const [editing, setEditing] = useState(false);
   const site = siteOf(target, identity);
   const { name, address, pin, pinIsCampus } = site;

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { readCoordinates, writeCoordinates } from '@/domain/schools/coordinates';
 import { ownPin, setExamSite, type Site, type TypedSite } from '@/domain/schools/site';
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { commit } from '@/store/commit';
 import { FormText } from '@/ui/form/fields';
@@ -16,7 +16,7 @@ import { SiteMap } from './site-map';
 const SEOUL_CITY_HALL = { lat: 37.5663, lng: 126.9779 };
 
 interface Props {
-  target: TargetSchool;
+  target: TargetFacts;
   site: Site;
   onClose: () => void;
 }

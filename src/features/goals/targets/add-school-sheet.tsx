@@ -1,11 +1,11 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { searchSchools } from '@/domain/schools/catalogue';
 import type { School } from '@/domain/schools/school';
-import { addCatalogueTarget } from '@/domain/targets/changes';
+import { searchSchools } from '@/domain/schools/search-schools';
+import { addCatalogueTarget, unnamedSchools } from '@/domain/targets/changes';
 import { allTargets } from '@/domain/targets/list';
 import { useLanguage, useT } from '@/i18n';
 import { newId } from '@/platform/ids';
@@ -14,7 +14,6 @@ import { commitOrTell } from '@/store/commit';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/field';
-import { Icon } from '@/ui/icon';
 import { Rule } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Badge, Swatch } from '@/ui/marks';
@@ -29,31 +28,45 @@ interface Props {
   onClose: () => void;
 }
 
-export default function AddSchoolSheet({ onAdded, onClose }: Props): ReactElement {
+interface RowProps extends Pick<Props, 'onAdded'> {
+  school: School;
+  onAddAgain: (school: School) => void;
+}
+
+const SchoolRow = memo(function SchoolRow({ school, onAdded, onAddAgain }: RowProps): ReactElement {
   const t = useT();
   const inKorean = useLanguage() === 'ko';
-  const targets = useData(allTargets);
-  const [query, setQuery] = useState('');
-  const [form, setForm] = useState<{ school?: School } | null>(null);
-  const found = searchSchools(useSchools(), query);
-
-  const row = ({ item: school }: { item: School }): ReactElement => {
-    const name = inKorean ? school.name : school.nameEn;
-    const isTarget = targets.some(({ schoolId }) => schoolId === school.id);
-    const add = (): void => {
-      const id = newId();
-      if (commitOrTell(addCatalogueTarget(id, school), t('goals.add.added', { name }))) onAdded(id);
-    };
-    return (
-      <ListRow
-        title={name}
-        detail={inKorean ? school.address : school.name}
-        leading={<Swatch colour={school.themeColor} size={16} />}
-        trailing={isTarget ? <Badge label={t('goals.add.already')} /> : <Icon glyph={Plus} tone="muted" />}
-        onPress={isTarget ? () => setForm({ school }) : add}
-      />
-    );
+  const isTarget = useData((data) => allTargets(data).some(({ schoolId }) => schoolId === school.id));
+  const name = inKorean ? school.name : school.nameEn;
+  const add = (): void => {
+    const id = newId();
+    if (commitOrTell(addCatalogueTarget(id, school), t('goals.add.added', { name }))) onAdded(id);
   };
+  return (
+    <ListRow
+      title={name}
+      detail={inKorean ? school.address : school.name}
+      leading={<Swatch colour={school.themeColor} />}
+      trailing={isTarget && <Badge label={t('goals.add.already')} />}
+      onPress={isTarget ? () => onAddAgain(school) : add}
+    />
+  );
+});
+
+function UnnamedSchools({ onName }: { onName: (schoolId: string) => void }): ReactElement[] {
+  const t = useT();
+  const catalogue = useSchools();
+  return useData(useShallow((data) => unnamedSchools(data, catalogue))).map((id) => (
+    <ListRow key={id} title={id} detail={t('goals.add.unnamed')} onPress={() => onName(id)} />
+  ));
+}
+
+export default function AddSchoolSheet({ onAdded, onClose }: Props): ReactElement {
+  const t = useT();
+  const [query, setQuery] = useState('');
+  const [form, setForm] = useState<{ school?: School; papersOf?: string } | null>(null);
+  const found = searchSchools(useSchools(), query);
+  const addAgain = useCallback((school: School) => setForm({ school }), []);
 
   return (
     <Sheet
@@ -76,20 +89,16 @@ export default function AddSchoolSheet({ onAdded, onClose }: Props): ReactElemen
       <FlatList
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={row}
+        renderItem={({ item }) => <SchoolRow school={item} onAdded={onAdded} onAddAgain={addAgain} />}
+        ListHeaderComponent={
+          query === '' ? <UnnamedSchools onName={(papersOf) => setForm({ papersOf })} /> : undefined
+        }
         ItemSeparatorComponent={Rule}
         ListEmptyComponent={<Text tone="muted">{t('goals.add.noMatch')}</Text>}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
       />
-      {form && (
-        <NewTargetSheet
-          school={form.school}
-          typedName={query}
-          onAdded={onAdded}
-          onClose={() => setForm(null)}
-        />
-      )}
+      {form && <NewTargetSheet {...form} typedName={query} onAdded={onAdded} onClose={() => setForm(null)} />}
     </Sheet>
   );
 }

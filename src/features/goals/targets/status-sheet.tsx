@@ -3,19 +3,14 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { readNumber } from '@/domain/numbers';
 import { editTarget } from '@/domain/targets/changes';
-import { STATUSES, type TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
+import { STATUSES } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { commit } from '@/store/commit';
 import { FormChips, FormNumber } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 
-export function StatusSheet({
-  target,
-  onClose,
-}: {
-  target: TargetSchool;
-  onClose: () => void;
-}): ReactElement {
+export function StatusSheet({ target, onClose }: { target: TargetFacts; onClose: () => void }): ReactElement {
   const t = useT();
   const form = useForm({
     defaultValues: { status: target.status, waitingNumber: String(target.waitingNumber ?? '') },

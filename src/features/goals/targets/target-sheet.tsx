@@ -5,13 +5,12 @@ import { STREAMS, TRACKS } from '@/domain/fit/schema';
 import { nextColour } from '@/domain/palette';
 import type { School } from '@/domain/schools/school';
 import { addCatalogueTarget, addCustomTarget, editTarget } from '@/domain/targets/changes';
-import { allTargets } from '@/domain/targets/list';
-import type { TargetSchool } from '@/domain/targets/schema';
+import { allTargets, type TargetFacts } from '@/domain/targets/list';
 import { useLanguage, useT } from '@/i18n';
 import { newId } from '@/platform/ids';
 import { commit } from '@/store/commit';
 import { useData } from '@/store/use-data';
-import { useSchoolIdentity } from '@/store/use-school-identity';
+import { useSchoolIdentity, useTargetIdentity } from '@/store/use-school-identity';
 import { ColourPicker } from '@/ui/colour-picker';
 import { Disclosure } from '@/ui/disclosure';
 import { FormChips, FormControl, FormNumber, FormText } from '@/ui/form/fields';
@@ -32,6 +31,7 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
   const t = useT();
   const language = useLanguage();
   const link = { control, inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
+  const unset = { value: null, label: t('goals.form.unset') };
   const name = (
     <FormText
       control={control}
@@ -51,13 +51,13 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
           control={control}
           name="track"
           label={t('goals.form.track')}
-          options={TRACKS.map((value) => ({ value, label: t(`common.tracks.${value}`) }))}
+          options={[...TRACKS.map((value) => ({ value, label: t(`common.tracks.${value}`) })), unset]}
         />
         <FormChips
           control={control}
           name="stream"
           label={t('goals.form.stream')}
-          options={STREAMS.map((value) => ({ value, label: t(`common.streams.${value}`) }))}
+          options={[...STREAMS.map((value) => ({ value, label: t(`common.streams.${value}`) })), unset]}
         />
       </Row>
       <Row>
@@ -96,13 +96,15 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
 
 interface NewProps {
   /** A catalogue school that is a target already. Without one, the school is custom. */
-  school: School | undefined;
+  school?: School;
+  /** The id, known only from past papers, that the custom school gives a name to. */
+  papersOf?: string;
   typedName: string;
   onAdded: (targetId: string) => void;
   onClose: () => void;
 }
 
-export function NewTargetSheet({ school, typedName, onAdded, onClose }: NewProps): ReactElement {
+export function NewTargetSheet({ school, papersOf, typedName, onAdded, onClose }: NewProps): ReactElement {
   const t = useT();
   const identify = useSchoolIdentity();
   const targets = useData(allTargets);
@@ -120,7 +122,7 @@ export function NewTargetSheet({ school, typedName, onAdded, onClose }: NewProps
         const problem = commit(
           school
             ? addCatalogueTarget(id, school, fieldsOf(values))
-            : addCustomTarget(id, values.customName, fieldsOf(values)),
+            : addCustomTarget(id, values.customName, fieldsOf(values), papersOf),
           t('goals.add.added', { name: schoolName ?? values.customName }),
         );
         if (!problem) onAdded(id);
@@ -133,14 +135,14 @@ export function NewTargetSheet({ school, typedName, onAdded, onClose }: NewProps
 }
 
 interface EditProps {
-  target: TargetSchool;
-  factsOpen: boolean;
+  target: TargetFacts;
+  factsOpen?: boolean;
   onClose: () => void;
 }
 
 export function EditTargetSheet({ target, factsOpen, onClose }: EditProps): ReactElement {
   const t = useT();
-  const { school } = useSchoolIdentity()(target);
+  const { school } = useTargetIdentity(target);
   const form = useForm({ defaultValues: valuesOf(target) });
   return (
     <FormSheet

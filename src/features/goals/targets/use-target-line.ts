@@ -1,10 +1,10 @@
-import type { TargetSchool } from '@/domain/targets/schema';
+import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 
 import { joined } from '../use-date-words';
 
 /** 경영학부 · 일반 · 인문, as far as it is known. */
-export function useTargetLine(): (target: TargetSchool) => string {
+export function useTargetLine(): (target: TargetFacts) => string {
   const t = useT();
   return ({ department, track, stream }) =>
     joined([department, track && t(`common.tracks.${track}`), stream && t(`common.streams.${stream}`)]);
