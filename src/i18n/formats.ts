@@ -40,6 +40,7 @@ export interface Formats {
 function formatsFor(language: Language): Formats {
   const patterns = PATTERNS[language];
   const t = i18n.getFixedT(language);
+  let numbers: Intl.NumberFormat | undefined;
   const write = (day: Day, pattern: string): string =>
     format(new Date(`${day}T12:00:00`), pattern, { locale: LOCALES[language] });
   return {
@@ -58,7 +59,8 @@ function formatsFor(language: Language): Formats {
       ];
       return parts.filter(Boolean).join(' ');
     },
-    number: (value, decimals = 2) => Number(value.toFixed(decimals)).toLocaleString(language),
+    number: (value, decimals = 2) =>
+      (numbers ??= new Intl.NumberFormat(language)).format(Number(value.toFixed(decimals))),
   };
 }
 

@@ -2,12 +2,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 
 import { useT } from '@/i18n';
 import { undo } from '@/store/commit';
-import { useNotice } from '@/store/notice';
-import { useCanUndo } from '@/store/use-data';
+import { lastUndoableText, showNotice, useNotice } from '@/store/notice';
+import { useUndoData } from '@/store/use-data';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Heading } from '@/ui/text';
@@ -15,14 +15,22 @@ import { space, themedStyles } from '@/ui/theme';
 
 import { useAppNavigation } from './routes';
 
-/** Undo stays on offer until the next change, which outlasts its notice. */
-function LingeringUndo(): ReactElement | null {
+/**
+ * Undo stays on offer until the next change, which outlasts its notice.
+ * A pushed screen offers only its own changes: there, an earlier one would be taken for the last tap.
+ */
+function LingeringUndo({ isTab }: { isTab: boolean }): ReactElement | null {
   const t = useT();
-  const canUndo = useCanUndo();
+  const undoData = useUndoData();
+  const [earlierUndoData] = useState(isTab ? null : undoData);
   const inNotice = useNotice((notice) => notice?.kind === 'undoable');
-  return canUndo && !inNotice ? (
-    <IconButton label={t('common.undo')} icon={Undo2} tone="muted" onPress={undo} />
-  ) : null;
+  if (!undoData || undoData === earlierUndoData || inNotice) return null;
+
+  const undoAndSayWhat = (): void => {
+    undo();
+    showNotice(t('common.undone', { what: lastUndoableText() }));
+  };
+  return <IconButton label={t('common.undo')} icon={Undo2} tone="muted" onPress={undoAndSayWhat} />;
 }
 
 interface Props {
@@ -44,7 +52,7 @@ export const ScreenHeader = memo(function ScreenHeader({ title, isTab, children 
           {title}
         </Heading>
       </Column>
-      <LingeringUndo />
+      <LingeringUndo isTab={isTab} />
       {children}
       {isTab && (
         <>

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { useT } from '@/i18n';
 import type { StackParams } from '@/parts/routes';
+import { leaveNoticeBehind } from '@/store/notice';
 import { useColours } from '@/ui/theme';
 
 import { linking } from './linking';
@@ -25,6 +26,7 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer
       linking={linking}
+      onStateChange={leaveNoticeBehind}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

@@ -29,6 +29,7 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   return useData((data) => settingsOf(data)[key]);
 }
 
-export function useCanUndo(): boolean {
-  return useStore(use(StoreContext), (state) => state.undoData !== null);
+/** The data that Undo would bring back. */
+export function useUndoData(): Data | null {
+  return useStore(use(StoreContext), (state) => state.undoData);
 }

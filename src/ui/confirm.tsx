@@ -12,6 +12,8 @@ interface Props {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** `primary` where confirming loses nothing. */
+  kind?: 'danger' | 'primary';
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -23,6 +25,7 @@ export function Confirm({
   message,
   confirmLabel,
   cancelLabel,
+  kind = 'danger',
   onConfirm,
   onCancel,
   children,
@@ -35,7 +38,7 @@ export function Confirm({
       footer={
         <Row wrap>
           <Button grow label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-          <Button grow kind="danger" label={confirmLabel} onPress={onConfirm} />
+          <Button grow kind={kind} label={confirmLabel} onPress={onConfirm} />
         </Row>
       }
     >

@@ -39,7 +39,7 @@ export function DateField({ value, onChange, near, ...field }: Props): ReactElem
           label={field.label}
           value={value}
           onChangeText={onChange}
-          placeholder="YYYY-MM-DD"
+          placeholder={t('common.example', { value: near ?? today })}
           inputMode="numeric"
           style={styles.input}
         />

@@ -6,6 +6,8 @@ export const common = {
   delete: 'Delete',
   cancel: 'Cancel',
   undo: 'Undo',
+  undone: 'Undone: “{{what}}”',
+  example: 'e.g. {{value}}',
   close: 'Close',
   back: 'Back',
   more: 'More',

@@ -9,6 +9,8 @@ export const common: Translation<typeof en.common> = {
   delete: '삭제',
   cancel: '취소',
   undo: '되돌리기',
+  undone: '되돌렸어요: “{{what}}”',
+  example: '예: {{value}}',
   close: '닫기',
   back: '뒤로',
   more: '더 보기',
