@@ -12,12 +12,16 @@ import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
+import { RestoreHint } from './restore-hint';
+
+/** What Today says about backups, which is nothing on most days. */
 export function BackupReminder(): ReactElement | null {
   const t = useT();
   const isSample = useIsSample();
   const days = daysToRemindOf(useBackupNotes(), useMinute());
   const hasRecords = useData((data) => days !== null && countRecords(data) > 0);
-  if (!hasRecords || isSample) return null;
+  if (isSample) return null;
+  if (!hasRecords) return <RestoreHint />;
 
   return (
     <Card gap="sm">
