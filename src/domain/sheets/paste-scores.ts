@@ -12,7 +12,7 @@ import { addCustomTarget } from '../targets/changes';
 import { allTargets } from '../targets/list';
 import { type Column, subjectCalled, wordKey } from './columns';
 import { readRow, type ReadScore } from './read-row';
-import { readTable } from './read-table';
+import { readTable, type ScoreTable } from './read-table';
 
 export interface Paste {
   readonly text: string;
@@ -28,6 +28,8 @@ export type PastedRow = { readonly number: number } & (
 
 export interface PastePlan {
   readonly rows: readonly PastedRow[];
+  /** Whether some row states no maximum, and then whether the given one also stands for a subject's. */
+  readonly needsMaximum: false | 'total' | 'subjects';
   readonly ignoredColumns: readonly string[];
   readonly newSubjects: readonly string[];
   readonly newSchools: readonly string[];
@@ -101,6 +103,14 @@ function enteredMatcher(stored: readonly ExamRecord[]): (exam: ExamRecord) => bo
   };
 }
 
+function maximumNeededBy(table: ScoreTable): PastePlan['needsMaximum'] {
+  const lacksOne = table.rows.some(({ cells }) => {
+    const score = readRow(table, cells, null);
+    return isProblem(score) && score.code === 'noMaximum';
+  });
+  return lacksOne && (table.columns.some(({ subject }) => subject !== undefined) ? 'subjects' : 'total');
+}
+
 /** What a paste would do, row by row. The preview shows it, and `pasteScores` carries it out. */
 export function planPaste(
   data: Data,
@@ -132,6 +142,7 @@ export function planPaste(
     .map((exam, index) => ({ ...exam, order: firstOrder + index }));
   return {
     rows,
+    needsMaximum: maximumNeededBy(table),
     ignoredColumns: table.columns.flatMap(({ field, header }) => (field || !header ? [] : [header])),
     newSubjects: allSubjects(base).flatMap(({ id, name }) => (rowById(data.subjects, id) ? [] : [name])),
     newSchools: allTargets(base).flatMap(({ id, customName }) =>

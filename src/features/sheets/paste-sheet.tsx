@@ -18,6 +18,8 @@ import { FormSheet } from '@/ui/form/form-sheet';
 
 import { PastePreview } from './paste-preview';
 
+const USUAL_MAXIMUM = '100';
+
 interface Values {
   text: string;
   maximum: string;
@@ -28,7 +30,7 @@ export default function PasteSheet({ onClose }: { onClose: () => void }): ReactE
   const data = useData((all) => all);
   const catalogue = useSchools();
   const today = useToday();
-  const form = useForm<Values>({ defaultValues: { text: '', maximum: '' } });
+  const form = useForm<Values>({ defaultValues: { text: '', maximum: USUAL_MAXIMUM } });
   const { control } = form;
   const text = useDeferredValue(useWatch({ control, name: 'text' }));
   const typedMaximum = useWatch({ control, name: 'maximum' });
@@ -39,19 +41,19 @@ export default function PasteSheet({ onClose }: { onClose: () => void }): ReactE
       text.trim() === '' ? null : planPaste(data, { text, maximum, catalogue }, { now: now(), today, newId }),
     [data, text, maximum, catalogue, today],
   );
-  const rows = outcome && !isProblem(outcome) ? outcome.rows : [];
+  const plan = isProblem(outcome) ? null : outcome;
+  const rows = plan?.rows ?? [];
   const count = rows.filter(({ status }) => status === 'new').length;
-  const asksMaximum =
-    typedMaximum !== '' ||
-    maximum !== null ||
-    rows.some((row) => row.status === 'unreadable' && row.problem.code === 'noMaximum');
+  const unread = rows.filter(({ status }) => status === 'unreadable').length;
 
   const save = (values: Values): Problem | null => {
     const given = readNumber(values.maximum);
-    if (Number.isNaN(given)) return new Problem('notANumber', 'maximum');
+    if (Number.isNaN(given) && plan?.needsMaximum) return new Problem('notANumber', 'maximum');
     return commit(
-      pasteScores({ text: values.text, maximum: given, catalogue }),
-      t('sheets.paste.added', { count }),
+      pasteScores({ text: values.text, maximum: given || null, catalogue }),
+      [t('sheets.paste.added', { count }), unread > 0 && t('sheets.paste.leftOut', { count: unread })]
+        .filter(Boolean)
+        .join('. '),
     );
   };
 
@@ -73,12 +75,12 @@ export default function PasteSheet({ onClose }: { onClose: () => void }): ReactE
         hint={rows.length === 0 ? t('sheets.paste.hint') : undefined}
         style={{ maxHeight: 160 }}
       />
-      {asksMaximum && (
+      {plan?.needsMaximum && (
         <FormNumber
           control={control}
           name="maximum"
           label={t('sheets.paste.maximum')}
-          hint={t('sheets.paste.maximumHint')}
+          hint={plan.needsMaximum === 'subjects' ? t('sheets.paste.maximumHint') : undefined}
         />
       )}
       {outcome &&

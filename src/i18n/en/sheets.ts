@@ -32,6 +32,8 @@ export const sheets = {
     add_other: 'Add {{count, number}} scores',
     added_one: 'Added {{count, number}} score',
     added_other: 'Added {{count, number}} scores',
+    leftOut_one: '{{count, number}} row could not be read',
+    leftOut_other: '{{count, number}} rows could not be read',
   },
   columns: {
     date: 'Date',

@@ -18,7 +18,7 @@ export const sheets: Translation<typeof en.sheets> = {
     label: '스프레드시트에서 복사한 내용',
     hint: '엑셀, 구글 시트, 노션에서 제목 행과 함께 복사해 주세요. 날짜와 점수는 꼭 필요하고 만점, 시험명, 백분위, 학교, 학년도, 과목별 점수도 읽어요.',
     example: '날짜, 점수, 만점\n2026. 3. 5., 72.5, 100',
-    maximum: '만점이 없는 행의 만점',
+    maximum: '만점 (표에 없을 때)',
     maximumHint: '총점 없이 과목별 점수만 있는 행에서는 과목마다 이 만점을 써요.',
     new: '새 성적 {{count, number}}',
     entered: '이미 입력 {{count, number}}',
@@ -32,6 +32,7 @@ export const sheets: Translation<typeof en.sheets> = {
     more: '{{count, number}}개 더 보기',
     add_other: '성적 {{count, number}}개 추가',
     added_other: '성적 {{count, number}}개를 추가했어요',
+    leftOut_other: '{{count, number}}개 행은 읽지 못했어요',
   },
   columns: {
     date: '날짜',
