@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { ENGLISH, NOW } from '../support/data';
 import { button, expect, openApp, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { gesturesReady } from './support/gestures';
 import { countTaps } from './support/taps';
 
@@ -93,6 +93,12 @@ test('a task added to a long day is scrolled into view', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: 'The last one' })).toBeInViewport({ ratio: 1 });
 });
 
+test('a student with no subject is led to the syllabus templates', async ({ page }) => {
+  await openApp(page, '/');
+  await button(page, 'Set up a syllabus').tap();
+  await expect(page).toHaveURL('/progress');
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing on Today and its sheets in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
@@ -107,18 +113,22 @@ for (const colorScheme of ['light', 'dark'] as const) {
         ],
       },
     });
-    const expectNoViolations = async () =>
-      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await gesturesReady(page);
     await newTask(page).tap();
-    await expectNoViolations();
+    await expectAccessible(page);
 
     for (const name of [/pick a date$/, 'Edit Grammar', 'Edit Words', 'From the syllabus', 'Routines']) {
       await button(page, name).tap();
       await expect(page.getByRole('dialog')).toBeVisible();
       if (name === 'Edit Grammar') await button(page, 'Repeat').tap();
-      await expectNoViolations();
+      await expectAccessible(page);
       await button(page, 'Close').tap();
     }
+    await button(page, 'Routines').tap();
+    await button(page, 'Add a routine').tap();
+    await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+    await button(page, 'Save').tap();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expectAccessible(page);
   });
 }

@@ -4,7 +4,7 @@ import { defineTable } from '../data/table';
 import { monthOf } from '../day';
 import * as field from '../fields';
 
-export type TaskProblem = 'noWeekday';
+export type TaskProblem = 'noWeekday' | 'alreadyPlanned';
 
 const task = v.object({
   id: field.id,

@@ -9,6 +9,7 @@ import { isLeaf } from '../progress/tree';
 import type { Subject } from '../subjects/schema';
 import { activeSubjects } from '../subjects/subjects';
 import { addTask } from './add-task';
+import { tasksOn } from './day-plan';
 import type { Task } from './schema';
 
 export function subjectsWithSyllabus(data: Data): Subject[] {
@@ -26,6 +27,7 @@ export function addTaskFromLeaf(nodeId: string, date: Day): Change {
   return (data, context) => {
     const leaf = rowById(data.progressNodes, nodeId);
     if (!leaf) return new Problem('missingReference');
+    if (tasksOn(data, date).some((task) => task.nodeId === nodeId)) return new Problem('alreadyPlanned');
     const subArea =
       rowById(data.progressNodes, leaf.parentId)?.title ?? rowById(data.subjects, leaf.subjectId)?.name;
     return addTask({ date, title: leaf.title, subArea, nodeId })(data, context);

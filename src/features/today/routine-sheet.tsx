@@ -59,7 +59,13 @@ export function RoutineSheet({ routine, onChanged, onClose }: Props): ReactEleme
         routine ? () => finish(deleteRoutine(routine), t('today.routines.deleted')) ?? onClose() : undefined
       }
     >
-      <FormText control={control} name="title" label={t('today.taskTitle')} autoFocus={!routine} />
+      <FormText
+        control={control}
+        name="title"
+        savesOnEnter
+        label={t('today.taskTitle')}
+        autoFocus={!routine}
+      />
       <FormControl control={control} name="subArea" label={t('today.area')}>
         {(value, onChange) => <AreaPicker day={today} value={value} onChange={onChange} />}
       </FormControl>

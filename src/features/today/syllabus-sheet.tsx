@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
 
@@ -19,19 +18,17 @@ export function SyllabusSheet({ day, onClose }: { day: Day; onClose: () => void 
   const [subjectId, setSubjectId] = useState(subjects[0]?.id ?? null);
   const [leafId, setLeafId] = useState<string | null>(null);
 
+  // The last leaf stays chosen, which keeps its neighbours on offer.
+  const add = (id: string | null): void => {
+    setLeafId(id);
+    if (id !== null) commitOrTell(addTaskFromLeaf(id, day), t('today.addedAsTask'));
+  };
+
   return (
     <Sheet
       title={t('today.fromSyllabus')}
       onClose={onClose}
-      footer={
-        <Button
-          kind="primary"
-          icon={Plus}
-          label={t('today.addAsTask')}
-          disabled={leafId === null}
-          onPress={() => leafId !== null && commitOrTell(addTaskFromLeaf(leafId, day)) && onClose()}
-        />
-      }
+      footer={<Button kind="primary" label={t('today.finishAdding')} onPress={onClose} />}
     >
       {subjects.length > 1 && (
         <Field label={t('common.subject')}>
@@ -47,7 +44,7 @@ export function SyllabusSheet({ day, onClose }: { day: Day; onClose: () => void 
         </Field>
       )}
       <Field label={t('today.syllabusItem')} hint={t('today.syllabusHint')}>
-        <NodePicker leavesOnly subjectId={subjectId} value={leafId} onChange={setLeafId} />
+        <NodePicker leavesOnly subjectId={subjectId} value={leafId} onChange={add} />
       </Field>
     </Sheet>
   );

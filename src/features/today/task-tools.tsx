@@ -7,6 +7,7 @@ import type { Day } from '@/domain/day';
 import { bringInUnfinished, unfinishedBefore } from '@/domain/tasks/changes';
 import { subjectsWithSyllabus } from '@/domain/tasks/syllabus';
 import { useT } from '@/i18n';
+import { useAppNavigation } from '@/parts/routes';
 import { commitOrTell } from '@/store/commit';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
@@ -23,6 +24,8 @@ export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElemen
   const styles = useStyles();
   const count = useData((data) => (day === today ? unfinishedBefore(data.tasks, today).length : 0));
   const hasSyllabus = useData((data) => subjectsWithSyllabus(data).length > 0);
+  const isNew = useData((data) => data.subjects.size === 0);
+  const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<'routines' | 'syllabus' | null>(null);
   const close = (): void => setSheet(null);
 
@@ -37,6 +40,15 @@ export function TaskTools({ day, today }: { day: Day; today: Day }): ReactElemen
         />
       )}
       <Row wrap style={styles.links}>
+        {isNew && (
+          <Button
+            small
+            kind="quiet"
+            icon={ListTree}
+            label={t('today.startSyllabus')}
+            onPress={() => navigation.navigate('tabs', { screen: 'progress' })}
+          />
+        )}
         {hasSyllabus && (
           <Button
             small

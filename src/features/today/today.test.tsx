@@ -120,14 +120,21 @@ test('a task repeats on the weekdays chosen for it', async () => {
   expect(titles()).toEqual([]);
 });
 
-test('a task made from a leaf ticks it', async () => {
+test('leaves become tasks one tap each, once a day, and a task ticks its leaf', async () => {
   await renderApp({
     subjects: [ENGLISH],
-    progressNodes: [{ id: 'tense', subjectId: ENGLISH.id, title: 'Tenses', createdAt: NOW }],
+    progressNodes: ['Tenses', 'Voice'].map((id) => ({
+      id,
+      subjectId: ENGLISH.id,
+      title: id,
+      createdAt: NOW,
+    })),
   });
   await press('From the syllabus');
-  await press('Tenses', 'radio');
-  await press('Add as a task');
+  for (const leaf of ['Tenses', 'Voice', 'Tenses']) await press(leaf, 'radio');
+  expect(screen.getByRole('alert')).toHaveTextContent('That is already a task for this day');
+  await press('Done');
+  expect(titles()).toEqual(['Tenses', 'Voice']);
   await press('Tenses', 'checkbox');
-  expect(rowById(currentData().progressNodes, 'tense')).toMatchObject({ done: true, doneOn: TODAY });
+  expect(rowById(currentData().progressNodes, 'Tenses')).toMatchObject({ done: true, doneOn: TODAY });
 });

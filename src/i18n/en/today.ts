@@ -30,8 +30,10 @@ export const today = {
   fromSyllabus: 'From the syllabus',
   syllabusHint: 'Ticking the task ticks this item in Progress.',
   linkedTo: 'Ticking it ticks {{name}} in Progress.',
-  syllabusItem: 'Item',
-  addAsTask: 'Add as a task',
+  syllabusItem: 'Tap an item to add it',
+  addedAsTask: 'Added as a task',
+  finishAdding: 'Done',
+  startSyllabus: 'Set up a syllabus',
   routines: {
     title: 'Routines',
     empty: 'No routines yet',
@@ -47,4 +49,7 @@ export const today = {
   },
 };
 
-export const todayProblems = { noWeekday: 'Choose at least one weekday' };
+export const todayProblems = {
+  alreadyPlanned: 'That is already a task for this day',
+  noWeekday: 'Choose at least one weekday',
+};

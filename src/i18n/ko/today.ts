@@ -31,8 +31,10 @@ export const today: Translation<typeof en.today> = {
   fromSyllabus: '진도표에서 추가',
   syllabusHint: '할 일을 체크하면 진도표에도 체크돼요.',
   linkedTo: '체크하면 진도표의 ‘{{name}}’에도 체크돼요.',
-  syllabusItem: '항목',
-  addAsTask: '할 일로 추가',
+  syllabusItem: '누르면 할 일로 추가돼요',
+  addedAsTask: '할 일로 추가했어요',
+  finishAdding: '완료',
+  startSyllabus: '진도표 만들기',
   routines: {
     title: '루틴',
     empty: '아직 루틴이 없어요',
@@ -49,5 +51,6 @@ export const today: Translation<typeof en.today> = {
 };
 
 export const todayProblems: Translation<typeof en.todayProblems> = {
+  alreadyPlanned: '이미 이 날의 할 일에 있어요',
   noWeekday: '요일을 하나 이상 골라 주세요',
 };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import type { SortableGridProps } from 'react-native-sortables';
@@ -24,7 +24,7 @@ export function useAutoScroll(scrollRef: RowsProps['scrollRef']): AutoScrollProp
   // The screen cannot make this ref itself without loading the animation library at start-up.
   const scrollableRef = useAnimatedRef<ScrollViewInstance>();
   const [dragging, setDragging] = useState(false);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (scrollRef?.current) scrollableRef(scrollRef.current);
   }, [scrollableRef, scrollRef]);
 
