@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { mistake, mistakes, NOTEBOOK } from '../support/mistakes';
 import { button, expect, openApp, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { countTaps } from './support/taps';
 
 /** A row is not in the page until the list has been scrolled near it. */
@@ -77,4 +78,53 @@ test('a mistake comes back on Today until it is solved three times in a row', as
   }
   await page.getByRole('tab', { name: 'Mistakes' }).tap();
   await expect(button(page, /^단어 모름 Resolved/)).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the notebook’s sheets open by keyboard, and axe finds nothing in ${colorScheme}`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await openApp(page, '/mistakes', { rows: { ...NOTEBOOK, mistakes: mistakes(1, { nodeId: 'tense' }) } });
+    const scan = async (name: string | RegExp) => {
+      await button(page, name).press('Enter');
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectAccessible(page);
+    };
+
+    for (const name of ['Add a mistake', /^단어 모름 Workbook/, 'Filters']) {
+      await scan(name);
+      await page.keyboard.press('Escape');
+      await expect(button(page, name)).toBeFocused();
+    }
+    await scan('Manage reasons');
+    await scan(/^시간 부족 0/);
+
+    await page.goto('/mistakes');
+    await button(page, '1 to re-solve').press('Enter');
+    await button(page, 'Why you missed it').press('Enter');
+    await expectAccessible(page);
+    await scan(/^Daily limit/);
+  });
+}
+
+test('rows that no form would make are listed, edited and re-solved', async ({ page }) => {
+  const mistakeReasons = [{ id: '__proto__', subjectId: 'maths', label: '계산 실수' }];
+  const odd = [
+    // A reason and a type of another subject, and a time in UTC.
+    mistake('constructor', { reasonId: '__proto__', nodeId: 'algebra', createdAt: '2026-11-08T23:30:00Z' }),
+    mistake('a/b c', { reasonId: '__proto__', source: 'Ahead', createdAt: '2027-03-01T10:00:00+09:00' }),
+  ];
+  await openApp(page, '/mistakes', { rows: { ...NOTEBOOK, mistakeReasons, mistakes: odd } });
+  await expect(button(page, '1. 계산 실수: 1 mistake')).toBeVisible();
+  await expect(page.getByText('2 mistakes', { exact: true })).toBeAttached();
+
+  await button(page, '1 to re-solve').tap();
+  await button(page, 'Edit mistake').tap();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Check the sign');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await button(page, 'Solved').tap();
+  await expect(page.getByText('Done for today')).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { NOW } from '../support/data';
 import { NOTEBOOK } from '../support/mistakes';
 import { button, expect, openApp, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { countTaps } from './support/taps';
 
 const rows = {
@@ -57,18 +57,22 @@ test('an unreadable penalty is shown beside its field, even from behind the clos
   await expect(page.getByRole('alert')).toBeInViewport();
 });
 
-test('marking and giving reasons work by keyboard, and axe finds nothing', async ({ page }) => {
-  const violations = async () => (await new AxeBuilder({ page }).analyze()).violations;
-  await openApp(page, '/mistakes', { rows });
-  await pickPaper(page);
-  await question(page, 1).press('Space');
-  expect(await violations()).toEqual([]);
-  await button(page, 'Next').press('Enter');
-  await radio(page, '단어 모름').press('Space');
-  expect(await violations()).toEqual([]);
-  await button(page, 'Save').press('Enter');
-  await expect(page.getByText('Score and 1 mistake saved')).toBeVisible();
-});
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`marking and giving reasons work by keyboard, and axe finds nothing in ${colorScheme}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await openApp(page, '/mistakes', { rows });
+    await pickPaper(page);
+    await question(page, 1).press('Space');
+    await expectAccessible(page);
+    await button(page, 'Next').press('Enter');
+    await radio(page, '단어 모름').press('Space');
+    await expectAccessible(page);
+    await button(page, 'Save').press('Enter');
+    await expect(page.getByText('Score and 1 mistake saved')).toBeVisible();
+  });
+}
 
 for (const way of ['the arrow', 'the browser'] as const) {
   test(`going back by ${way} keeps a half-filled review until it is discarded`, async ({ page }) => {

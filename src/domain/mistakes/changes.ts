@@ -22,16 +22,24 @@ export function isChosen(reason: ReasonChoice | null): reason is ReasonChoice {
 }
 
 /** Checks the choices, and hands the reason's id to the change that stores the mistake. */
-function withReason({ subjectId, nodeId, reason }: Choices, store: (reasonId: string) => Change): Change {
+function withReason(
+  { subjectId, nodeId, reason }: Choices,
+  store: (reasonId: string) => Change,
+  before?: Mistake,
+): Change {
   return (data, context) => {
     if (subjectId === null) return new Problem('subjectNeeded', 'subjectId');
     if (!isChosen(reason)) return new Problem('reasonNeeded', 'reason');
     const node = rowById(data.progressNodes, nodeId);
-    if (node && node.subjectId !== subjectId) return new Problem('ofAnotherSubject', 'nodeId');
+    // An import may have paired a subject with another's type or reason, which must not block other edits.
+    const kept = before?.subjectId === subjectId ? before : undefined;
+    if (node && node.subjectId !== subjectId && node.id !== kept?.nodeId)
+      return new Problem('ofAnotherSubject', 'nodeId');
 
     if ('id' in reason) {
       const stored = rowById(data.mistakeReasons, reason.id);
-      if (stored && !isOfferedFor(stored, subjectId)) return new Problem('ofAnotherSubject', 'reason');
+      if (stored && !isOfferedFor(stored, subjectId) && stored.id !== kept?.reasonId)
+        return new Problem('ofAnotherSubject', 'reason');
       return store(reason.id)(data, context);
     }
     const namesake = reasonNamed(data, subjectId, reason.label);
@@ -51,15 +59,16 @@ export function addMistake(fields: MistakeFields): Change {
 
 /** A resolved mistake that is opened again comes back tomorrow, and needs all of its solves anew. */
 export function editMistake(id: string, fields: MistakeFields): Change {
-  return withReason(fields, (reasonId) => (data, { today }) => {
-    const { resolved, review = null } = rowById(data.mistakes, id) ?? {};
-    const reopened = review && resolved && fields.resolved === false;
-    return editRow(data, 'mistakes', id, {
-      ...fields,
-      reasonId,
-      review: reopened ? { ...review, streak: 0, dueOn: addDays(today, 1) } : review,
-    });
-  });
+  return (data, context) => {
+    const before = rowById(data.mistakes, id);
+    const reopened = before?.resolved && fields.resolved === false && before.review;
+    const review = reopened ? { ...reopened, streak: 0, dueOn: addDays(context.today, 1) } : before?.review;
+    const store =
+      (reasonId: string): Change =>
+      (next) =>
+        editRow(next, 'mistakes', id, { ...fields, reasonId, review });
+    return withReason(fields, store, before)(data, context);
+  };
 }
 
 export function deleteMistake(id: string): Change {

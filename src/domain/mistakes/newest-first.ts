@@ -3,14 +3,14 @@ import type { Table } from '../data/table';
 import { ALL_TIME, isWithin, monthsWithin, type Span } from './period';
 import type { Mistake } from './schema';
 
-// One paper's mistakes share an instant. Shorter sources first puts question 9 before question 10.
-export function byRecency(a: Mistake, b: Mistake): number {
-  return (
-    compareText(b.createdAt, a.createdAt) ||
-    a.source.length - b.source.length ||
-    compareText(a.source, b.source) ||
-    compareText(a.id, b.id)
-  );
+/** Shorter sources first puts question 9 before question 10. */
+export function byQuestion(a: Mistake, b: Mistake): number {
+  return a.source.length - b.source.length || compareText(a.source, b.source) || compareText(a.id, b.id);
+}
+
+/** One paper's mistakes share an instant. */
+function byRecency(a: Mistake, b: Mistake): number {
+  return compareText(b.createdAt, a.createdAt) || byQuestion(a, b);
 }
 
 interface Selection {

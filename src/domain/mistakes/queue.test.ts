@@ -101,3 +101,18 @@ test('mistakes under way come first, then the newest', () => {
       .map(({ id }) => id),
   ).toEqual(['overdue', 'due', 'yesterday', 'imported']);
 });
+
+test('one day’s mistakes come back book by book, in question order', () => {
+  const typed = ['문법 12번', '독해 3번', '문법 9번', '문법 15번'];
+  const data = dataWith({
+    ...NOTEBOOK,
+    mistakes: typed.map((source, minute) =>
+      mistake(source, { source, createdAt: `2026-11-09T10:0${minute}:00+09:00` }),
+    ),
+  });
+  expect(
+    on(data, TODAY)
+      .inOrder()
+      .map(({ source }) => source),
+  ).toEqual(['독해 3번', '문법 9번', '문법 12번', '문법 15번']);
+});

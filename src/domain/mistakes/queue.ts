@@ -2,9 +2,11 @@ import type { Data } from '../data/data';
 import { compareText } from '../data/order';
 import { allRows, type Bucket, perObject, type Table } from '../data/table';
 import type { Day } from '../day';
-import { byRecency } from './newest-first';
+import { wallDay } from '../instant';
+import { byQuestion } from './newest-first';
 import { ALL_TIME, monthsWithin, startOfDay } from './period';
 import type { Mistake } from './schema';
+import { withoutQuestion } from './source';
 
 interface MonthQueue {
   readonly answered: number;
@@ -24,11 +26,20 @@ export interface Queue {
   inOrder(): Mistake[];
 }
 
-function byDueDay(a: Mistake, b: Mistake): number {
-  return compareText(a.review?.dueOn ?? '', b.review?.dueOn ?? '') || byRecency(a, b);
+/** The latest day first, and within it each book or paper from its first question on. */
+function asSat(a: Mistake, b: Mistake): number {
+  return (
+    compareText(wallDay(b.createdAt), wallDay(a.createdAt)) ||
+    compareText(withoutQuestion(a.source), withoutQuestion(b.source)) ||
+    byQuestion(a, b)
+  );
 }
 
-function firstOf(rows: readonly Mistake[], count: number, order: typeof byRecency): Mistake[] {
+function byDueDay(a: Mistake, b: Mistake): number {
+  return compareText(a.review?.dueOn ?? '', b.review?.dueOn ?? '') || asSat(a, b);
+}
+
+function firstOf(rows: readonly Mistake[], count: number, order: typeof asSat): Mistake[] {
   return count > 0 ? [...rows].sort(order).slice(0, count) : [];
 }
 
@@ -39,7 +50,7 @@ function firstOf(rows: readonly Mistake[], count: number, order: typeof byRecenc
 function inOrder(months: readonly MonthQueue[], count: number): Mistake[] {
   const underWay = months.flatMap((month) => month.underWay);
   return months.reduce(
-    (queue, { fresh }) => queue.concat(firstOf(fresh, count - queue.length, byRecency)),
+    (queue, { fresh }) => queue.concat(firstOf(fresh, count - queue.length, asSat)),
     firstOf(underWay, count, byDueDay),
   );
 }

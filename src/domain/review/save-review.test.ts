@@ -142,3 +142,15 @@ test('after the last question comes the first that was skipped', () => {
   ];
   expect(nextWithoutReason(questions, 3)?.number).toBe(2);
 });
+
+test.each([
+  ['2026-07-04', '2026-07-04T12:00:00+09:00'],
+  ['2026-11-10', '2026-11-10T21:30:00.250+09:00'],
+])('the mistakes of a paper sat on %s are dated by it', (date, createdAt) => {
+  const saved = apply(
+    data,
+    saveReview({ ...PAPER, date }, [question(1)], sourceOf),
+    '2026-11-10T21:30:00.250+09:00',
+  );
+  expect(allRows(saved.mistakes)).toMatchObject([{ createdAt }]);
+});

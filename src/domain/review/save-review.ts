@@ -1,5 +1,6 @@
-import { type Change, inSequence } from '../data/change';
+import { type Change, type ChangeContext, inSequence } from '../data/change';
 import { addExam, type ExamFields } from '../exams/changes';
+import type { Instant } from '../instant';
 import { addMistake, isChosen } from '../mistakes/changes';
 import { readNumber } from '../numbers';
 import { isProblem, Problem } from '../problem';
@@ -18,6 +19,11 @@ export interface Paper
 export function scoreOf(paper: Paper, questions: readonly Question[]): Score | Problem {
   const marks = questions.map(({ mark, points }) => ({ mark, points: readNumber(points) }));
   return markPaper({ ...paper, questions: marks });
+}
+
+/** An earlier paper's mistakes take its date, or they would count as recent. Noon is within it whenever days start. */
+function madeAt({ date }: Paper, { now, today }: ChangeContext): Instant {
+  return date && date < today ? now.replace(/^.*T[\d:.]+/, `${date}T12:00:00`) : now;
 }
 
 /** The score and its mistakes, all or nothing. A problem with one question names it as `questions.<index>`. */
@@ -46,10 +52,10 @@ export function saveReview(
       const field = `questions.${index}`;
       if (!isChosen(question.reason))
         return new Problem('questionNeedsReason', field, { question: question.number });
-      const outcome = addMistake({ ...question, source: sourceOf(question.number), examId })(
-        current,
-        context,
-      );
+      const outcome = addMistake({ ...question, source: sourceOf(question.number), examId })(current, {
+        ...context,
+        now: madeAt(paper, context),
+      });
       return isProblem(outcome) ? new Problem(outcome.code, field, outcome.params) : outcome;
     });
     return inSequence(score, ...mistakes)(data, context);

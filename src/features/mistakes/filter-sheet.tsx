@@ -12,7 +12,6 @@ import { Button } from '@/ui/button';
 import { ChipGroup } from '@/ui/chips';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 
 import { SubjectFilter } from './subject-filter';
@@ -46,7 +45,7 @@ export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement 
       }
     >
       <Field label={t('mistakes.list.state')}>
-        <Segmented
+        <ChipGroup
           label={t('mistakes.list.state')}
           options={[
             all,

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -10,19 +11,17 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { countRows } from '@/domain/data/table';
-import { type Filter, isNarrowed } from '@/domain/mistakes/filter';
+import type { Filter } from '@/domain/mistakes/filter';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
 import { useToday } from '@/store/use-clock';
-import { useData } from '@/store/use-data';
 import { Column, Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 
 import { ListTools } from './list-tools';
 import { MistakeRow } from './mistake-row';
-import { useMatches } from './use-matches';
+import { type Matches, useMatches } from './use-matches';
 
 const FROM_THE_TOP = { disabled: true };
 const NOTICE_ROOM = 64;
@@ -41,13 +40,24 @@ interface Props {
   onEdit: (mistake: Mistake) => void;
 }
 
-export function MistakeList({ ref, above, filter, onFilter, onEdit }: Props): ReactElement {
+interface MatchListProps extends Props {
+  matches: Matches;
+  onSearch: (query: string) => void;
+}
+
+const MatchList = memo(function MatchList({
+  ref,
+  above,
+  filter,
+  matches,
+  onSearch,
+  onFilter,
+  onEdit,
+}: MatchListProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const thisYear = useToday().slice(0, 4);
-  const total = useData((data) => countRows(data.mistakes));
-  const [query, setQuery] = useState('');
-  const { rows, complete, loadMore } = useMatches(filter, query);
+  const { rows, count, loadMore } = matches;
 
   const list = useRef<FlashListRef<Mistake>>(null);
   const aboveHeight = useRef(0);
@@ -64,24 +74,21 @@ export function MistakeList({ ref, above, filter, onFilter, onEdit }: Props): Re
     [thisYear, onEdit],
   );
 
-  const counted = complete || (query === '' && !isNarrowed(filter));
   const header = (
     <Column gap="none" style={styles.header}>
       <View onLayout={({ nativeEvent }) => (aboveHeight.current = nativeEvent.layout.height)}>{above}</View>
       <Row spread wrap style={styles.title}>
         <Heading>{t('mistakes.list.title')}</Heading>
         <Text role="status" variant="caption" tone="muted">
-          {counted
-            ? t('mistakes.count', { count: complete ? rows.length : total })
-            : t('mistakes.countOver', { total: rows.length })}
+          {count === null ? t('mistakes.countOver', { total: rows.length }) : t('mistakes.count', { count })}
         </Text>
       </Row>
-      <ListTools filter={filter} onFilter={onFilter} onSearch={setQuery} onFocus={reveal} />
+      <ListTools filter={filter} onFilter={onFilter} onSearch={onSearch} onFocus={reveal} />
     </Column>
   );
   const footer = (
     <View style={{ minHeight }}>
-      {complete && rows.length === 0 && (
+      {count === 0 && (
         <Column gap="xs" style={styles.noMatch}>
           <Text variant="strong" centred>
             {t('mistakes.list.noMatch')}
@@ -108,6 +115,12 @@ export function MistakeList({ ref, above, filter, onFilter, onEdit }: Props): Re
       keyboardShouldPersistTaps="handled"
     />
   );
+});
+
+/** FlashList measures the page on every render, so it is redrawn only once new matches have been found. */
+export function MistakeList(props: Props): ReactElement {
+  const [query, setQuery] = useState('');
+  return <MatchList {...props} matches={useMatches(props.filter, query)} onSearch={setQuery} />;
 }
 
 function keyOf({ id }: Mistake): string {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import {
   addMistake,
@@ -21,7 +22,8 @@ import { useData } from '@/store/use-data';
 import { FormCheck, FormControl, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Column, Row } from '@/ui/layout';
-import { themedStyles } from '@/ui/theme';
+
+const QUESTION_WIDTH = 84;
 
 type Values = Choices & Pick<Mistake, 'source' | 'note' | 'resolved'> & { question: string };
 
@@ -44,7 +46,7 @@ interface Props {
 
 export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): ReactElement {
   const t = useT();
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const reasons = useData((data) => data.mistakeReasons);
   const [defaultValues] = useState(() => startingValues(mistake, filteredTo));
   const form = useForm<Values>({ defaultValues });
@@ -95,7 +97,7 @@ export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): Re
           placeholder={t('mistakes.sourceExample')}
         />
         {!mistake && (
-          <Column style={styles.question}>
+          <Column style={{ width: QUESTION_WIDTH * fontScale, alignSelf: 'flex-start' }}>
             <FormText control={control} name="question" label={t('mistakes.question')} inputMode="numeric" />
           </Column>
         )}
@@ -113,7 +115,3 @@ export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): Re
     </FormSheet>
   );
 }
-
-const useStyles = themedStyles(() => ({
-  question: { width: '28%', alignSelf: 'flex-start' },
-}));

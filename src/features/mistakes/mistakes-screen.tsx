@@ -1,9 +1,9 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 
 import { NO_FILTER, withoutDeleted } from '@/domain/mistakes/filter';
-import type { Mistake } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
@@ -12,55 +12,74 @@ import { useData } from '@/store/use-data';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
+import { space, themedStyles } from '@/ui/theme';
 
-import { MistakeSheet } from './mistake-sheet';
 import { Notebook } from './notebook';
-import { ReasonsSheet } from './reasons-sheet';
+import { NotebookSheets, type OpenSheet } from './notebook-sheets';
 
 export default function MistakesScreen(): ReactElement {
   const t = useT();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const empty = useData((data) => data.mistakes.size === 0);
   const subjects = useData((data) => data.subjects);
   const mistakeReasons = useData((data) => data.mistakeReasons);
   const progressNodes = useData((data) => data.progressNodes);
-  const [sheet, setSheet] = useState<Mistake | 'add' | 'reasons' | null>(null);
+  const sheets = useRef<OpenSheet>(null);
+  const open = useCallback<OpenSheet>((sheet) => sheets.current?.(sheet), []);
   const [chosen, setFilter] = useState(NO_FILTER);
   const filter = useMemo(
     () => withoutDeleted({ subjects, mistakeReasons, progressNodes }, chosen),
     [subjects, mistakeReasons, progressNodes, chosen],
   );
-  const close = (): void => setSheet(null);
 
   return (
-    <Screen
-      fill={!empty}
-      title={t('mistakes.title')}
-      actions={
-        <IconButton
-          label={t('mistakes.reasons.title')}
-          icon={Tags}
-          tone="muted"
-          onPress={() => setSheet('reasons')}
-        />
-      }
-      footer={
-        <Row wrap>
-          <Button label={t('review.title')} onPress={() => navigation.navigate('paperReview')} />
-          <Button grow kind="primary" label={t('mistakes.add')} onPress={() => setSheet('add')} />
-        </Row>
-      }
-    >
-      {empty ? (
-        <EmptyState icon={NotebookPen} title={t('mistakes.emptyTitle')} hint={t('mistakes.emptyHint')}>
-          {mistakeReasons.size === 0 && <TemplateOffer />}
-        </EmptyState>
-      ) : (
-        <Notebook filter={filter} onFilter={setFilter} onEdit={setSheet} />
-      )}
-      {sheet === 'reasons' && <ReasonsSheet onClose={close} />}
-      {sheet === 'add' && <MistakeSheet filteredTo={filter.subjectId} onClose={close} />}
-      {sheet && typeof sheet === 'object' && <MistakeSheet mistake={sheet} onClose={close} />}
-    </Screen>
+    <>
+      <Screen
+        fill={!empty}
+        title={t('mistakes.title')}
+        actions={
+          <IconButton
+            label={t('mistakes.reasons.title')}
+            icon={Tags}
+            tone="muted"
+            onPress={() => open('reasons')}
+          />
+        }
+        footer={
+          <Row wrap>
+            <Button
+              grow
+              style={styles.review}
+              label={t('review.title')}
+              onPress={() => navigation.navigate('paperReview')}
+            />
+            <Button
+              grow
+              kind="primary"
+              icon={Plus}
+              label={t('mistakes.add')}
+              onPress={() => open('add')}
+              style={styles.add}
+            />
+          </Row>
+        }
+      >
+        {empty ? (
+          <EmptyState icon={NotebookPen} title={t('mistakes.emptyTitle')} hint={t('mistakes.emptyHint')}>
+            {mistakeReasons.size === 0 && <TemplateOffer />}
+          </EmptyState>
+        ) : (
+          <Notebook filter={filter} onFilter={setFilter} onEdit={open} />
+        )}
+      </Screen>
+      <NotebookSheets ref={sheets} filteredTo={filter.subjectId} />
+    </>
   );
 }
+
+// Narrow enough to share a line on the smallest phone.
+const useStyles = themedStyles(() => ({
+  review: { paddingHorizontal: space.sm },
+  add: { flexGrow: 3, paddingHorizontal: space.sm },
+}));

@@ -31,7 +31,10 @@ function Streak({ streak }: { streak: number }): ReactElement {
         ))}
       </Row>
       <Text variant="caption" tone="muted">
-        {t('mistakes.resolve.streak', { streak, needed: SOLVES_TO_RESOLVE })}
+        {t(streak === 0 ? 'mistakes.resolve.rule' : 'mistakes.resolve.streak', {
+          streak,
+          needed: SOLVES_TO_RESOLVE,
+        })}
       </Text>
     </Row>
   );

@@ -1,6 +1,7 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
-import { type Filter, filterTest, searchTest } from '@/domain/mistakes/filter';
+import { countRows } from '@/domain/data/table';
+import { type Filter, filterTest, isNarrowed, searchTest } from '@/domain/mistakes/filter';
 import { scanNewestFirst } from '@/domain/mistakes/newest-first';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useData } from '@/store/use-data';
@@ -9,9 +10,13 @@ import { useSpan } from '@/store/use-span';
 const FIRST_PAGE = 100;
 const SLICE_MS = 8;
 
-interface Matches {
+interface Found {
   readonly rows: readonly Mistake[];
-  readonly complete: boolean;
+  /** Null when there are more than the rows, and counting them would mean reading the whole notebook. */
+  readonly count: number | null;
+}
+
+export interface Matches extends Found {
   readonly loadMore: () => void;
 }
 
@@ -26,8 +31,10 @@ export function useMatches(filter: Filter, query: string): Matches {
   const span = useSpan(filter.period);
   const [page, setPage] = useState({ filter, query, limit: FIRST_PAGE });
   const limit = page.filter === filter && page.query === query ? page.limit : FIRST_PAGE;
-
-  const [{ rows, complete }, setFound] = useState<Omit<Matches, 'loadMore'>>({ rows: [], complete: false });
+  const [found, setFound] = useState<Found & { nextPage?: typeof page }>(() => ({
+    rows: [],
+    count: countRows(mistakes),
+  }));
 
   useEffect(() => {
     const passes = filterTest(progressNodes, filter);
@@ -39,22 +46,25 @@ export function useMatches(filter: Filter, query: string): Matches {
     });
     let timeout: ReturnType<typeof setTimeout> | undefined;
 
+    const show = (rows: Mistake[]): void => {
+      if (rows.length <= limit) return setFound({ rows, count: rows.length });
+      setFound({
+        rows: rows.slice(0, limit),
+        count: query.trim() === '' && !isNarrowed(filter) ? countRows(mistakes) : null,
+        nextPage: { filter, query, limit: limit * 2 },
+      });
+    };
     const readSlice = (): void => {
       const until = performance.now() + SLICE_MS;
       let step = scan.next();
       while (!step.done && performance.now() < until) step = scan.next();
-      const found = step.done && step.value;
-      if (found)
-        startTransition(() => setFound({ rows: found.slice(0, limit), complete: found.length <= limit }));
+      const rows = step.done && step.value;
+      if (rows) startTransition(() => show(rows));
       else timeout = setTimeout(readSlice, 0);
     };
     readSlice();
     return () => clearTimeout(timeout);
   }, [mistakes, mistakeReasons, progressNodes, filter, query, span, limit]);
 
-  return {
-    rows,
-    complete,
-    loadMore: () => !complete && rows.length === limit && setPage({ filter, query, limit: limit * 2 }),
-  };
+  return useMemo(() => ({ ...found, loadMore: () => found.nextPage && setPage(found.nextPage) }), [found]);
 }

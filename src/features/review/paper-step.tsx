@@ -18,7 +18,7 @@ import { Segmented } from '@/ui/segmented';
 import { PaperOptions } from './paper-options';
 import type { PaperValues } from './paper-values';
 
-const KINDS = ['past', 'mock'] as const;
+const KINDS = ['mock', 'past'] as const;
 const COMMON_COUNTS = ['20', '25', '30', '40', '50', '60'];
 const RECENT_YEARS = 6;
 

@@ -68,9 +68,16 @@ export function ReasonsStep({ questions, current, mixed, onOpen, onChange }: Pro
     <Column>
       <QuestionStrip questions={questions} current={current} onOpen={onOpen} />
       <Card>
-        <Text variant="heading">
-          {t('review.markedQuestion', { question: number, mark: t(`review.marks.${current.mark}`) })}
-        </Text>
+        <Column gap="none">
+          <Text variant="heading">
+            {t('review.markedQuestion', { question: number, mark: t(`review.marks.${current.mark}`) })}
+          </Text>
+          {questions.length > 1 && (
+            <Text variant="caption" tone="muted">
+              {t(hasNodes ? 'review.typeFirst' : 'review.movesOn')}
+            </Text>
+          )}
+        </Column>
         {mixed && (
           <Field label={t('common.subject')}>
             <SubjectPicker

@@ -81,6 +81,7 @@ export const mistakes = {
     noSource: 'No source noted',
     reveal: 'Why you missed it',
     streak: '{{streak}} of {{needed}} solves',
+    rule: '{{needed}} solves in a row resolve it',
     solved: 'Solved',
     missed: 'Missed again',
     skip: 'Later',

@@ -39,6 +39,8 @@ export const review = {
   questionPoints: 'Points for this question',
   questionMore: 'Note and points',
   typeOptional: 'Part or type (optional)',
+  movesOn: 'Choosing a reason moves on to the next question.',
+  typeFirst: 'Pick any type first: choosing a reason moves on to the next question.',
   missed: 'Missed questions',
   reasonsGiven: 'Now question {{question}} · {{given}} of {{total}} done',
   saved_one: 'Score and {{count}} mistake saved',

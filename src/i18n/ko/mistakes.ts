@@ -82,6 +82,7 @@ export const mistakes: Translation<typeof en.mistakes> = {
     noSource: '출처 없음',
     reveal: '틀린 이유 보기',
     streak: '연속 정답 {{streak}}/{{needed}}',
+    rule: '{{needed}}번 연속 맞히면 해결돼요',
     solved: '맞혔어요',
     missed: '또 틀렸어요',
     skip: '나중에',
