@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { FitLabel } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
@@ -14,11 +14,15 @@ export const FIT_STATUS = {
 } as const satisfies Record<FitLabel, Status>;
 
 /** With no label it reads "Not enough data". */
-export function FitBadge({ label }: { label: FitLabel | null | undefined }): ReactElement {
+export const FitBadge = memo(function FitBadge({
+  label,
+}: {
+  label: FitLabel | null | undefined;
+}): ReactElement {
   const t = useT();
   return label ? (
     <Badge label={t(`exams.fit.labels.${label}`)} status={FIT_STATUS[label]} />
   ) : (
     <Badge label={t('exams.fit.notEnough')} />
   );
-}
+});

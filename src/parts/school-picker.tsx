@@ -14,6 +14,7 @@ import { TextField } from '@/ui/field';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
+const MOST_FAMILIAR = 15;
 const MOST_MATCHES = 8;
 
 interface Props {
@@ -22,7 +23,7 @@ interface Props {
   onChange: (schoolKey: string) => void;
 }
 
-/** Chips for the student's targets and the schools whose papers they have sat, and a search of the catalogue. */
+/** Chips for the student's targets and the schools whose papers they have sat, and a search of all schools. */
 export function SchoolPicker({ value, onChange }: Props): ReactElement {
   const t = useT();
   const identify = useSchoolIdentity();
@@ -31,15 +32,20 @@ export function SchoolPicker({ value, onChange }: Props): ReactElement {
   const papers = useData((data) => papersBySchool(data.examRecords));
   const [query, setQuery] = useState<string | null>(null);
 
-  const familiar = [
-    ...new Set([...targets.map(schoolKey), ...papers.keys(), ...(value === null ? [] : [value])]),
-  ];
+  const known = [...new Set([...targets.map(schoolKey), ...papers.keys()])];
+  const familiar = [...new Set([...known.slice(0, MOST_FAMILIAR), ...(value === null ? [] : [value])])];
   const searching = query !== null || familiar.length === 0;
-  const matches = searchMatcher(query ?? '');
-  const found = catalogue
-    .filter(({ name, nameEn, aliases }) => [name, nameEn, ...aliases].some(matches))
-    .slice(0, MOST_MATCHES)
-    .map(({ id }) => id);
+  const search = (): string[] => {
+    const matches = searchMatcher(query ?? '');
+    const isMatch = (key: string): boolean => {
+      const { name, shortName, school } = identify(key);
+      return [name, shortName, ...(school ? [school.name, school.nameEn, ...school.aliases] : [])].some(
+        matches,
+      );
+    };
+    return [...new Set([...known, ...catalogue.map(({ id }) => id)])].filter(isMatch).slice(0, MOST_MATCHES);
+  };
+  const offered = query || familiar.length === 0 ? search() : familiar;
   const optionFor = (key: string): Option<string> => {
     const { shortName, colour } = identify(key);
     return { value: key, label: shortName, colour };
@@ -59,7 +65,7 @@ export function SchoolPicker({ value, onChange }: Props): ReactElement {
       )}
       <ChipGroup
         label={t('exams.picker.school')}
-        options={(searching && (query || familiar.length === 0) ? found : familiar).map(optionFor)}
+        options={offered.map(optionFor)}
         value={value}
         onChange={(key) => {
           onChange(key);
@@ -68,7 +74,7 @@ export function SchoolPicker({ value, onChange }: Props): ReactElement {
       >
         {!searching && <Chip icon={Search} label={t('exams.picker.other')} onPress={() => setQuery('')} />}
       </ChipGroup>
-      {found.length === 0 && (
+      {offered.length === 0 && (
         <Text variant="caption" tone="muted">
           {t('exams.picker.noMatch')}
         </Text>

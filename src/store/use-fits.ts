@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { PERCENTILE_LINES } from '@/catalogue/percentile-lines';
 import { type Fit, rankedFits } from '@/domain/fit/fit';
 import type { Profile } from '@/domain/fit/lines';
+import { type Yardstick, type YardstickInput, yardsticksOf } from '@/domain/fit/yardsticks';
 import { allTargets } from '@/domain/targets/list';
 
 import { useSchools } from './catalogue';
@@ -15,27 +16,29 @@ export function useStudentProfile(): Profile {
   return useMemo(() => ({ track, stream }), [track, stream]);
 }
 
-/** Every target and every other school with a reference, best standing first. */
-export function useFits(): readonly Fit[] {
-  const examRecords = useData((data) => data.examRecords);
+function useYardstickInput(): YardstickInput {
   const percentileLines = useData((data) => data.percentileLines);
   const targets = useData(allTargets);
   const student = useStudentProfile();
   const catalogue = useSchools();
-  const today = useToday();
   return useMemo(
-    () =>
-      rankedFits({
-        examRecords,
-        percentileLines,
-        targets,
-        student,
-        catalogue,
-        published: PERCENTILE_LINES,
-        today,
-      }),
-    [examRecords, percentileLines, targets, student, catalogue, today],
+    () => ({ percentileLines, targets, student, catalogue, published: PERCENTILE_LINES }),
+    [percentileLines, targets, student, catalogue],
   );
+}
+
+/** Each school's figures and line. They stay the same as scores are saved. */
+export function useYardsticks(): readonly Yardstick[] {
+  const input = useYardstickInput();
+  return useMemo(() => yardsticksOf(input), [input]);
+}
+
+/** Every target and every other school with a reference, best standing first. */
+export function useFits(): readonly Fit[] {
+  const input = useYardstickInput();
+  const examRecords = useData((data) => data.examRecords);
+  const today = useToday();
+  return useMemo(() => rankedFits({ ...input, examRecords, today }), [input, examRecords, today]);
 }
 
 /** Each target's fit, by the target's id. */

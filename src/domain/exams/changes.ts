@@ -1,7 +1,7 @@
 import { type Change, type ChangeContext, type Draft, editRow, removeRows, saveRows } from '../data/change';
 import { nextOrder } from '../data/order';
 import { allRows, rowById } from '../data/table';
-import { isDay } from '../day';
+import { daysBetween, isDay } from '../day';
 import { FIRST_YEAR } from '../fit/schema';
 import { wallDay } from '../instant';
 import { Problem } from '../problem';
@@ -10,6 +10,9 @@ import type { ExamRecord } from './schema';
 
 export type ExamFields = Omit<Draft<'examRecords'>, 'id' | 'order'>;
 
+// A date nearer than this only gets a warning, since the device's clock or zone may be what is off.
+const MOST_DAYS_AHEAD = 366;
+
 /** The rules that depend on today's date. They judge only what was changed, so an old row stays editable. */
 function untimely(
   { kind, date, year }: ExamFields,
@@ -17,7 +20,7 @@ function untimely(
   stored?: ExamRecord,
 ): Problem | null {
   const today = wallDay(now);
-  if (date !== null && date !== stored?.date && isDay(date) && date > today) {
+  if (date !== null && date !== stored?.date && isDay(date) && daysBetween(today, date) > MOST_DAYS_AHEAD) {
     return new Problem('dateInFuture', 'date');
   }
   if (kind !== 'past') return null;

@@ -48,6 +48,10 @@ test.each<[Partial<ScoreEntry>, string, string]>([
   expect(refusalOf(data, saveScore('new', entry(more)))).toMatchObject({ code, field });
 });
 
+test('a date in the coming months is saved', () => {
+  expect(saved({ date: '2027-03-15' })).toMatchObject({ date: '2027-03-15' });
+});
+
 test('next year’s paper is allowed from December', () => {
   expect(saved(past(2027), '2026-12-01T00:10:00+09:00')).toMatchObject({ year: 2027 });
 });

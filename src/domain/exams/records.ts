@@ -1,5 +1,6 @@
 import { byOrder, compareText } from '../data/order';
 import { allRows, perObject, type Table } from '../data/table';
+import { type Day, daysBetween } from '../day';
 import { numberFor } from '../fields';
 import type { ExamRecord } from './schema';
 
@@ -19,6 +20,11 @@ export const mocksInOrder = perObject((table: Table<ExamRecord>): readonly ExamR
   examsInOrder(table).filter(({ kind }) => kind === 'mock'),
 );
 
+/** Tomorrow does not count: it has already come for a student who starts the day late, or is west of Korea. */
+export function isAhead(date: Day, today: Day): boolean {
+  return daysBetween(today, date) > 1;
+}
+
 export function totalOf(exam: ExamRecord): Result {
   return { exam, score: exam.score, max: exam.maxScore };
 }
@@ -27,15 +33,13 @@ export function percentOf({ score, max }: Pick<Result, 'score' | 'max'>): number
   return (100 * score) / max;
 }
 
-/** The subject scores that have a maximum: their own, or the exam's for its only subject. */
-export const subjectResults = perObject((exam: ExamRecord): ReadonlyMap<string, Result> => {
-  const scores = Object.entries(exam.subjectScores);
-  const results = new Map<string, Result>();
-  for (const [subjectId, score] of scores) {
-    // A lone score under the total is what is left after another subject was deleted.
-    const isWholeExam = scores.length === 1 && score >= exam.score && score <= exam.maxScore;
-    const max = numberFor(exam.subjectMax, subjectId) ?? (isWholeExam ? exam.maxScore : undefined);
-    if (max !== undefined) results.set(subjectId, { exam, score, max });
-  }
-  return results;
-});
+/** A subject's score, if it has a maximum: its own, or the exam's for its only subject. */
+export function subjectResult(exam: ExamRecord, subjectId: string): Result | null {
+  const score = numberFor(exam.subjectScores, subjectId);
+  if (score === undefined) return null;
+  const max =
+    numberFor(exam.subjectMax, subjectId) ??
+    (Object.keys(exam.subjectScores).length === 1 ? exam.maxScore : null);
+  // Stored rows need not add up, so a lone score can even be over the exam's maximum.
+  return max !== null && score <= max ? { exam, score, max } : null;
+}

@@ -1,7 +1,7 @@
-import { group, sum } from 'd3-array';
+import { bisector } from 'd3-array';
 
 import { addDays, addMonths, type Day, monthOf, weekStart } from '../day';
-import { percentOf, subjectResults, totalOf } from './records';
+import { percentOf, subjectResult, totalOf } from './records';
 import type { ExamRecord } from './schema';
 
 export const PERIODS = ['day', 'week', 'month'] as const;
@@ -36,9 +36,11 @@ const CALENDARS: Record<Period, Calendar> = {
 /** A percent of the maximum, or the percentile. */
 export function measured(exam: ExamRecord, measure: Measure): number | null {
   if (measure === 'percentile') return exam.percentile;
-  const result = measure === 'total' ? totalOf(exam) : subjectResults(exam).get(measure.subjectId);
+  const result = measure === 'total' ? totalOf(exam) : subjectResult(exam, measure.subjectId);
   return result ? percentOf(result) : null;
 }
+
+const byDate = bisector(({ date }: ExamRecord) => date);
 
 /**
  * One page of the mean of each period, oldest first. It ends at the last score up to `until`, and
@@ -51,31 +53,29 @@ export function trendPage(
   until: Day | null = null,
 ): { points: TrendPoint[]; earlier: Day | null } {
   const { startOf, before, pageLength } = CALENDARS[period];
-  const scored = mocks.filter(
-    (exam) => measured(exam, measure) !== null && exam.date <= (until ?? exam.date),
-  );
-  const [first, last] = [scored[0], scored.at(-1)];
-  if (!first || !last) return { points: [], earlier: null };
-
-  const firstStart = startOf(first.date);
-  const starts: Day[] = [];
-  for (
-    let start = startOf(last.date);
-    start >= firstStart && starts.length < pageLength;
-    start = before(start)
-  ) {
-    starts.unshift(start);
-  }
-  const firstShown = scored.findIndex(({ date }) => date >= (starts[0] ?? date));
-  const byPeriod = group(scored.slice(firstShown), ({ date }) => startOf(date));
-  return {
-    points: starts.map((start) => {
-      const exams = byPeriod.get(start) ?? [];
-      const total = sum(exams, (exam) => measured(exam, measure));
-      return { start, value: exams.length > 0 ? total / exams.length : null, count: exams.length };
-    }),
-    earlier: scored[firstShown - 1]?.date ?? null,
+  // Read from the end, so that only the page's own scores are visited.
+  let index = until === null ? mocks.length : byDate.right(mocks, until);
+  const previous = (): { date: Day; value: number } | null => {
+    while (index > 0) {
+      const exam = mocks[--index] as ExamRecord;
+      const value = measured(exam, measure);
+      if (value !== null) return { date: exam.date, value };
+    }
+    return null;
   };
+
+  const points: TrendPoint[] = [];
+  let score = previous();
+  while (score && points.length < pageLength) {
+    const start = points[0] ? before(points[0].start) : startOf(score.date);
+    let [total, count] = [0, 0];
+    for (; score && score.date >= start; score = previous()) {
+      total += score.value;
+      count++;
+    }
+    points.unshift({ start, value: count > 0 ? total / count : null, count });
+  }
+  return { points, earlier: score?.date ?? null };
 }
 
 /** The finest period in which the latest scores mostly join up: monthly mocks would be stray dots by day. */

@@ -1,4 +1,5 @@
 import { admissionCycle, type Day, daysBetween } from '../day';
+import { isAhead } from '../exams/records';
 import type { ExamRecord } from '../exams/schema';
 import { type Caveat, RESULTS_USED } from './reading';
 import type { Reference } from './references';
@@ -15,6 +16,7 @@ export function scoreCaveats(series: readonly (readonly ExamRecord[])[], today: 
   const caveats: Caveat[] = series.some((exams) => exams.length < RESULTS_USED) ? [{ what: 'thin' }] : [];
   if (ageAt(-1) > STALE_DAYS) caveats.push({ what: 'staleScores', days: ageAt(-1) });
   else if (ageAt(0) > OLD_DAYS) caveats.push({ what: 'oldScore', days: ageAt(0) });
+  if (series.flat().some(({ date }) => isAhead(date, today))) caveats.push({ what: 'futureScore' });
   return caveats;
 }
 

@@ -91,12 +91,24 @@ test('with no weights, a total alone among the last three brings back the plain 
 
 test('a subject’s score is not held against a maximum that covers other subjects too', () => {
   const both = mock('2026-11-01', 130, { maxScore: 200, subjectScores: { english: 85, maths: 45 } });
-  const afterDeletingMaths = { ...both, subjectScores: { english: 85 } };
-  for (const exam of [both, afterDeletingMaths]) {
-    expect(verdict(read([exam], undefined, { english: 1 }))).toBe('needs subject');
-  }
+  expect(verdict(read([both], undefined, { english: 1 }))).toBe('needs subject');
   expect(read([{ ...both, subjectMax: { english: 100 } }], undefined, { english: 1 })).toMatchObject({
     score: 85,
+  });
+});
+
+test('an exam’s only subject takes its maximum, whether or not the row adds up', () => {
+  const englishOf = (english: number) =>
+    read([mock('2026-11-01', 45, { maxScore: 50, subjectScores: { english } })], undefined, { english: 1 });
+  expect(englishOf(40)).toMatchObject({ score: 80 });
+  expect(englishOf(48)).toMatchObject({ score: 96 });
+  expect(verdict(englishOf(60))).toBe('needs subject');
+});
+
+test('a mock dated in the future counts, with a warning', () => {
+  expect(read([...THREE_EIGHTIES, mock('2027-03-15', 50)])).toMatchObject({
+    score: 70,
+    caveats: [{ what: 'futureScore' }],
   });
 });
 

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { Day } from '../day';
-import { percentOf, subjectResults, totalOf } from '../exams/records';
+import { percentOf, subjectResult, totalOf } from '../exams/records';
 import type { NumberById } from '../fields';
 import { ageCaveats, estimateCaveats, scoreCaveats } from './caveats';
 import type { MockEvidence } from './evidence';
@@ -21,9 +21,9 @@ function subjectWeights({ latest }: MockEvidence, weights: NumberById): [string,
   const given = Object.entries(weights).filter(([, weight]) => weight > 0);
   if (given.length > 0) return given;
 
-  const sat = latest.map(subjectResults);
-  const subjects = new Set(sat.flatMap((results) => [...results.keys()]));
-  const mixed = sat.every(({ size }) => size > 0) && sat.some(({ size }) => size < subjects.size);
+  const sat = latest.map((mock) => Object.keys(mock.subjectScores).filter((id) => subjectResult(mock, id)));
+  const subjects = new Set(sat.flat());
+  const mixed = sat.every(({ length }) => length > 0) && sat.some(({ length }) => length < subjects.size);
   return mixed ? [...subjects].map((subjectId) => [subjectId, 1]) : [];
 }
 
@@ -34,7 +34,7 @@ function partsOf(evidence: MockEvidence, weights: NumberById): MockPart[] {
   return weighted.map(([subjectId, weight]) => ({
     subjectId,
     share: weight / total,
-    results: evidence.bySubject.get(subjectId) ?? [],
+    results: evidence.ofSubject(subjectId),
   }));
 }
 

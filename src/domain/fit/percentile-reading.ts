@@ -1,36 +1,37 @@
 import { sum } from 'd3-array';
 
+import { perObject } from '../data/table';
 import type { Day } from '../day';
 import { isOldYear, scoreCaveats } from './caveats';
 import type { MockEvidence } from './evidence';
-import type { Line } from './lines';
+
 import { nearestPercentile, percentileOver, zOfPercentile } from './normal';
 import type { MissingReading, Need, PercentileReading } from './reading';
+import type { Yardstick } from './yardsticks';
 import { exact, LINE_SCALE } from './z-score';
 
-function meanZ({ withPercentile: exams }: MockEvidence): number {
-  return (
-    sum(exams, ({ percentile }) => (percentile === null ? null : zOfPercentile(percentile))) / exams.length
-  );
-}
+const meanZ = perObject(
+  ({ withPercentile: exams }: MockEvidence): number =>
+    sum(exams, ({ percentile }) => (percentile === null ? null : zOfPercentile(percentile))) / exams.length,
+);
 
 /** The last three percentiles as one, averaged on the z scale. */
-export function recentPercentile(evidence: MockEvidence): number | null {
-  return evidence.withPercentile.length > 0 ? nearestPercentile(meanZ(evidence)) : null;
-}
+export const recentPercentile = perObject((evidence: MockEvidence): number | null =>
+  evidence.withPercentile.length > 0 ? nearestPercentile(meanZ(evidence)) : null,
+);
 
 export function percentileReading(
   evidence: MockEvidence,
-  line: Line | 'profile' | 'line',
+  { line, needsProfile }: Yardstick,
   today: Day,
 ): PercentileReading | MissingReading {
   const percentile = recentPercentile(evidence);
-  if (percentile === null || typeof line === 'string') {
+  if (percentile === null || line === null) {
     const needs: Need[] = percentile === null ? [{ what: 'percentile' }] : [];
     return {
       kind: 'percentile',
       label: null,
-      needs: typeof line === 'string' ? [...needs, { what: line }] : needs,
+      needs: line ? needs : [...needs, { what: needsProfile ? 'profile' : 'line' }],
     };
   }
 

@@ -22,7 +22,7 @@ export type Need =
 
 /** Why a figure deserves less trust. */
 export type Caveat =
-  | { readonly what: 'thin' | 'estimatedSd' }
+  | { readonly what: 'thin' | 'estimatedSd' | 'futureScore' }
   | { readonly what: 'staleScores' | 'oldScore'; readonly days: number }
   | { readonly what: 'oldFigures' | 'oldLine'; readonly year: number }
   | { readonly what: 'skippedYear'; readonly year: number; readonly skipped: number };

@@ -112,6 +112,46 @@ test('the student’s own line ranks a school that is not a target', async () =>
   shows('Above the line');
 });
 
+test('a search for a paper’s school finds the student’s own schools too', async () => {
+  await openExams({ targetSchools: [target('own', { schoolId: null, customName: '가람대' }), HANYANG] });
+  await press('Past papers', 'radio');
+  await press('Add a score');
+  await press('Another school');
+  await type('Search schools', '가람');
+  await press('가람대', 'radio');
+  await type('Score', '61');
+  await press('Save');
+  expect(allRows(currentData().examRecords)).toMatchObject([{ schoolId: 'target-own', score: 61 }]);
+});
+
+test('a date that has not come is pointed out, in the form and in the fit', async () => {
+  await openExams({ examRecords: THREE_EIGHTIES, targetSchools: [HANYANG] });
+  await press('Add a score');
+  await type('Score', '80');
+  await type('Date', '2026-12-10');
+  shows('That date has not come yet.');
+  await press('Save');
+  shows('Includes a result dated in the future');
+});
+
+test('a target that lacks data comes before schools that were not chosen, and long lists open in steps', async () => {
+  const own = Array.from({ length: 30 }, (_, index) =>
+    target(`${index}`, { schoolId: null, customName: `School ${index}` }),
+  );
+  await openExams({
+    settings: [{ id: 'settings', track: 'general', stream: 'humanities' }],
+    examRecords: [mock('2026-11-01', 80, { percentile: 92 })],
+    targetSchools: [HANYANG, ...own],
+  });
+  shows('30 more need data.');
+  shows(/Your percentile disagrees: Δz = −0.04/);
+  expect(screen.getAllByText('Not enough data')).toHaveLength(2);
+  await press('Show 20 more schools');
+  expect(screen.getAllByText('Not enough data')).toHaveLength(22);
+  await press('Show all 33 schools');
+  shows(/^Sogang University/);
+});
+
 test('of a dozen targets, the graph draws the four nearest means until asked for more', async () => {
   const ids = 'snu yonsei korea sogang skku hanyang cau khu hufs uos ewha konkuk'.split(' ');
   const targetSchools = ids.map((id, index) => target(id, { yearlyStats: [stat(2026, 90 - 3 * index, 10)] }));

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Row } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
-export function SchoolName({
+export const SchoolName = memo(function SchoolName({
   name,
   colour,
   department,
@@ -24,4 +24,4 @@ export function SchoolName({
       </Text>
     </Row>
   );
-}
+});

@@ -1,14 +1,17 @@
 import { sort } from 'd3-array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useT } from '@/i18n';
 import { Button } from '@/ui/button';
 
+// More than a student applies to, so that one tap nearly always shows them all.
+const STEP = 20;
+
 /**
- * A few of a list of schools, and the button that shows the rest. A single further school is just shown.
- * The few are those that `priority` ranks lowest, and they keep the list's order.
+ * A few of a list of schools, and the button that shows more. A single further school is just shown.
+ * Those that `priority` ranks lowest are shown first, and they keep the list's order.
  */
 export function useFirstFew<Item>(
   items: readonly Item[],
@@ -16,18 +19,30 @@ export function useFirstFew<Item>(
   priority: (item: Item) => number = () => 0,
 ): [shown: readonly Item[], toggle: ReactElement | null] {
   const t = useT();
-  const [all, setAll] = useState(false);
-  if (items.length <= few + 1) return [items, null];
-  const first = sort(items, priority).slice(0, few);
-  return [
-    all ? items : items.filter((item) => first.includes(item)),
-    <Button
-      key="toggle"
-      small
-      kind="quiet"
-      icon={all ? ChevronUp : ChevronDown}
-      label={all ? t('exams.showFewer') : t('exams.showAllSchools', { total: items.length })}
-      onPress={() => setAll(!all)}
-    />,
-  ];
+  const [steps, setSteps] = useState(0);
+  const total = items.length;
+  const limit = few + steps * STEP;
+  const all = total <= limit + 1;
+  const more =
+    total <= limit + STEP + 1
+      ? t('exams.showAllSchools', { total })
+      : t('exams.showMoreSchools', { total: STEP });
+  const label = all ? t('exams.showFewer') : more;
+  const toggle = useMemo(
+    () => (
+      <Button
+        key="toggle"
+        small
+        kind="quiet"
+        icon={all ? ChevronUp : ChevronDown}
+        label={label}
+        onPress={() => setSteps((taken) => (all ? 0 : taken + 1))}
+      />
+    ),
+    [all, label],
+  );
+
+  if (all) return [items, total > few + 1 ? toggle : null];
+  const first = new Set(sort(items, priority).slice(0, limit));
+  return [items.filter((item) => first.has(item)), toggle];
 }

@@ -22,6 +22,7 @@ export const fit: Translation<typeof en.fit> = {
     ofLines: '합격선 {{tally}}',
   },
   byPercentile: '백분위 기준: {{tally}}',
+  lacking_other: '{{count}}곳은 자료가 더 필요해요.',
   noneSafe: '아직 안정권인 학교가 없어요.',
   noneSafeByLine: '아직 안정권인 학교가 없어요. 안정권인지는 합격자 평균과 표준편차가 있어야 알 수 있어요.',
   noSchools: '목표 대학과 기준 점수, 또는 모의고사 백분위와 비교할 합격선이 필요해요.',
@@ -60,6 +61,7 @@ export const fit: Translation<typeof en.fit> = {
   },
   caveats: {
     estimatedSd: '표준편차가 추정값이에요',
+    futureScore: '날짜가 미래인 성적이 들어 있어요',
     staleScores: '{{days}}일째 새 성적이 없어요',
     oldScore: '{{days}}일 전 성적이 들어 있어요',
     oldFigures: '{{year}}학년도의 오래된 자료예요',

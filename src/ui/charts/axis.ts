@@ -35,11 +35,18 @@ export function labelsThatFit(
   return placed;
 }
 
-/** Moves ascending positions apart, as little as it takes to keep a line of text between each two. */
-export function spreadApart(positions: readonly number[], max: number): number[] {
-  let previous = -Infinity;
-  const pushed = positions.map((position) => (previous = Math.max(position, previous + LABEL_HEIGHT)));
-  return pushed.map((position, index) =>
-    Math.min(position, max - (pushed.length - 1 - index) * LABEL_HEIGHT),
-  );
+/** Moves ascending positions apart, up and down alike, to keep a line of text between each two. */
+export function spreadApart(positions: readonly number[], [min, max]: readonly [number, number]): number[] {
+  // Less the room that the labels before it take, each need only be no higher than the one before.
+  const packed = positions.map((position, index) => position - index * LABEL_HEIGHT);
+  const lastStart = max - (positions.length - 1) * LABEL_HEIGHT;
+  return packed.map((_, index) => {
+    const start = (Math.max(...packed.slice(0, index + 1)) + Math.min(...packed.slice(index))) / 2;
+    return Math.max(min, Math.min(lastStart, start)) + index * LABEL_HEIGHT;
+  });
+}
+
+/** A stroke of no length with a round cap is a dot, so one path draws them all. */
+export function dotsPath(dots: readonly { readonly x: number; readonly y: number }[]): string {
+  return dots.map(({ x, y }) => `M${x},${y}h0.01`).join('');
 }

@@ -1,16 +1,14 @@
 import { scaleLinear } from 'd3-scale';
-import { Fragment, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Path, Rect } from 'react-native-svg';
 
 import { useT } from '@/i18n';
 
-import { Column } from '../layout';
 import { Text } from '../text';
-import { radius, themedStyles } from '../theme';
+import { radius, useColours } from '../theme';
 import { useLegible } from '../theme/legible';
-import { LABEL_HEIGHT, labelsThatFit, labelWidth } from './axis';
-import { ChartLabel, ValueAxis } from './axis-marks';
-import { Scrubber } from './axis-scrubber';
+import { dotsPath, LABEL_HEIGHT, labelsThatFit, labelWidth } from './axis';
+import { AxisFrame } from './axis-frame';
 import { useWidth } from './use-width';
 
 /** All values are percents. */
@@ -19,7 +17,7 @@ export interface Bar {
   readonly tick: string;
   /** Null leaves its place empty. */
   readonly value: number | null;
-  /** Further values, drawn as rings beside the bar. */
+  /** Further values, drawn as rings in line with the bar. */
   readonly marks: readonly number[];
   /** A level to compare it with, drawn across the bar. */
   readonly level: number | null;
@@ -27,14 +25,30 @@ export interface Bar {
   readonly description: string;
 }
 
-const HEIGHT = 150;
-const BOTTOM = HEIGHT - 22;
-const RING = 8;
+const HEIGHT = 156;
+// Values stand in a row under the bars, where no ring or level can cover them.
+const BOTTOM = HEIGHT - 2 * LABEL_HEIGHT - 8;
+const VALUE_ROW = BOTTOM + 4 + LABEL_HEIGHT / 2;
+const RING = 9;
 const WIDEST_BAR = 28;
-const y = scaleLinear([0, 100], [BOTTOM, LABEL_HEIGHT + 2]);
+const y = scaleLinear([0, 100], [BOTTOM, LABEL_HEIGHT / 2]);
 const TICKS = [0, 50, 100].map((value) => ({ text: `${value}%`, y: y(value) }));
 const LEFT = labelWidth('100%') + 4;
 
+function barPath(x: number, width: number, value: number): string {
+  const top = Math.min(y(value), BOTTOM - 2);
+  const r = Math.min(radius.cell, width / 2, BOTTOM - top);
+  return `M${x - width / 2},${BOTTOM}V${top + r}q0,${-r} ${r},${-r}h${width - 2 * r}q${r},0 ${r},${r}V${BOTTOM}z`;
+}
+
+/** Cut and not rounded, so that only full marks read 100. */
+function digitsThatFit(value: number, room: number): string | undefined {
+  return [10, 1]
+    .map((parts) => String(Math.floor(value * parts + 1e-9) / parts))
+    .find((digits) => labelWidth(digits) <= room);
+}
+
+/** The picked bar, at first the last, is spelled out under it. */
 export function BarChart({
   label,
   bars,
@@ -45,131 +59,85 @@ export function BarChart({
   colour: string;
 }): ReactElement {
   const t = useT();
-  const styles = useStyles();
+  const colours = useColours();
   const shade = useLegible()(colour);
   const [width, onLayout] = useWidth();
   const [pickedTick, setPickedTick] = useState<string>();
 
   const slot = (width - LEFT) / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.56);
-  // Wide enough to show on both sides of a value that stands on it.
-  const levelWidth = Math.min(slot, barWidth + 18);
-  const centreOf = (index: number): number => LEFT + slot * (index + 0.5) - RING / 2;
+  const bandWidth = Math.min(slot, barWidth + 14);
+  const centreOf = (index: number): number => LEFT + slot * (index + 0.5);
   const drawn = bars.flatMap((bar, index) =>
     bar.value === null ? [] : [{ ...bar, value: bar.value, x: centreOf(index) }],
   );
   const picked = drawn.find(({ tick }) => tick === pickedTick) ?? drawn.at(-1);
-  const spelledOut = bars.map(({ tick, value, description }) =>
-    value === null ? `${tick}: ${t('exams.chart.noData')}` : description,
+  const levels = drawn
+    .map(({ x, level }) => (level === null ? '' : `M${x - bandWidth / 2 + 2},${y(level)}h${bandWidth - 4}`))
+    .join('');
+  const rings = dotsPath(drawn.flatMap(({ x, marks }) => marks.map((mark) => ({ x, y: y(mark) }))));
+  const valueLabels = drawn.flatMap(({ x, value }) => {
+    const text = digitsThatFit(value, slot);
+    if (text === undefined) return [];
+    return { text, left: x - labelWidth(text) / 2, width: labelWidth(text), middle: VALUE_ROW, strong: true };
+  });
+  const tickLabels = labelsThatFit(
+    bars.map(({ tick }) => tick),
+    centreOf,
+    [0, width],
   );
 
   return (
-    <Column gap="xs">
-      <View onLayout={onLayout}>
-        <View accessible role="img" aria-label={`${label}. ${spelledOut.join('; ')}`} style={styles.plot}>
-          {picked && (
-            <View style={[styles.picked, { left: picked.x - barWidth / 2 - 4, width: barWidth + 8 }]} />
-          )}
-          <ValueAxis ticks={TICKS} left={LEFT} right={width} />
-          {drawn.map(({ tick, value, marks, level, x }) => {
-            // Cut and not rounded, so that only full marks read 100.
-            const text = [10, 1]
-              .map((parts) => String(Math.floor(value * parts + 1e-9) / parts))
-              .find((digits) => labelWidth(digits) <= slot);
-            return (
-              <Fragment key={tick}>
-                <View
-                  style={[
-                    styles.bar,
-                    {
-                      left: x - barWidth / 2,
-                      width: barWidth,
-                      height: Math.max(2, BOTTOM - y(value)),
-                      backgroundColor: shade,
-                    },
-                  ]}
-                />
-                {level !== null && (
-                  <View
-                    style={[styles.level, { left: x - levelWidth / 2, width: levelWidth, top: y(level) - 2 }]}
-                  />
-                )}
-                {text !== undefined && (
-                  <ChartLabel
-                    text={text}
-                    tone="ink"
-                    left={x - labelWidth(text) / 2}
-                    width={labelWidth(text)}
-                    middle={y(value) - LABEL_HEIGHT / 2}
-                    ground={tick === picked?.tick ? 'accentSoft' : 'surface'}
-                  />
-                )}
-                {marks.map((mark, index) => (
-                  <View
-                    key={index}
-                    style={[
-                      styles.ring,
-                      { left: x + barWidth / 2 + 1, top: y(mark) - RING / 2, borderColor: shade },
-                    ]}
-                  />
-                ))}
-              </Fragment>
-            );
-          })}
-          {labelsThatFit(
-            bars.map(({ tick }) => tick),
-            centreOf,
-            [0, width],
-          ).map((tick) => (
-            <ChartLabel key={tick.text} {...tick} middle={BOTTOM + 12} />
-          ))}
-        </View>
+    <>
+      <AxisFrame
+        name={label}
+        values={bars.map(({ tick, value, description }) =>
+          value === null ? `${tick}: ${t('exams.chart.noData')}` : description,
+        )}
+        width={width}
+        height={HEIGHT}
+        onLayout={onLayout}
+        axis={{ left: LEFT, right: width, ticks: TICKS }}
+        labels={[
+          ...valueLabels,
+          ...tickLabels.map((tick) => ({ ...tick, middle: VALUE_ROW + LABEL_HEIGHT + 2 })),
+        ]}
+        picker={
+          picked && {
+            stops: drawn.map(({ x }) => x),
+            index: drawn.indexOf(picked),
+            valueText: picked.description,
+            onChange: (index) => setPickedTick(drawn[index]?.tick),
+          }
+        }
+      >
         {picked && (
-          <Scrubber
-            label={label}
-            stops={drawn.map(({ x }) => x)}
-            selected={drawn.indexOf(picked)}
-            valueText={picked.description}
-            onSelect={(stop) => setPickedTick(drawn[stop]?.tick)}
+          <Rect
+            x={picked.x - bandWidth / 2}
+            y={0}
+            width={bandWidth}
+            height={VALUE_ROW + LABEL_HEIGHT / 2 + 1}
+            rx={radius.cell}
+            fill={colours.accentSoft}
           />
         )}
-      </View>
+        <Path d={drawn.map(({ x, value }) => barPath(x, barWidth, value)).join('')} fill={shade} />
+        {levels !== '' && (
+          <>
+            <Path d={levels} stroke={colours.surface} strokeWidth={4} />
+            <Path d={levels} stroke={colours.ink} strokeWidth={2} />
+          </>
+        )}
+        {rings !== '' && (
+          <>
+            <Path d={rings} stroke={shade} strokeWidth={RING} strokeLinecap="round" />
+            <Path d={rings} stroke={colours.surface} strokeWidth={RING - 4} strokeLinecap="round" />
+          </>
+        )}
+      </AxisFrame>
       <Text variant="caption" tone="muted">
         {picked?.description}
       </Text>
-    </Column>
+    </>
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  plot: { height: HEIGHT },
-  picked: {
-    position: 'absolute',
-    top: 0,
-    height: BOTTOM,
-    borderRadius: radius.cell,
-    backgroundColor: colours.accentSoft,
-  },
-  bar: {
-    position: 'absolute',
-    bottom: HEIGHT - BOTTOM,
-    borderTopLeftRadius: radius.cell,
-    borderTopRightRadius: radius.cell,
-  },
-  level: {
-    position: 'absolute',
-    height: 4,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colours.surface,
-    backgroundColor: colours.ink,
-  },
-  ring: {
-    position: 'absolute',
-    width: RING,
-    height: RING,
-    borderRadius: RING / 2,
-    borderWidth: 2,
-    backgroundColor: colours.surface,
-  },
-}));

@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { type ReactElement, useState } from 'react';
+import { Circle, Path } from 'react-native-svg';
 
 import { useT } from '@/i18n';
 
@@ -8,10 +7,19 @@ import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { useColours } from '../theme';
 import { useLegible } from '../theme/legible';
-import { ChartLabel, ValueAxis } from './axis-marks';
-import { Scrubber } from './axis-scrubber';
+import { dotsPath } from './axis';
+import { AxisFrame } from './axis-frame';
 import { layOutLine, LEADER_WIDTH, type LineData } from './line-layout';
 import { useWidth } from './use-width';
+
+const DASH = 4;
+const DASH_STEP = 7;
+
+/** Dashes across the plot, then a solid stroke to the label. Drawn dash by dash, so that one path holds both. */
+function levelPath(left: number, right: number, y: number, labelY: number): string {
+  const dashes = `m${DASH_STEP - DASH},0h${DASH}`.repeat(Math.max(0, Math.floor((right - left) / DASH_STEP)));
+  return `M${left},${y}${dashes}H${right}L${right + LEADER_WIDTH - 2},${labelY}`;
+}
 
 interface Props extends LineData {
   /** What the values are. It opens the text alternative. */
@@ -28,12 +36,11 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
   const [pickedLabel, setPickedLabel] = useState<string>();
 
   const { format, points, guides = [] } = data;
-  const { height, plot, path, dots, dotRadius: r, valueTicks, periodTicks, levels } = layOutLine(data, width);
+  const { height, plot, path, dots, dotRadius, valueTicks, periodTicks, levels } = layOutLine(data, width);
   const picked = dots.find(({ point }) => point.label === pickedLabel) ?? dots.at(-1);
   const stroke = colour === undefined ? colours.ink : legible(colour);
-  const spelledOut = [...points, ...guides].map(
-    (item) => `${item.label}: ${item.value === null ? t('exams.chart.noData') : format(item.value)}`,
-  );
+  const noData = t('exams.chart.noData');
+  const gutter = plot.right + LEADER_WIDTH;
 
   return (
     <Column gap="sm">
@@ -45,69 +52,50 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
           </Text>
         </Row>
       )}
-      <View onLayout={onLayout}>
-        <View accessible role="img" aria-label={`${label}. ${spelledOut.join('; ')}`} style={{ height }}>
-          <ValueAxis ticks={valueTicks} left={plot.left} right={plot.right} />
-          <Svg width={width} height={height} style={{ position: 'absolute' }}>
-            {levels.map(({ y, labelY, colour: own }, index) => (
-              <Fragment key={index}>
-                <Path
-                  d={`M${plot.left},${y}H${plot.right}`}
-                  stroke={legible(own)}
-                  strokeWidth={1.25}
-                  strokeDasharray="4 3"
-                />
-                <Path
-                  d={`M${plot.right},${y}L${plot.right + LEADER_WIDTH - 2},${labelY}`}
-                  stroke={legible(own)}
-                  strokeWidth={1.25}
-                />
-              </Fragment>
-            ))}
-            <Path d={path} fill="none" stroke={stroke} strokeWidth={2} strokeLinejoin="round" />
-            {/* A zero-length stroke with a round cap is a dot, so one path draws them all. */}
-            <Path
-              d={dots.map(({ x, y }) => `M${x},${y}h0.01`).join('')}
-              stroke={stroke}
-              strokeWidth={2 * r}
-              strokeLinecap="round"
-            />
-            {picked && (
-              <Circle
-                cx={picked.x}
-                cy={picked.y}
-                r={5.5}
-                fill={colours.accent}
-                stroke={stroke}
-                strokeWidth={2}
-              />
-            )}
-          </Svg>
-          {periodTicks.map((tick) => (
-            <ChartLabel key={tick.left} {...tick} middle={plot.bottom + 16} />
-          ))}
-          {levels.map(({ label: text, labelY }, index) => (
-            <ChartLabel
-              key={index}
-              text={text}
-              left={plot.right + LEADER_WIDTH}
-              width={width - plot.right - LEADER_WIDTH}
-              middle={labelY}
-              align="left"
-              tone="ink"
-            />
-          ))}
-        </View>
-        {picked && (
-          <Scrubber
-            label={label}
-            stops={dots.map(({ x }) => x)}
-            selected={dots.indexOf(picked)}
-            valueText={`${picked.point.label}: ${format(picked.value)}`}
-            onSelect={(stop) => setPickedLabel(dots[stop]?.point.label)}
-          />
+      <AxisFrame
+        name={label}
+        values={[...points, ...guides].map(
+          (item) => `${item.label}: ${item.value === null ? noData : format(item.value)}`,
         )}
-      </View>
+        width={width}
+        height={height}
+        onLayout={onLayout}
+        axis={{ left: plot.left, right: plot.right, ticks: valueTicks }}
+        labels={[
+          ...levels.map(({ label: text, labelY }) => ({
+            text,
+            left: gutter,
+            width: width - gutter,
+            middle: labelY,
+            align: 'left' as const,
+            strong: true,
+          })),
+          ...periodTicks.map((tick) => ({ ...tick, middle: plot.bottom + 16 })),
+        ]}
+        picker={
+          picked && {
+            stops: dots.map(({ x }) => x),
+            index: dots.indexOf(picked),
+            valueText: `${picked.point.label}: ${format(picked.value)}`,
+            onChange: (index) => setPickedLabel(dots[index]?.point.label),
+          }
+        }
+      >
+        {levels.map(({ y, labelY, colour: own }, index) => (
+          <Path
+            key={index}
+            d={levelPath(plot.left, plot.right, y, labelY)}
+            fill="none"
+            stroke={legible(own)}
+            strokeWidth={1.25}
+          />
+        ))}
+        <Path d={path} fill="none" stroke={stroke} strokeWidth={2} strokeLinejoin="round" />
+        <Path d={dotsPath(dots)} stroke={stroke} strokeWidth={2 * dotRadius} strokeLinecap="round" />
+        {picked && (
+          <Circle cx={picked.x} cy={picked.y} r={5.5} fill={colours.accent} stroke={stroke} strokeWidth={2} />
+        )}
+      </AxisFrame>
     </Column>
   );
 }

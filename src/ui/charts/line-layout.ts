@@ -55,12 +55,13 @@ export const LEADER_WIDTH = 10;
 const TOP = 8;
 const AXIS_HEIGHT = 24;
 const INSET = 8;
+const ROOM_PER_GUIDE = LABEL_HEIGHT + 6;
 
 export function layOutLine(
   { points, guides = [], format, limits: [min, max] = [0, 100], height: wanted = 190 }: LineData,
   width: number,
 ): LineLayout {
-  const height = Math.max(wanted, TOP + guides.length * LABEL_HEIGHT + AXIS_HEIGHT);
+  const height = Math.max(wanted, TOP + guides.length * ROOM_PER_GUIDE + AXIS_HEIGHT);
   const bottom = height - AXIS_HEIGHT;
   const values = [...points, ...guides].flatMap(({ value }) => value ?? []);
   const margin = (max - min) / 25;
@@ -82,7 +83,7 @@ export function layOutLine(
   const descending = [...guides].sort((a, b) => b.value - a.value);
   const labelYs = spreadApart(
     descending.map(({ value }) => y(value)),
-    bottom,
+    [TOP, bottom],
   );
   return {
     height,

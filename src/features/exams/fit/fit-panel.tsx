@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useState } from 'react';
 
@@ -8,11 +9,12 @@ import { FitBadge } from '@/parts/fit-badge';
 import { LineForm } from '@/parts/reference-line-form';
 import { dotted } from '@/parts/reference-words';
 import { useAppNavigation } from '@/parts/routes';
+import { useFits } from '@/store/use-fits';
 import { Button } from '@/ui/button';
 import { Card, Column, Row, RuledList } from '@/ui/layout';
 import { Highlight } from '@/ui/marks';
-import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { Heading, Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 
 import { useFirstFew } from '../use-first-few';
 import { FitRow } from './fit-row';
@@ -33,37 +35,67 @@ function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | null {
   const scores = tally(SCORE_SCALE);
   const lines = tally(LINE_SCALE) && t('exams.fit.tally.ofLines', { tally: tally(LINE_SCALE) });
 
+  const lacking = fits.filter(({ headline }) => !headline).length;
+
   if (!scores && !lines) return null;
   return (
-    <Column gap="none">
+    <>
       <Highlight variant="title">{scores || lines}</Highlight>
       {Boolean(scores && lines) && <Text tone="muted">{t('exams.fit.byPercentile', { tally: lines })}</Text>}
       {totalOf('safe') === 0 && (
         <Text tone="muted">{t(scores ? 'exams.fit.noneSafe' : 'exams.fit.noneSafeByLine')}</Text>
       )}
-    </Column>
-  );
-}
-
-function targetsFirst({ headline, target }: Fit): number {
-  return headline ? Number(!target) : 2;
-}
-
-function AddLine(): ReactElement {
-  const t = useT();
-  const [adding, setAdding] = useState(false);
-  return (
-    <>
-      <Button small kind="quiet" icon={Plus} label={t('exams.fit.addLine')} onPress={() => setAdding(true)} />
-      {adding && <LineForm onClose={() => setAdding(false)} />}
+      {lacking > 0 && <Text tone="muted">{t('exams.fit.lacking', { count: lacking })}</Text>}
     </>
   );
 }
 
-export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] }): ReactElement {
+const Title = memo(function Title({ onToGraphs }: Props): ReactElement {
+  const t = useT();
+  return (
+    <Row spread>
+      <Heading variant="label" tone="muted">
+        {t('exams.fit.title')}
+      </Heading>
+      {onToGraphs && (
+        <Button small kind="quiet" icon={ArrowDown} label={t('exams.toGraphs')} onPress={onToGraphs} />
+      )}
+    </Row>
+  );
+});
+
+const Foot = memo(function Foot({ disclaims }: { disclaims: boolean }): ReactElement {
+  const t = useT();
+  const [adding, setAdding] = useState(false);
+  return (
+    <Row wrap spread gap="none">
+      <Button small kind="quiet" icon={Plus} label={t('exams.fit.addLine')} onPress={() => setAdding(true)} />
+      {disclaims && (
+        <Text variant="caption" tone="muted">
+          {t('exams.fit.disclaimer')}
+        </Text>
+      )}
+      {adding && <LineForm onClose={() => setAdding(false)} />}
+    </Row>
+  );
+});
+
+/** The student's own targets are shown first, unless only other schools have an answer yet. */
+function showingOrder(fits: readonly Fit[]): (fit: Fit) => number {
+  const targetsAnswer = fits.some(({ target, headline }) => target && headline);
+  return ({ target, headline }) => Number(targetsAnswer ? !target : !headline);
+}
+
+interface Props {
+  /** Scrolls past the panel, where the graphs are under it. */
+  onToGraphs?: () => void;
+}
+
+export function FitPanel({ onToGraphs }: Props): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
-  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 3, targetsFirst);
+  const fits = useFits();
+  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 3, showingOrder(fits));
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
   const open =
@@ -72,8 +104,11 @@ export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] 
   if (tapped && !open) setTapped(null);
 
   return (
-    <Column gap="sm" style={{ paddingTop: space.xs }}>
-      <Standing fits={fits} />
+    <Column gap="sm">
+      <Column gap="none">
+        <Title onToGraphs={fits.length > 2 ? onToGraphs : undefined} />
+        <Standing fits={fits} />
+      </Column>
       {fits.length > 0 ? (
         <RuledList>
           {shown.map((fit) => (
@@ -94,15 +129,8 @@ export const FitPanel = memo(function FitPanel({ fits }: { fits: readonly Fit[] 
         </Card>
       )}
       <PublishedBands startOpen={!fits.some(({ headline }) => headline?.scale === SCORE_SCALE)} />
-      <Row wrap spread gap="none">
-        <AddLine />
-        {fits.some(({ headline }) => headline) && (
-          <Text variant="caption" tone="muted">
-            {t('exams.fit.disclaimer')}
-          </Text>
-        )}
-      </Row>
+      <Foot disclaims={fits.some(({ headline }) => headline)} />
       {open && <FitSheet fit={open} onClose={() => setTapped(null)} />}
     </Column>
   );
-});
+}

@@ -5,7 +5,6 @@ import { isComputed } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
-import { dotted } from '@/parts/reference-words';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -29,17 +28,21 @@ export const FitRow = memo(function FitRow({
   const words = useFitWords();
   const { name, colour } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
   const { headline, target, readings } = fit;
-  const [dissent] = fit.dissent;
+
   // The mock reading is the one to ask for, unless a line is all that the school has.
   const awaited = readings[target || fit.references.length > 0 ? 0 : 2];
   // Once figures are in, what keeps them from counting is said even under another headline.
   const needs = !isComputed(awaited) && (!headline || fit.references.length > 0) ? awaited.needs : [];
-  const gist = headline && words.gist(headline);
+  const agreeing = [...readings]
+    .filter(isComputed)
+    .filter((other) => other !== headline && !fit.dissent.includes(other));
+  const notes = headline
+    ? [words.gist(headline), ...agreeing.map(words.agreeing)].filter(Boolean).join('\n')
+    : '';
   // A published line's years are in the gist already.
-  const warning = dotted(
-    dissent && words.dissenting(dissent),
-    headline && words.caveats(headline, 'oldLine'),
-  );
+  const warnings = [...fit.dissent.map(words.dissenting), headline && words.caveats(headline, 'oldLine')]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Column gap="none" style={styles.row}>
@@ -53,28 +56,22 @@ export const FitRow = memo(function FitRow({
           <FitBadge label={headline?.label} />
         </Row>
         {headline && (
-          <>
-            <Row wrap>
-              <Text variant="heading" style={styles.figure}>
-                {zText(headline.value, headline.scale)}
-              </Text>
-              <Column style={styles.plot}>
-                <BandPlot reading={headline} />
-              </Column>
-            </Row>
-            <Column gap="none">
-              {gist && (
-                <Text variant="caption" tone="muted">
-                  {gist}
-                </Text>
-              )}
-              {warning !== '' && (
-                <Text variant="caption" tone="caution">
-                  {warning}
-                </Text>
-              )}
-            </Column>
-          </>
+          <Row wrap>
+            <Text variant="heading" style={styles.figure}>
+              {zText(headline.value, headline.scale)}
+            </Text>
+            <BandPlot reading={headline} style={styles.plot} />
+          </Row>
+        )}
+        {notes !== '' && (
+          <Text variant="caption" tone="muted">
+            {notes}
+          </Text>
+        )}
+        {warnings !== '' && (
+          <Text variant="caption" tone="caution">
+            {warnings}
+          </Text>
         )}
       </Touchable>
       {needs.length > 0 && <Needs fit={fit} needs={needs} />}

@@ -14,7 +14,7 @@ import { Highlight } from '@/ui/marks';
 import { Sheet } from '@/ui/sheet';
 import { Heading, Text } from '@/ui/text';
 
-import { BandPlot } from './band-plot';
+import { BandKey, BandPlot } from './band-plot';
 import { Evidence } from './evidence';
 import { useFitWords } from './fit-words';
 import { Needs } from './needs';
@@ -35,7 +35,10 @@ function ReadingCard({ fit, reading }: { fit: Fit; reading: Reading }): ReactEle
             <Figure variant="title">{zText(reading.value, reading.scale)}</Figure>
             <Text variant="label">{words.next(reading)}</Text>
           </Row>
-          <BandPlot labelled reading={reading} />
+          <Column gap="xs">
+            <BandPlot reading={reading} />
+            <BandKey scale={reading.scale} />
+          </Column>
           <Column gap="none">
             <Text variant="caption">{words.basis(reading)}</Text>
             {reading.caveats.length > 0 && (

@@ -9,12 +9,13 @@ import { useData } from '@/store/use-data';
 
 interface FitWords {
   /** What the figure is made of. */
-  basis(reading: ComputedReading): string;
+  basis: (reading: ComputedReading) => string;
   /** What it takes to reach the next label. */
   next(reading: ComputedReading): string | null;
   /** The one line under a school's headline. */
   gist(reading: ComputedReading): string | null;
-  dissenting(reading: ComputedReading): string;
+  agreeing: (reading: ComputedReading) => string;
+  dissenting: (reading: ComputedReading) => string;
   caveats(reading: ComputedReading, except?: Caveat['what']): string;
   disagreement(fit: Fit): string;
   need(need: Need): string;
@@ -28,6 +29,8 @@ export function useFitWords(): FitWords {
   const subjects = useData((data) => data.subjects);
   const subject = (id: string): string => rowById(subjects, id)?.name ?? id;
   const labelOf = ({ label }: ComputedReading): string => t(`exams.fit.labels.${label}`);
+  const verdict = (reading: ComputedReading): string =>
+    `${zText(reading.value, reading.scale)}, ${labelOf(reading)}`;
   const next = (reading: ComputedReading): string | null => {
     const band = reading.scale.labels[bandOf(reading) + 1];
     if (!band) return null;
@@ -47,8 +50,8 @@ export function useFitWords(): FitWords {
     subject,
     next,
     gist: (reading) => (reading.kind === 'percentile' ? references.line(reading.line) : next(reading)),
-    dissenting: (reading) =>
-      `${t(`exams.fit.dissenting.${reading.kind}`)}: ${zText(reading.value, reading.scale)}, ${labelOf(reading)}`,
+    agreeing: (reading) => `${t(`exams.fit.readings.${reading.kind}`)}: ${verdict(reading)}`,
+    dissenting: (reading) => `${t(`exams.fit.dissenting.${reading.kind}`)}: ${verdict(reading)}`,
 
     caveats: ({ caveats, kind, count }, except) =>
       dotted(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { PERCENTILE_LINES } from '@/catalogue/percentile-lines';
 import { mockEvidence } from '@/domain/fit/evidence';
@@ -16,7 +16,11 @@ import { Text } from '@/ui/text';
 import { StudentProfile } from '../track-settings';
 
 /** The published ranges for groups of schools, once the student has a percentile to hold against them. */
-export function PublishedBands({ startOpen }: { startOpen: boolean }): ReactElement | null {
+export const PublishedBands = memo(function PublishedBands({
+  startOpen,
+}: {
+  startOpen: boolean;
+}): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const words = useReferenceWords();
@@ -59,4 +63,4 @@ export function PublishedBands({ startOpen }: { startOpen: boolean }): ReactElem
       </Card>
     </Disclosure>
   );
-}
+});

@@ -1,9 +1,8 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import type { ExamRecord } from '@/domain/exams/schema';
 import { clearestPeriod, type Measure, measured, type Period, PERIODS } from '@/domain/exams/trend';
-import type { Fit } from '@/domain/fit/fit';
 import { allSubjects } from '@/domain/subjects/subjects';
 import { useT } from '@/i18n';
 import { useData } from '@/store/use-data';
@@ -14,22 +13,25 @@ import { Segmented } from '@/ui/segmented';
 
 import { MockTrend } from './mock-trend';
 
-export function MockGraph({
-  mocks,
-  fits,
-}: {
-  mocks: readonly ExamRecord[];
-  fits: readonly Fit[];
-}): ReactElement {
+type MeasureOption = Option<string> & { measure: Measure };
+
+const PeriodSwitch = memo(function PeriodSwitch(props: {
+  value: Period;
+  onChange: (period: Period) => void;
+}) {
   const t = useT();
+  const options = PERIODS.map((value) => ({ value, label: t(`exams.mocks.periods.${value}`) }));
+  return <Segmented label={t('exams.mocks.period')} options={options} {...props} />;
+});
 
+const MeasureChips = memo(ChipGroup<string>);
+
+/** The total, each subject and the percentile, where any mock has one. The list stays the same as scores are added. */
+function useMeasures(mocks: readonly ExamRecord[]): MeasureOption[] {
+  const t = useT();
   const subjects = useData(allSubjects);
-  const [chosenPeriod, setPeriod] = useState<Period>();
-  const [chosenMeasure, setMeasure] = useState('total');
-  const period = useMemo(() => chosenPeriod ?? clearestPeriod(mocks), [chosenPeriod, mocks]);
-
-  const measures = useMemo(() => {
-    const all: (Option<string> & { measure: Measure })[] = [
+  const all = useMemo(
+    (): MeasureOption[] => [
       { value: 'total', label: t('exams.mocks.total'), measure: 'total' },
       ...subjects.map(({ id, name, colour }) => ({
         value: `subject:${id}`,
@@ -38,20 +40,31 @@ export function MockGraph({
         measure: { subjectId: id },
       })),
       { value: 'percentile', label: t('exams.form.percentile'), measure: 'percentile' },
-    ];
-    return all.filter(({ measure }) => mocks.some((mock) => measured(mock, measure) !== null));
-  }, [mocks, subjects, t]);
-  const shown = measures.find(({ value }) => value === chosenMeasure) ?? measures[0];
+    ],
+    [subjects, t],
+  );
+  const inUse = useMemo(
+    () => all.map(({ measure }) => Number(mocks.some((mock) => measured(mock, measure) !== null))).join(''),
+    [all, mocks],
+  );
+  return useMemo(() => all.filter((_, index) => inUse[index] === '1'), [all, inUse]);
+}
 
-  const drawnMeasure = useDeferredValue(shown?.measure);
-  const drawnPeriod = useDeferredValue(period);
+export const MockGraph = memo(function MockGraph({ mocks }: { mocks: readonly ExamRecord[] }): ReactElement {
+  const t = useT();
+  const [chosenPeriod, setPeriod] = useState<Period>();
+  const [chosenMeasure, setMeasure] = useState('total');
+  const period = useMemo(() => chosenPeriod ?? clearestPeriod(mocks), [chosenPeriod, mocks]);
+  const measures = useMeasures(mocks);
+  const shown = measures.find(({ value }) => value === chosenMeasure) ?? measures[0];
 
   if (!shown)
     return <EmptyState icon={ChartLine} title={t('exams.mocks.none')} hint={t('exams.mocks.noneHint')} />;
   return (
     <Card gap="sm">
+      <PeriodSwitch value={period} onChange={setPeriod} />
       {measures.length > 1 && (
-        <ChipGroup
+        <MeasureChips
           oneLine
           label={t('exams.mocks.measure')}
           options={measures}
@@ -59,13 +72,7 @@ export function MockGraph({
           onChange={setMeasure}
         />
       )}
-      <MockTrend mocks={mocks} fits={fits} measure={drawnMeasure ?? shown.measure} period={drawnPeriod} />
-      <Segmented
-        label={t('exams.mocks.period')}
-        options={PERIODS.map((value) => ({ value, label: t(`exams.mocks.periods.${value}`) }))}
-        value={period}
-        onChange={setPeriod}
-      />
+      <MockTrend mocks={mocks} measure={shown.measure} colour={shown.colour} period={period} />
     </Card>
   );
-}
+});

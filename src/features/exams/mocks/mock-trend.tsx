@@ -1,13 +1,10 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { rowById } from '@/domain/data/table';
 import { addDays, type Day, monthOf } from '@/domain/day';
 import type { ExamRecord } from '@/domain/exams/schema';
 import { type Measure, type Period, trendPage } from '@/domain/exams/trend';
-import type { Fit } from '@/domain/fit/fit';
 import { useT } from '@/i18n';
 import { type Formats, useFormats } from '@/i18n/formats';
-import { useData } from '@/store/use-data';
 import { LineChart } from '@/ui/charts/line-chart';
 import { Chip } from '@/ui/chips';
 import { Disclosure } from '@/ui/disclosure';
@@ -15,7 +12,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { Pager } from '../pager';
-import { useGuides } from './use-guides';
+import { type SchoolGuide, useGuides } from './use-guides';
 
 function namesOf(start: Day, period: Period, formats: Formats): { label: string; tick: string } {
   if (period === 'month')
@@ -27,27 +24,49 @@ function namesOf(start: Day, period: Period, formats: Formats): { label: string;
   };
 }
 
+function GuideChips({
+  guides,
+  format,
+  onToggle,
+}: {
+  guides: readonly SchoolGuide[];
+  format: (value: number) => string;
+  onToggle: (guide: SchoolGuide) => void;
+}): ReactElement {
+  return (
+    <Row wrap gap="none" style={{ columnGap: 6 }}>
+      {guides.map((guide) => (
+        <Chip
+          key={guide.id}
+          role="checkbox"
+          label={`${guide.label} ${format(guide.value)}`}
+          colour={guide.colour}
+          selected={guide.drawn}
+          onPress={() => onToggle(guide)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 interface Props {
   mocks: readonly ExamRecord[];
-  fits: readonly Fit[];
+  colour: string | undefined;
   measure: Measure;
   period: Period;
 }
 
 /** One measure over one length of period, a page at a time. */
-export const MockTrend = memo(function MockTrend({ mocks, fits, measure, period }: Props): ReactElement {
+export function MockTrend({ mocks, colour, measure, period }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const subject = useData((data) =>
-    typeof measure === 'object' ? rowById(data.subjects, measure.subjectId) : undefined,
-  );
   const [paging, setPaging] = useState({ measure, period, untils: [] as readonly Day[] });
   // Another measure or period starts again from its latest page.
   const pagesBack = paging.measure === measure && paging.period === period ? paging.untils : [];
   const setPagesBack = (untils: readonly Day[]): void => setPaging({ measure, period, untils });
   const until = pagesBack.at(-1);
   const { points, earlier } = trendPage(mocks, measure, period, until);
-  const [guides, toggle] = useGuides(fits, measure, points.at(-1)?.value ?? 0);
+  const [guides, toggle] = useGuides(measure, points.at(-1)?.value ?? 0);
 
   const scale = measure === 'percentile' ? 'percentile' : 'percent';
   const format = (value: number): string => `${formats.number(value, 1)}${scale === 'percent' ? '%' : ''}`;
@@ -60,7 +79,7 @@ export const MockTrend = memo(function MockTrend({ mocks, fits, measure, period 
     <Column gap="xs">
       <LineChart
         label={t(`exams.mocks.axis.${scale}`)}
-        colour={subject?.colour}
+        colour={colour}
         format={format}
         guides={drawn}
         points={points.map(({ start, value, count }) => ({
@@ -82,20 +101,9 @@ export const MockTrend = memo(function MockTrend({ mocks, fits, measure, period 
       </Row>
       {guides.length > 0 && (
         <Disclosure label={t(`exams.mocks.guides.${scale}`, { drawn: drawn.length, total: guides.length })}>
-          <Row wrap gap="none" style={{ columnGap: 6 }}>
-            {guides.map((guide) => (
-              <Chip
-                key={guide.id}
-                role="checkbox"
-                label={`${guide.label} ${format(guide.value)}`}
-                colour={guide.colour}
-                selected={guide.drawn}
-                onPress={() => toggle(guide)}
-              />
-            ))}
-          </Row>
+          <GuideChips guides={guides} format={format} onToggle={toggle} />
         </Disclosure>
       )}
     </Column>
   );
-});
+}

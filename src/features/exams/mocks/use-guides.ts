@@ -1,10 +1,12 @@
-import { sort } from 'd3-array';
-import { useState } from 'react';
+import { group, sort } from 'd3-array';
+import { useMemo, useState } from 'react';
 
 import { percentOf } from '@/domain/exams/records';
 import type { Measure } from '@/domain/exams/trend';
-import type { Fit } from '@/domain/fit/fit';
+
 import { mainReference } from '@/domain/fit/references';
+import type { Yardstick } from '@/domain/fit/yardsticks';
+import { useYardsticks } from '@/store/use-fits';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import type { Guide } from '@/ui/charts/line-layout';
 
@@ -16,7 +18,7 @@ export interface SchoolGuide extends Guide {
 }
 
 /** A school's mean is for its whole paper, so a single subject has no level to compare with. */
-function levelOf({ references, line }: Fit, measure: Measure): number | null {
+function levelOf({ references, line }: Yardstick, measure: Measure): number | null {
   if (measure === 'percentile') return line?.percentile ?? null;
   const reference = measure === 'total' ? mainReference(references) : undefined;
   return reference ? percentOf({ score: reference.meanScore, max: reference.maxScore }) : null;
@@ -24,21 +26,24 @@ function levelOf({ references, line }: Fit, measure: Measure): number | null {
 
 /** The schools' levels, highest first. Those nearest the latest score are drawn unless the student says otherwise. */
 export function useGuides(
-  fits: readonly Fit[],
   measure: Measure,
   latest: number,
 ): [guides: SchoolGuide[], toggle: (guide: SchoolGuide) => void] {
   const identify = useSchoolIdentity();
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
 
-  const levels = fits.flatMap((fit) => {
-    const value = levelOf(fit, measure);
-    if (value === null) return [];
-    const { shortName, colour } = identify(fit.target ?? fit.schoolKey);
-    const twice = fits.some((other) => other !== fit && other.schoolKey === fit.schoolKey);
-    const label = twice ? `${shortName} ${fit.target?.department}`.trim() : shortName;
-    return [{ id: fit.id, label, value, colour }];
-  });
+  const yardsticks = useYardsticks();
+  const levels = useMemo(() => {
+    const bySchool = group(yardsticks, ({ schoolKey }) => schoolKey);
+    return yardsticks.flatMap((yardstick) => {
+      const { id, target, schoolKey } = yardstick;
+      const value = levelOf(yardstick, measure);
+      if (value === null) return [];
+      const { shortName, colour } = identify(target ?? schoolKey);
+      const twice = bySchool.get(schoolKey)?.length !== 1;
+      return [{ id, label: twice ? `${shortName} ${target?.department}`.trim() : shortName, value, colour }];
+    });
+  }, [yardsticks, measure, identify]);
   const guides = sort(levels, ({ value }) => Math.abs(value - latest)).map((level, nearness) => ({
     ...level,
     drawn: choices.get(level.id) ?? nearness < DRAWN_AT_FIRST,

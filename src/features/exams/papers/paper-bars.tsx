@@ -1,14 +1,15 @@
 import { range, sort } from 'd3-array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Attempts } from '@/domain/exams/papers';
 import { percentOf, totalOf } from '@/domain/exams/records';
-import type { Fit } from '@/domain/fit/fit';
+
 import type { Reference } from '@/domain/fit/references';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { dotted } from '@/parts/reference-words';
+import { useYardsticks } from '@/store/use-fits';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { type Bar, BarChart } from '@/ui/charts/bar-chart';
 import { EmptyState } from '@/ui/empty-state';
@@ -57,15 +58,13 @@ function lastSat(papers: Attempts): number {
 }
 
 /** A bar graph for each school, the one last worked on first. */
-export function PaperBars({
+export const PaperBars = memo(function PaperBars({
   schools,
-  fits,
 }: {
   schools: ReadonlyMap<string, Attempts>;
-  fits: readonly Fit[];
 }): ReactElement {
   const t = useT();
-
+  const yardsticks = useYardsticks();
   const [shown, toggle] = useFirstFew(
     sort(schools, ([, papers]) => -lastSat(papers)),
     2,
@@ -84,11 +83,12 @@ export function PaperBars({
           schoolKey={key}
           papers={papers}
           references={
-            fits.find((fit) => fit.schoolKey === key && fit.references.length > 0)?.references ?? []
+            yardsticks.find(({ schoolKey, references }) => schoolKey === key && references.length > 0)
+              ?.references ?? []
           }
         />
       ))}
       {toggle}
     </Column>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { type Attempts, latestPaperYear } from '@/domain/exams/papers';
 import { FIRST_YEAR } from '@/domain/fit/schema';
@@ -23,7 +23,11 @@ import { PaperCell } from './paper-cell';
 const COLUMNS = 5;
 
 /** 회독표: each target and each school with a paper, by 학년도. */
-export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> }): ReactElement | null {
+export const PaperGrid = memo(function PaperGrid({
+  papers,
+}: {
+  papers: ReadonlyMap<string, Attempts>;
+}): ReactElement | null {
   const t = useT();
   const identify = useSchoolIdentity();
   const targets = useData(allTargets);
@@ -39,7 +43,7 @@ export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> })
   return (
     <Section
       title={t('exams.papers.grid')}
-      caption={t('exams.papers.gridHint')}
+
       action={
         <Pager
           onEarlier={first > FIRST_YEAR ? () => setYearsBack(yearsBack + COLUMNS) : null}
@@ -50,11 +54,9 @@ export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> })
       <Card>
         <Row gap="xs">
           {years.map((year) => (
-            <Column key={year} grow>
-              <Text variant="label" tone="muted" centred>
-                {year}
-              </Text>
-            </Column>
+            <Text key={year} variant="label" tone="muted" centred style={{ flex: 1 }}>
+              {year}
+            </Text>
           ))}
         </Row>
         {schools.map((key) => {
@@ -85,7 +87,10 @@ export function PaperGrid({ papers }: { papers: ReadonlyMap<string, Attempts> })
         })}
       </Card>
       {toggle}
+      <Text variant="caption" tone="muted">
+        {t('exams.papers.gridHint')}
+      </Text>
       {entering && <ScoreForm start={entering} onClose={() => setEntering(null)} />}
     </Section>
   );
-}
+});

@@ -6,6 +6,7 @@ import { readDay } from '@/domain/day';
 import { deleteExam } from '@/domain/exams/changes';
 import { saveScore } from '@/domain/exams/entry';
 import { attemptNumber, attemptsAt } from '@/domain/exams/papers';
+import { isAhead } from '@/domain/exams/records';
 import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
 import { readNumber } from '@/domain/numbers';
 import type { Problem } from '@/domain/problem';
@@ -17,13 +18,14 @@ import { commit, commitOrTell } from '@/store/commit';
 import { useToday } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
 import { useStudentProfile } from '@/store/use-fits';
-import type { Option } from '@/ui/chips';
+
 import { Disclosure } from '@/ui/disclosure';
 import { FormCheck, FormControl, FormDate, FormNumber, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Column, Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 
+import { useKindOptions } from '../shown-kind';
 import { ProfileChips } from '../track-settings';
 import {
   examsLike,
@@ -34,11 +36,6 @@ import {
   usualMax,
 } from './score-values';
 import { SubjectFields } from './subject-fields';
-
-export function useKindOptions(): Option<ExamKind>[] {
-  const t = useT();
-  return (['mock', 'past'] as const).map((value) => ({ value, label: t(`exams.kinds.${value}`) }));
-}
 
 function PaperFields({ control, exam }: { control: Control<ScoreValues>; exam?: ExamRecord }): ReactElement {
   const t = useT();
@@ -100,6 +97,14 @@ function PercentileFields({ control }: { control: Control<ScoreValues> }): React
       )}
     </>
   );
+}
+
+function ExamDate({ control, label }: { control: Control<ScoreValues>; label: string }): ReactElement {
+  const t = useT();
+  const today = useToday();
+  const date = readDay(useWatch({ control, name: 'date' }));
+  const hint = date !== null && isAhead(date, today) ? t('exams.form.dateAhead') : undefined;
+  return <FormDate control={control} name="date" label={label} hint={hint} />;
 }
 
 interface Props {
@@ -165,7 +170,7 @@ export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElemen
         </Disclosure>
       </Column>
       {kind === 'mock' && <PercentileFields control={control} />}
-      <FormDate control={control} name="date" label={t(`exams.form.date.${kind}`)} />
+      <ExamDate control={control} label={t(`exams.form.date.${kind}`)} />
       <Disclosure startOpen={Boolean(exam?.name || exam?.leftOutOfFit)}>
         <FormText control={control} name="name" label={t('exams.form.name')} />
         {kind === 'mock' && (

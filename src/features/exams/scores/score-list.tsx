@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import type { Table } from '@/domain/data/table';
 import { attemptsAt, isPaper } from '@/domain/exams/papers';
@@ -22,15 +22,15 @@ const LATEST = 4;
 
 interface RowProps {
   exam: ExamRecord;
-  records: Table<ExamRecord>;
+  /** Which attempt at its paper it is, or 0 for a mock. */
+  attempt: number;
   onEdit: (exam: ExamRecord) => void;
 }
 
-function ScoreRow({ exam, records, onEdit }: RowProps): ReactElement {
+const ScoreRow = memo(function ScoreRow({ exam, attempt, onEdit }: RowProps): ReactElement {
   const t = useT();
   const formats = useFormats();
   const identify = useSchoolIdentity();
-  const attempt = isPaper(exam) ? attemptsAt(records, exam.schoolId, exam.year).indexOf(exam) + 1 : 0;
   const school = isPaper(exam) ? identify(exam.schoolId) : null;
   const date = formats.fullDay(exam.date);
   const title = school ? dotted(`${school.shortName} ${exam.year}`, exam.name) : exam.name;
@@ -48,18 +48,28 @@ function ScoreRow({ exam, records, onEdit }: RowProps): ReactElement {
       )}
       leading={school && <Swatch colour={school.colour} />}
       trailing={
-        <Text variant="strong">
+        <Text variant="strong" style={{ flexShrink: 0 }}>
           {formats.number(exam.score)}
-          <Text variant="caption" tone="muted">{` / ${formats.number(exam.maxScore)}`}</Text>
+          <Text
+            variant="caption"
+            tone="muted"
+            style={{ fontWeight: '400' }}
+          >{` / ${formats.number(exam.maxScore)}`}</Text>
         </Text>
       }
       onPress={() => onEdit(exam)}
     />
   );
-}
+});
 
 /** The latest scores of one kind, with all of them a tap away. A row opens its form. */
-export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<ExamRecord> }): ReactElement {
+export const ScoreList = memo(function ScoreList({
+  kind,
+  records,
+}: {
+  kind: ExamKind;
+  records: Table<ExamRecord>;
+}): ReactElement {
   const t = useT();
   const inOrder = examsInOrder(records);
   const exams = useMemo(() => inOrder.filter((exam) => exam.kind === kind).reverse(), [inOrder, kind]);
@@ -69,6 +79,11 @@ export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<Ex
     <ScoreForm start={{ kind: editing.kind }} exam={editing} onClose={() => setEditing(null)} />
   );
   const title = t(`exams.list.${kind}`);
+  const rowProps = (exam: ExamRecord): RowProps => ({
+    exam,
+    attempt: isPaper(exam) ? attemptsAt(records, exam.schoolId, exam.year).indexOf(exam) + 1 : 0,
+    onEdit: setEditing,
+  });
 
   return (
     <>
@@ -88,7 +103,7 @@ export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<Ex
         >
           <RuledList>
             {exams.slice(0, LATEST).map((exam) => (
-              <ScoreRow key={exam.id} exam={exam} records={records} onEdit={setEditing} />
+              <ScoreRow key={exam.id} {...rowProps(exam)} />
             ))}
           </RuledList>
         </Section>
@@ -98,7 +113,7 @@ export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<Ex
           <FlashList
             data={exams}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ScoreRow exam={item} records={records} onEdit={setEditing} />}
+            renderItem={({ item }) => <ScoreRow {...rowProps(item)} />}
             ItemSeparatorComponent={Rule}
           />
           {form}
@@ -108,4 +123,4 @@ export function ScoreList({ kind, records }: { kind: ExamKind; records: Table<Ex
       )}
     </>
   );
-}
+});

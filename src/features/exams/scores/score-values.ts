@@ -2,7 +2,7 @@ import type { Data } from '@/domain/data/data';
 import { type Day, readDay } from '@/domain/day';
 import type { ScoreEntry, SubjectEntry } from '@/domain/exams/entry';
 import { latestPaperYear } from '@/domain/exams/papers';
-import { examsInOrder, subjectResults } from '@/domain/exams/records';
+import { examsInOrder, subjectResult } from '@/domain/exams/records';
 import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
 import { numberFor } from '@/domain/fields';
 import type { Profile } from '@/domain/fit/lines';
@@ -58,11 +58,10 @@ export function startingValues(
   const earlier = examsLike(data, start);
   const [lastPaper] = examsLike(data, { kind: 'past' });
   const { track, stream } = settingsOf(data);
-  const lastMax = (id: string): number =>
-    earlier
-      .map(subjectResults)
-      .find((results) => results.has(id))
-      ?.get(id)?.max ?? USUAL_MAX;
+  const lastMax = (id: string): number => {
+    const last = earlier.find((other) => subjectResult(other, id));
+    return (last && subjectResult(last, id)?.max) ?? USUAL_MAX;
+  };
 
   return {
     kind: start.kind,
