@@ -15,6 +15,7 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 interface ReferenceWords {
   figures(reference: Reference): string;
   publisher(source: LineSource): string;
+  lineSource(line: Line): string;
   line(line: Line): string;
   weights(target: TargetSchool): string;
 }
@@ -28,8 +29,12 @@ export function useReferenceWords(): ReferenceWords {
   const publisher = ({ academy, firstYear, lastYear }: LineSource): string =>
     t('exams.references.publisher', { academy: academy[language], firstYear, lastYear });
 
+  const lineSource = (line: Line): string =>
+    line.origin === 'own' ? line.source || t('exams.references.origins.own') : publisher(line.source);
+
   return {
     publisher,
+    lineSource,
     figures: ({ meanScore, sdScore, maxScore, sdEstimated, source }) =>
       dotted(
         t('exams.references.meanOutOf', { mean: number(meanScore), max: number(maxScore) }),
@@ -43,8 +48,7 @@ export function useReferenceWords(): ReferenceWords {
     line: (line) =>
       t('exams.references.lineFrom', {
         percentile: number(line.percentile),
-        source:
-          line.origin === 'own' ? line.source || t('exams.references.origins.own') : publisher(line.source),
+        source: lineSource(line),
       }),
     weights: ({ weights }) =>
       subjects

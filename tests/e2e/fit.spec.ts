@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { ENGLISH, MATHS } from '../support/data';
 import { mock, paper, stat, target } from '../support/exams';
 import { button, expect, openApp, test } from './support/app';
+import { expectAccessible } from './support/axe';
 
 const sheet = (page: Page) => page.getByRole('dialog').last();
 
@@ -36,8 +36,7 @@ test('from one percentile to a school’s three readings', async ({ page }) => {
 
   await hanyang.tap();
   await expect(sheet(page)).toContainText('Kim Young academy, 2018–2022');
-  await button(page, 'Add to my targets: Hanyang').first().tap();
-  await button(page, 'Enter its figures: Hanyang').first().tap();
+  await button(page, 'Add it and enter its figures: Hanyang').tap();
   await save(page, { 'Admitted mean': '70', 'Standard deviation': '10' });
   await expect(sheet(page)).toContainText('(80 − 70) ÷ 10 = 1.0');
 
@@ -81,11 +80,10 @@ test('the graph gives a value on tap and by keyboard', async ({ page }) => {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing on Exams or its sheets in the ${colorScheme} theme`, async ({ page }) => {
-    const audit = async () => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await page.emulateMedia({ colorScheme });
     await openApp(page, '/exams', { rows });
     await button(page, /^Admitted means/).tap();
-    await audit();
+    await expectAccessible(page);
     for (const opener of [
       'See all 5',
       'Add a score',
@@ -94,12 +92,17 @@ for (const colorScheme of ['light', 'dark'] as const) {
       /^Hanyang University/,
     ]) {
       await button(page, opener).tap();
-      await audit();
+      await expectAccessible(page);
       await button(page, 'Close').tap();
     }
+    await button(page, /^Hanyang University/).tap();
+    await button(page, /^Subject weights/).tap();
+    await expectAccessible(page);
+    await button(page, 'Close').tap();
+    await button(page, 'Close').tap();
     await page.getByRole('radio', { name: 'Past papers' }).tap();
-    await audit();
+    await expectAccessible(page);
     await button(page, /^Hanyang 2024/).tap();
-    await audit();
+    await expectAccessible(page);
   });
 }

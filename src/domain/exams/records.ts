@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+
 import { byOrder, compareText } from '../data/order';
 import { allRows, perObject, type Table } from '../data/table';
 import { type Day, daysBetween } from '../day';
@@ -16,13 +18,17 @@ export const examsInOrder = perObject((table: Table<ExamRecord>): readonly ExamR
   [...allRows(table)].sort((a, b) => compareText(a.date, b.date) || byOrder(a, b)),
 );
 
+export const lastEntered = perObject((table: Table<ExamRecord>): ExamRecord | undefined =>
+  greatest(allRows(table), byOrder),
+);
+
 export const mocksInOrder = perObject((table: Table<ExamRecord>): readonly ExamRecord[] =>
   examsInOrder(table).filter(({ kind }) => kind === 'mock'),
 );
 
 /** Tomorrow does not count: it has already come for a student who starts the day late, or is west of Korea. */
 export function isAhead(date: Day, today: Day): boolean {
-  return daysBetween(today, date) > 1;
+  return date > today && daysBetween(today, date) > 1;
 }
 
 export function totalOf(exam: ExamRecord): Result {

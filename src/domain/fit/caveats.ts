@@ -14,8 +14,9 @@ export function scoreCaveats(series: readonly (readonly ExamRecord[])[], today: 
   const ageAt = (index: number): number =>
     Math.max(...series.map((exams) => daysBetween(exams.at(index)?.date ?? today, today)));
   const caveats: Caveat[] = series.some((exams) => exams.length < RESULTS_USED) ? [{ what: 'thin' }] : [];
-  if (ageAt(-1) > STALE_DAYS) caveats.push({ what: 'staleScores', days: ageAt(-1) });
-  else if (ageAt(0) > OLD_DAYS) caveats.push({ what: 'oldScore', days: ageAt(0) });
+  const [newest, oldest] = [ageAt(-1), ageAt(0)];
+  if (newest > STALE_DAYS) caveats.push({ what: 'staleScores', days: newest });
+  else if (oldest > OLD_DAYS) caveats.push({ what: 'oldScore', days: oldest });
   if (series.flat().some(({ date }) => isAhead(date, today))) caveats.push({ what: 'futureScore' });
   return caveats;
 }

@@ -22,9 +22,11 @@ test('one percentile gives a humanities student the published lines, with their 
   await press('Humanities', 'radio');
   await press('Save');
   expect(screen.getAllByText('Near the line')).toHaveLength(3);
-  shows(/Line 92.6 \(Kim Young academy, 2018–2022\)/);
+  shows('Your percentile 92 · line 92.6');
+  shows('Kim Young academy, 2018–2022');
+  expect(screen.getAllByText(/from 1 mock/)).toHaveLength(1);
   shows('56.3–64.1');
-  shows(/No school is Safe yet/);
+  shows(/No school counts as Safe/);
   expect(allRows(currentData().examRecords)).toMatchObject([{ score: 72.5 }]);
 });
 
@@ -150,6 +152,25 @@ test('a target that lacks data comes before schools that were not chosen, and lo
   expect(screen.getAllByText('Not enough data')).toHaveLength(22);
   await press('Show all 33 schools');
   shows(/^Sogang University/);
+});
+
+test('a percentile with no track or stream leads only to that question', async () => {
+  await openExams({ examRecords: [mock('2026-11-01', 80, { percentile: 88 })] });
+  expect(screen.queryByText('Choose target schools')).toBeNull();
+  await press('General', 'radio');
+  await press('Humanities', 'radio');
+  shows('Your percentile 88 · line 88.8');
+});
+
+test('a paper that is saved from a school’s sheet is then in view', async () => {
+  await openExams({ examRecords: THREE_EIGHTIES, targetSchools: [HANYANG] });
+  await press(/^Hanyang University/);
+  await press('Add a past paper: Hanyang');
+  await type('Score', '78');
+  await press('Save');
+  await press('Close');
+  shows(/^2026: first attempt 78%/);
+  shows('Its own papers: z = 0.8, Safe');
 });
 
 test('of a dozen targets, the graph draws the four nearest means until asked for more', async () => {

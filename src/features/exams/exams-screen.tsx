@@ -19,8 +19,8 @@ import { ScoresPane } from './scores-pane';
 import { ShownKindProvider, useShownKind } from './shown-kind';
 
 function NewScoreForm({ onClose }: { onClose: () => void }): ReactElement {
-  const [kind, setKind] = useShownKind();
-  return <ScoreForm start={{ kind }} onSaved={setKind} onClose={onClose} />;
+  const [kind] = useShownKind();
+  return <ScoreForm start={{ kind }} onClose={onClose} />;
 }
 
 function AddScore(): ReactElement {
@@ -70,7 +70,7 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
           </EmptyState>
         )}
         <View onLayout={({ nativeEvent }) => (panelHeight.current = nativeEvent.layout.height)}>
-          <FitPanel onToGraphs={hasScores && !wide ? toGraphs : undefined} />
+          <FitPanel blank={blank} onToGraphs={hasScores && !wide ? toGraphs : undefined} />
         </View>
       </Screen>
     </ShownKindProvider>

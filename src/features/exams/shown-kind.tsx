@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 
 import { allRows } from '@/domain/data/table';
+import { lastEntered } from '@/domain/exams/records';
 import type { ExamKind } from '@/domain/exams/schema';
 import { useT } from '@/i18n';
 import { useData } from '@/store/use-data';
@@ -17,6 +18,13 @@ export function ShownKindProvider({ children }: { children: ReactNode }): ReactE
     const exams = allRows(examRecords);
     return exams.length > 0 && exams.every(({ kind }) => kind === 'past');
   });
+  // A score that was just saved is shown, wherever it was entered.
+  const newest = useData(({ examRecords }) => lastEntered(examRecords));
+  const [seen, setSeen] = useState(newest);
+  if (newest !== seen) {
+    setSeen(newest);
+    if (newest && (!seen || newest.order >= seen.order)) choose(newest.kind);
+  }
   const kind = chosen ?? (onlyPapers ? 'past' : 'mock');
   const value = useMemo(() => [kind, choose] as const, [kind]);
   return <ShownKindContext value={value}>{children}</ShownKindContext>;

@@ -62,7 +62,7 @@ export const exams = {
   papers: {
     none: 'No past papers yet',
     noneHint: 'Add one, and each school’s years are drawn here.',
-    legend: 'A bar is the first attempt, a ring a repeat, and a dash that year’s admitted mean.',
+    legend: { bar: 'Bar: first attempt', ring: 'ring: repeat', dash: 'dash: admitted mean' },
     chart: '{{name}} papers, % of the maximum',
     first: '{{year}}: first attempt {{percent}}',
     repeats: 'then {{percents}}',

@@ -1,38 +1,10 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { useT } from '@/i18n';
 
 import { Scrubber } from '../scrubber';
-import { Text } from '../text';
-import { useColours } from '../theme';
-import { LABEL_HEIGHT, LABEL_SIZE, type PlacedLabel } from './axis';
-
-interface LabelProps extends PlacedLabel {
-  /** The height of the middle of the text. */
-  readonly middle: number;
-  readonly align?: 'left' | 'center' | 'right';
-  readonly strong?: boolean;
-}
-
-/** It keeps its size, so that labels stay apart. The value beside the chart follows the reader's text size. */
-const Label = memo(function Label({ text, left, width, middle, align = 'center', strong }: LabelProps) {
-  return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={1}
-      tone={strong ? 'ink' : 'muted'}
-      style={[
-        styles.label,
-        strong && styles.strong,
-        { left, width, top: middle - LABEL_HEIGHT / 2, textAlign: align },
-      ]}
-    >
-      {text}
-    </Text>
-  );
-});
+import { type Axis, ChartLabel, type LabelProps, ValueAxis } from './axis-marks';
 
 interface Props {
   name: string;
@@ -41,8 +13,7 @@ interface Props {
   width: number;
   height: number;
   onLayout: (event: LayoutChangeEvent) => void;
-  /** Rules run across the plot, each with its value on the left. */
-  axis: { left: number; right: number; ticks: readonly { readonly text: string; readonly y: number }[] };
+  axis: Axis;
   labels: readonly LabelProps[];
   /** The marks that a finger, a key or a screen reader can pick, if there are any. */
   picker:
@@ -64,8 +35,6 @@ export function AxisFrame({
   children,
 }: Props): ReactElement {
   const t = useT();
-  const colours = useColours();
-  const { left, right, ticks } = axis;
   const room = <View style={{ height }} />;
   return (
     <View onLayout={onLayout}>
@@ -75,19 +44,12 @@ export function AxisFrame({
         aria-label={`${name}. ${values.join('; ')}`}
         style={StyleSheet.absoluteFill}
       >
-        <Svg width={width} height={height} style={styles.drawing}>
-          <Path
-            d={ticks.map(({ y }) => `M${left},${Math.round(y) + 0.5}H${right}`).join('')}
-            stroke={colours.line}
-          />
+        <ValueAxis {...axis} size={{ width, height }}>
           {children}
-        </Svg>
+        </ValueAxis>
         {/* Keyed by place, so that another page of the chart reuses them. */}
-        {ticks.map(({ text, y }, index) => (
-          <Label key={index} text={text} left={0} width={left - 4} middle={y} align="right" />
-        ))}
         {labels.map((label, index) => (
-          <Label key={index} {...label} />
+          <ChartLabel key={index} {...label} />
         ))}
       </View>
       {picker ? (
@@ -100,9 +62,3 @@ export function AxisFrame({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  drawing: { position: 'absolute' },
-  label: { position: 'absolute', fontSize: LABEL_SIZE, lineHeight: LABEL_HEIGHT },
-  strong: { fontWeight: '600' },
-});

@@ -135,9 +135,7 @@ export function BarChart({
           </>
         )}
       </AxisFrame>
-      <Text variant="caption" tone="muted">
-        {picked?.description}
-      </Text>
+      <Text variant="caption">{picked?.description}</Text>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 
 import type { ExamRecord } from '@/domain/exams/schema';
@@ -7,6 +8,8 @@ import { zDigits, zText } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { dotted, useReferenceWords } from '@/parts/reference-words';
+import { openPage } from '@/platform/browser';
+import { Button } from '@/ui/button';
 import { Column, Row, Rule } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -98,11 +101,24 @@ function PercentileEvidence({ reading: { exams, line } }: { reading: PercentileR
         ))}
       </Column>
       {line.origin === 'catalogue' && (
-        <Text selectable variant="caption" tone="muted">
-          {`${t('exams.fit.publishedLine', { track: t(`common.tracks.${line.track}`), stream: t(`common.streams.${line.stream}`) })}\n${line.source.url}`}
-        </Text>
+        <Note>
+          {t('exams.fit.publishedLine', {
+            track: t(`common.tracks.${line.track}`),
+            stream: t(`common.streams.${line.stream}`),
+          })}
+        </Note>
       )}
       <Note>{t('exams.fit.otherScale')}</Note>
+      {line.origin === 'catalogue' && (
+        <Row>
+          <Button
+            small
+            icon={ExternalLink}
+            label={t('exams.fit.source')}
+            onPress={() => void openPage(line.source.url)}
+          />
+        </Row>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Fit } from '@/domain/fit/fit';
 import { isComputed } from '@/domain/fit/reading';
@@ -16,13 +16,14 @@ import { BandPlot } from './band-plot';
 import { useFitWords } from './fit-words';
 import { Needs } from './needs';
 
-export const FitRow = memo(function FitRow({
-  fit,
-  onOpen,
-}: {
+interface Props {
   fit: Fit;
+  /** The warnings that stand above the list, since they are true of every row. */
+  said: readonly string[];
   onOpen: (fit: Fit) => void;
-}): ReactElement {
+}
+
+export function FitRow({ fit, said, onOpen }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const words = useFitWords();
@@ -40,9 +41,8 @@ export const FitRow = memo(function FitRow({
     ? [words.gist(headline), ...agreeing.map(words.agreeing)].filter(Boolean).join('\n')
     : '';
   // A published line's years are in the gist already.
-  const warnings = [...fit.dissent.map(words.dissenting), headline && words.caveats(headline, 'oldLine')]
-    .filter(Boolean)
-    .join('\n');
+  const caveats = headline ? words.caveats(headline, 'oldLine').filter((text) => !said.includes(text)) : [];
+  const warnings = [...fit.dissent.map(words.dissenting), ...caveats].join('\n');
 
   return (
     <Column gap="none" style={styles.row}>
@@ -55,9 +55,12 @@ export const FitRow = memo(function FitRow({
           />
           <FitBadge label={headline?.label} />
         </Row>
+        {headline?.kind === 'percentile' && (
+          <Text>{t('exams.fit.against', { mine: headline.percentile, line: headline.line.percentile })}</Text>
+        )}
         {headline && (
           <Row wrap>
-            <Text variant="heading" style={styles.figure}>
+            <Text variant={headline.kind === 'percentile' ? 'label' : 'heading'} style={styles.figure}>
               {zText(headline.value, headline.scale)}
             </Text>
             <BandPlot reading={headline} style={styles.plot} />
@@ -77,7 +80,7 @@ export const FitRow = memo(function FitRow({
       {needs.length > 0 && <Needs fit={fit} needs={needs} />}
     </Column>
   );
-});
+}
 
 const useStyles = themedStyles(() => ({
   row: { paddingTop: space.xs, paddingBottom: space.md },

@@ -43,14 +43,14 @@ function ReadingCard({ fit, reading }: { fit: Fit; reading: Reading }): ReactEle
             <Text variant="caption">{words.basis(reading)}</Text>
             {reading.caveats.length > 0 && (
               <Text variant="caption" tone="caution">
-                {words.caveats(reading)}
+                {words.caveats(reading).join('\n')}
               </Text>
             )}
           </Column>
           <Evidence reading={reading} />
         </>
       ) : (
-        <Needs fit={fit} needs={reading.needs} />
+        <Needs fit={fit} needs={reading.needs} figuresAskedAbove={reading.kind === 'papers'} />
       )}
     </Card>
   );

@@ -12,11 +12,11 @@ interface FitWords {
   basis: (reading: ComputedReading) => string;
   /** What it takes to reach the next label. */
   next(reading: ComputedReading): string | null;
-  /** The one line under a school's headline. */
+  /** The line under a school's headline. */
   gist(reading: ComputedReading): string | null;
   agreeing: (reading: ComputedReading) => string;
   dissenting: (reading: ComputedReading) => string;
-  caveats(reading: ComputedReading, except?: Caveat['what']): string;
+  caveats(reading: ComputedReading, except?: Caveat['what']): string[];
   disagreement(fit: Fit): string;
   need(need: Need): string;
   subject(id: string): string;
@@ -49,20 +49,18 @@ export function useFitWords(): FitWords {
   return {
     subject,
     next,
-    gist: (reading) => (reading.kind === 'percentile' ? references.line(reading.line) : next(reading)),
+    gist: (reading) => (reading.kind === 'percentile' ? references.lineSource(reading.line) : next(reading)),
     agreeing: (reading) => `${t(`exams.fit.readings.${reading.kind}`)}: ${verdict(reading)}`,
     dissenting: (reading) => `${t(`exams.fit.dissenting.${reading.kind}`)}: ${verdict(reading)}`,
 
     caveats: ({ caveats, kind, count }, except) =>
-      dotted(
-        ...caveats
-          .filter(({ what }) => what !== except)
-          .map(({ what, ...figures }) =>
-            what === 'thin'
-              ? t(`exams.fit.thin.${kind === 'papers' ? kind : 'mocks'}`, { count })
-              : t(`exams.fit.caveats.${what}`, { replace: figures }),
-          ),
-      ),
+      caveats
+        .filter(({ what }) => what !== except)
+        .map(({ what, ...figures }) =>
+          what === 'thin' || what === 'staleScores'
+            ? t(`exams.fit.${what}.${kind === 'papers' ? kind : 'mocks'}`, { count, ...figures })
+            : t(`exams.fit.caveats.${what}`, { replace: figures }),
+        ),
 
     basis: (reading) => {
       const { count } = reading;

@@ -53,17 +53,31 @@ function NeedForm({
   }
 }
 
+interface Props {
+  fit: Fit;
+  needs: readonly Need[];
+  /** Another reading already has the button for the school's figures. */
+  figuresAskedAbove?: boolean;
+}
+
+function isFigures({ what }: Need): boolean {
+  return what === 'figures' || what === 'sd';
+}
+
 /** Says what a reading lacks, with a way to supply each thing. */
-export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): ReactElement {
+export function Needs({ fit, needs, figuresAskedAbove }: Props): ReactElement {
   const t = useT();
   const words = useFitWords();
   const { school, shortName } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
   const [open, setOpen] = useState<Need | null>(null);
-  const actions = new Map(needs.map((need) => [need.what, need]));
+  const actions = new Map(
+    needs.filter((need) => !(figuresAskedAbove && isFigures(need))).map((need) => [need.what, need]),
+  );
 
   // Figures are kept on a target, so a school that is not one yet becomes one first.
-  const addTarget = (): void => {
-    if (school) commitOrTell(addCatalogueTarget(newId(), school), t('exams.fit.targetAdded'));
+  const addTarget = (need: Need): void => {
+    if (school && commitOrTell(addCatalogueTarget(newId(), school), t('exams.fit.targetAdded')))
+      setOpen(need);
   };
 
   return (
@@ -74,7 +88,7 @@ export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): Rea
       <Row wrap style={styles.actions}>
         {[...actions].map(([what, need]) => {
           if (what === 'profile') return <StudentProfile key={what} />;
-          const needsTarget = !fit.target && (what === 'figures' || what === 'sd');
+          const needsTarget = !fit.target && isFigures(need);
           const label = t(needsTarget ? 'exams.fit.addAsTarget' : `exams.fit.supply.${what}`);
           return (
             <Button
@@ -82,7 +96,7 @@ export function Needs({ fit, needs }: { fit: Fit; needs: readonly Need[] }): Rea
               small
               label={label}
               aria-label={`${label}: ${shortName}`}
-              onPress={needsTarget ? addTarget : () => setOpen(need)}
+              onPress={() => (needsTarget ? addTarget : setOpen)(need)}
             />
           );
         })}

@@ -15,6 +15,18 @@ import { Text } from '@/ui/text';
 
 import { StudentProfile } from '../track-settings';
 
+function useRecentPercentile(): number | null {
+  return useData((data) => recentPercentile(mockEvidence(data.examRecords)));
+}
+
+/** True while the student has a percentile, and only their track or stream keeps it from being compared. */
+export function useAwaitsProfile(): boolean {
+  const profile = useStudentProfile();
+  return (
+    useRecentPercentile() !== null && PERCENTILE_LINES.bands.some((band) => awaitsProfile(profile, band))
+  );
+}
+
 /** The published ranges for groups of schools, once the student has a percentile to hold against them. */
 export const PublishedBands = memo(function PublishedBands({
   startOpen,
@@ -25,11 +37,12 @@ export const PublishedBands = memo(function PublishedBands({
   const language = useLanguage();
   const words = useReferenceWords();
   const profile = useStudentProfile();
-  const percentile = useData((data) => recentPercentile(mockEvidence(data.examRecords)));
+  const percentile = useRecentPercentile();
+  const asks = useAwaitsProfile();
   const { bands, source } = PERCENTILE_LINES;
 
   if (percentile === null) return null;
-  if (bands.some((band) => awaitsProfile(profile, band))) {
+  if (asks) {
     return (
       <Card>
         <Text>{t('exams.profile.ask')}</Text>
@@ -53,7 +66,11 @@ export const PublishedBands = memo(function PublishedBands({
             <Column grow>
               <Text variant="caption">{band.name[language]}</Text>
             </Column>
-            <Text variant="label">{[...new Set([band.from, band.to])].join('–')}</Text>
+            <Text variant="label">
+              {band.from === band.to
+                ? band.from
+                : t('exams.fit.bands.range', { from: band.from, to: band.to })}
+            </Text>
             <Badge label={t(`exams.fit.bands.${placeInBand(percentile, band)}`)} />
           </Row>
         ))}

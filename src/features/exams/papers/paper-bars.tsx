@@ -42,12 +42,20 @@ function SchoolBars({ schoolKey, papers, references }: SchoolProps): ReactElemen
     );
     return { tick: String(year), value, marks, level, description };
   });
+  const legend = dotted(
+    t('exams.papers.legend.bar'),
+    bars.some(({ marks }) => marks.length > 0) && t('exams.papers.legend.ring'),
+    bars.some(({ value, level }) => value !== null && level !== null) && t('exams.papers.legend.dash'),
+  );
 
   return (
     <Card gap="sm">
       <Row>
         <SchoolName name={name} colour={colour} />
       </Row>
+      <Text variant="caption" tone="muted">
+        {legend}
+      </Text>
       <BarChart label={t('exams.papers.chart', { name })} bars={bars} colour={colour} />
     </Card>
   );
@@ -74,9 +82,6 @@ export const PaperBars = memo(function PaperBars({
     return <EmptyState icon={ChartColumn} title={t('exams.papers.none')} hint={t('exams.papers.noneHint')} />;
   return (
     <Column gap="sm">
-      <Text variant="caption" tone="muted">
-        {t('exams.papers.legend')}
-      </Text>
       {shown.map(([key, papers]) => (
         <SchoolBars
           key={key}

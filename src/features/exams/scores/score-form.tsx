@@ -7,7 +7,7 @@ import { deleteExam } from '@/domain/exams/changes';
 import { saveScore } from '@/domain/exams/entry';
 import { attemptNumber, attemptsAt } from '@/domain/exams/papers';
 import { isAhead } from '@/domain/exams/records';
-import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
+import type { ExamRecord } from '@/domain/exams/schema';
 import { readNumber } from '@/domain/numbers';
 import type { Problem } from '@/domain/problem';
 import { changeSettings } from '@/domain/settings/settings';
@@ -111,11 +111,11 @@ interface Props {
   start: ScoreStart;
   /** The score to edit. */
   exam?: ExamRecord;
-  onSaved?: (kind: ExamKind) => void;
+
   onClose: () => void;
 }
 
-export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElement {
+export function ScoreForm({ start, exam, onClose }: Props): ReactElement {
   const t = useT();
   const kinds = useKindOptions();
   const today = useToday();
@@ -138,12 +138,10 @@ export function ScoreForm({ start, exam, onSaved, onClose }: Props): ReactElemen
 
   const save = (values: ScoreValues): Problem | null => {
     const answered = form.getFieldState('profile').isDirty ? [changeSettings(values.profile)] : [];
-    const problem = commit(
+    return commit(
       inSequence(saveScore(exam?.id ?? newId(), readEntry(values)), ...answered),
       t('exams.form.saved'),
     );
-    if (!problem) onSaved?.(values.kind);
-    return problem;
   };
 
   return (
