@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { inOrder } from '@/domain/data/order';
 import { allRows, countRows } from '@/domain/data/table';
 
 import { ENGLISH, MATHS, NOW } from '../support/data';
@@ -35,6 +36,31 @@ test('3. Cascade delete', async () => {
 
   await press('Undo');
   expect(screen.getAllByRole('checkbox')).toHaveLength(4);
+});
+
+test('a long list is reordered around the chosen item', async () => {
+  const days = Array.from({ length: 300 }, (_, index) => `Day ${index + 1}`);
+  await openProgress({ subjects: [ENGLISH], progressNodes: nodesOf('english', ...days) });
+  await press('Edit Day 2');
+  await press('Reorder');
+  await press('Move to bottom');
+  expect(screen.getAllByRole('button', { name: /^Reorder Day/ })).toHaveLength(9);
+  expect(screen.getByText('Showing 292–300 of 300, around Day 2')).toBeOnTheScreen();
+  await fireEvent(screen.getByRole('button', { name: 'Reorder Day 2' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  expect(inOrder(allRows(currentData().progressNodes)).map(({ title }) => title)).toEqual([
+    'Day 1',
+    ...days.slice(2, -1),
+    'Day 2',
+    'Day 300',
+  ]);
+});
+
+test('a subject with no items says that it lowers the overall figure', async () => {
+  await openProgress({ subjects: [ENGLISH, MATHS], progressNodes: nodesOf('english', 'A*') });
+  expect(screen.getByRole('progressbar', { value: { now: 50 } })).toBeOnTheScreen();
+  expect(screen.getByText(/counts as 0% in the overall mean/)).toBeOnTheScreen();
 });
 
 test('a leaf becomes a task for today, once', async () => {

@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { ENGLISH, MATHS } from '../support/data';
 import { at, sessionAt } from '../support/time';
 import { button, expect, openApp, test } from './support/app';
-import { touchDrag } from './support/touch';
+import { expectAccessible } from './support/axe';
+import { centreOf, touchDrag } from './support/touch';
 
 const subjects = [ENGLISH, MATHS];
 const grid = (page: Page, filled: number) => button(page, `Time grid: ${filled} of 144 cells filled`);
@@ -75,10 +75,8 @@ test('a finger paints and erases, and a swipe up only scrolls', async ({ page })
       touchPoints: [point],
     });
   }
-  // Lifted in mid-flight, the finger would fling, and Chromium spends the next tap on stopping a fling.
-  await page.waitForTimeout(200);
   await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expect(page.getByText('Saved 2h (12 blocks)')).toBeVisible();
+  await expect(page.getByText('Saved 2h (12 blocks). That time is still to come')).toBeVisible();
   expect(await cellAt(page, 8, 2)).toEqual(start);
 
   await page.getByRole('radio', { name: 'Erase' }).tap();
@@ -97,6 +95,37 @@ test('a finger paints and erases, and a swipe up only scrolls', async ({ page })
     /수학09:10–09:20/,
     /영어09:30–10:20/,
   ]);
+});
+
+test('the tap straight after a quick stroke is not lost', async ({ page }) => {
+  await openPainter(page);
+  const erase = page.getByRole('radio', { name: 'Erase' });
+  const tool = await centreOf(erase);
+  const start = await cellAt(page, 8, 0);
+  const finger = await page.context().newCDPSession(page);
+  // The touches carry their own times, so the stroke is as quick on a slow machine.
+  let timestamp = Date.now() / 1000;
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: (typeof start)[]) =>
+    finger.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.012) });
+
+  await touch('touchStart', start);
+  for (let step = 1; step <= 6; step++) await touch('touchMove', { ...start, x: start.x + step * 45 });
+  await touch('touchEnd');
+  await touch('touchStart', tool);
+  await touch('touchEnd');
+  await expect(page.getByText('Saved 1h (6 blocks)')).toBeVisible();
+  await expect(erase).toBeChecked();
+});
+
+test('the calendar keeps each figure on one line, and leaves them out when zoomed to 200%', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, '/time', { rows: { subjects, studySessions: [sessionAt('06:00', 75)] } });
+  const tile = button(page, 'Tue, 10 Nov 2026: 12h 30m');
+  expect((await tile.getByText('12.5').boundingBox())?.height).toBeLessThan(30);
+  await page.setViewportSize({ width: 195, height: 420 });
+  await expect(tile).toHaveText('10');
 });
 
 test('a mouse paints in any direction, and so does the keyboard', async ({ page }) => {
@@ -127,7 +156,6 @@ test('a tap on the grid opens that hour, and a link with no real day opens today
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing in the timer's bar and sheets, in the ${colorScheme} theme`, async ({ page }) => {
-    const check = async () => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await page.emulateMedia({ colorScheme });
     await openApp(page, '/today', {
       rows: { subjects, studySessions: [sessionAt('07:00', 9)] },
@@ -135,7 +163,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
     await button(page, 'Start').tap();
     await page.clock.fastForward('05:00:00');
-    await check();
+    await expectAccessible(page);
     await button(page, /Open the timer/).tap();
     for (const opener of [
       grid(page, 9),
@@ -145,8 +173,22 @@ for (const colorScheme of ['light', 'dark'] as const) {
     ]) {
       await opener.tap();
       await button(page, 'Close').tap({ trial: true });
-      await check();
+      await expectAccessible(page);
       await button(page, 'Close').tap();
     }
+  });
+
+  test(`axe finds nothing in study time with every shade, in the ${colorScheme} theme`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    const studySessions = [6, 24, 42, 60].map((blocks, index) =>
+      sessionAt('07:00', blocks, { date: 7 + index }),
+    );
+    await openApp(page, '/time', { rows: { subjects, studySessions } });
+    await button(page, /^Mon, 9 Nov: /).tap();
+    await expect(button(page, 'Tue, 10 Nov 2026: 10h')).toBeAttached();
+    await expectAccessible(page);
+    await button(page, /^Daily goal/).tap();
+    await button(page, 'Save').tap({ trial: true });
+    await expectAccessible(page);
   });
 }

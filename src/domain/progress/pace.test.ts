@@ -41,13 +41,13 @@ test('catching up on the first day does not pass for pace', () => {
 });
 
 test.each([
-  ['no tick', []],
-  ['under a week of ticks', [6, 4, 2, 0]],
-  ['ticks on two recent days', [40, 5, 5, 5, 1]],
-  ['no recent tick', [60, 50, 40, 30]],
-  ['ticks with no day', [null, null, null, null]],
-])('%s gives no figure', (_, daysAgo) => {
-  expect(forecast(leaves(syllabus(daysAgo, 5)), TODAY)).toEqual({ kind: 'tooLittle' });
+  ['no tick', [], 4],
+  ['under a week of ticks', [6, 4, 2, 0], 0],
+  ['ticks on two recent days', [40, 5, 5, 5, 1], 1],
+  ['no recent tick', [60, 50, 40, 30], 3],
+  ['ticks with no day', [null, null, null, null], 4],
+])('%s gives no figure, and says what is missing', (_, daysAgo, tickDaysNeeded) => {
+  expect(forecast(leaves(syllabus(daysAgo, 5)), TODAY)).toEqual({ kind: 'tooLittle', tickDaysNeeded });
 });
 
 test('a finished syllabus says so, and a very slow pace names no day', () => {

@@ -2,7 +2,7 @@ import { addDays, type Day, daysBetween } from '../day';
 import { percentOf, type WeightedLeaf } from './roll-up';
 
 const PACE_DAYS = 28;
-export const PACE_MIN_TICK_DAYS = 3;
+const PACE_MIN_TICK_DAYS = 3;
 const PACE_MIN_SPAN = 7;
 const HORIZON_DAYS = 730;
 const TREND_STEPS = 26;
@@ -17,7 +17,13 @@ export interface Pace {
   readonly finishOn: Day | null;
 }
 
-export type Forecast = Pace | { readonly kind: 'finished' } | { readonly kind: 'tooLittle' };
+interface TooLittle {
+  readonly kind: 'tooLittle';
+  /** The further days with a tick that a pace needs. With none left, it needs a week to have passed. */
+  readonly tickDaysNeeded: number;
+}
+
+export type Forecast = Pace | TooLittle | { readonly kind: 'finished' };
 
 /** The day of each tick up to today, earlier passes included. An imported tick may have no day. */
 function tickDays(leaves: readonly WeightedLeaf[], today: Day): Day[] {
@@ -36,14 +42,15 @@ function earliest(days: readonly Day[], today: Day): Day {
 
 export function forecast(leaves: readonly WeightedLeaf[], today: Day): Forecast {
   const left = leaves.filter(({ leaf }) => !leaf.done).length;
-  if (left === 0) return { kind: leaves.length > 0 ? 'finished' : 'tooLittle' };
+  if (left === 0 && leaves.length > 0) return { kind: 'finished' };
 
   const ticks = tickDays(leaves, today);
   // The first day's ticks catch up on months of earlier work, so the pace is measured from its end.
   const days = Math.min(PACE_DAYS, daysBetween(earliest(ticks, today), today));
   const start = addDays(today, -days);
   const recent = ticks.filter((day) => day > start);
-  if (days < PACE_MIN_SPAN || new Set(recent).size < PACE_MIN_TICK_DAYS) return { kind: 'tooLittle' };
+  const tickDaysNeeded = Math.max(0, PACE_MIN_TICK_DAYS - new Set(recent).size) + Number(ticks.length === 0);
+  if (days < PACE_MIN_SPAN || tickDaysNeeded > 0) return { kind: 'tooLittle', tickDaysNeeded };
 
   const daysLeft = Math.ceil((left * days) / recent.length);
   const finishOn = daysLeft > HORIZON_DAYS ? null : addDays(today, daysLeft);

@@ -76,3 +76,9 @@ test('the name of an archived subject is refused with where to find it', () => {
   expect(refusalOf(data, addSubject('new', ' 수학 ')).code).toBe('subjectArchived');
   expect(refusalOf(data, addSubject('new', '영어')).code).toBe('duplicateSubject');
 });
+
+test('either of two imported subjects with one name can be recoloured', () => {
+  const data = dataWith({ subjects: [ENGLISH, { ...MATHS, name: ENGLISH.name }] });
+  const recoloured = apply(data, editSubject('maths', { name: ENGLISH.name, colour: '#112233' }));
+  expect(rowById(recoloured.subjects, 'maths')?.colour).toBe('#112233');
+});

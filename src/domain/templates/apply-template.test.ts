@@ -4,6 +4,7 @@ import { nodesOf } from '@tests/support/nodes';
 import { type Data, EMPTY_DATA } from '../data/data';
 import { countRows, rowById } from '../data/table';
 import { LANGUAGES } from '../settings/schema';
+import { settingsOf } from '../settings/settings';
 import { activeSubjects } from '../subjects/subjects';
 import { applyTemplate } from './apply-template';
 
@@ -18,6 +19,7 @@ test('a template doubles nothing, in the same language or the other', () => {
   const data = apply(apply(EMPTY_DATA, applyTemplate('humanities', 'ko')), applyTemplate('science', 'en'));
   expect(activeSubjects(data).map(({ name }) => name)).toEqual(['편입영어', 'Maths']);
   expect(counts(data)).toEqual([2, 101, 20]);
+  expect(settingsOf(data).stream).toBe('humanities');
   expect(apply(data, applyTemplate('science', 'ko'))).toBe(data);
 });
 

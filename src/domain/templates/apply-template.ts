@@ -2,6 +2,7 @@ import { type Change, inSequence, saveRows } from '../data/change';
 import { allRows, bucketRows } from '../data/table';
 import { addOutline, type OutlineItem } from '../progress/add-nodes';
 import type { Language } from '../settings/schema';
+import { changeSettings, settingsOf } from '../settings/settings';
 import { addSubject, editSubject, subjectNamed } from '../subjects/subjects';
 import { labelKey } from '../text';
 import type { SubjectTemplate, Wording } from './subject-template';
@@ -66,10 +67,11 @@ function applySubjectTemplate(template: SubjectTemplate, language: Language): Ch
   };
 }
 
-/** Adds the subjects, syllabus and reasons that are not there yet in either language. */
+/** Adds the subjects, syllabus and reasons that are not there yet in either language, and a stream if none is set. */
 export function applyTemplate(name: TemplateName, language: Language): Change {
   return inSequence(
     ...TEMPLATES[name].map((template) => applySubjectTemplate(template, language)),
     addMissingReasons(null, SHARED_REASONS, language),
+    (data, context) => (settingsOf(data).stream ? data : changeSettings({ stream: name })(data, context)),
   );
 }

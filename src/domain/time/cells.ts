@@ -26,6 +26,11 @@ export function cellOf(instant: Instant, laterMs = 0): Cell {
   return Math.floor((Date.parse(`${instant.slice(0, -6)}Z`) + laterMs) / BLOCK_MS);
 }
 
+/** Whether a cell has yet to begin. */
+export function isAhead(cell: Cell, now: Instant): boolean {
+  return cell > cellOf(now);
+}
+
 /** The day that a cell counts towards when days start at the given hour. */
 export function dayOfCell(cell: Cell, dayStartHour = 0): Day {
   return addDays(EPOCH, Math.floor((cell - dayStartHour * CELLS_PER_HOUR) / CELLS_PER_DAY));

@@ -27,9 +27,14 @@ function OverallFigures(): ReactElement {
         <Text variant="label" tone="muted">
           {t('progress.overall')}
         </Text>
-        <Highlight>{t('progress.percent', { percent })}</Highlight>
+        <Row wrap gap="none" style={styles.answer}>
+          <Highlight>{t('progress.percent', { percent })}</Highlight>
+          <Text variant="caption" tone="muted" style={styles.count}>
+            {t('progress.overallCount', { done: tally.done, total: tally.total })}
+          </Text>
+        </Row>
         <Text variant="caption" tone="muted">
-          {t('progress.overallCount', { done: tally.done, total: tally.total })}
+          {t('progress.overallBasis')}
         </Text>
       </Column>
       <Ring label={t('progress.overall')} percent={percent} />
@@ -63,5 +68,7 @@ export const Overview = memo(function Overview(): ReactElement {
 
 const useStyles = themedStyles(() => ({
   card: { paddingBottom: 0 },
+  answer: { alignItems: 'flex-end', columnGap: space.md },
+  count: { paddingBottom: 6 },
   figures: { paddingBottom: space.lg },
 }));

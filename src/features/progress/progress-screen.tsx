@@ -1,4 +1,5 @@
 import ListTree from 'lucide-react-native/icons/list-tree';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -37,17 +38,24 @@ function Syllabus(): ReactElement {
   );
 }
 
-function NoSubjects(): ReactElement {
+function AddSubjectButton(): ReactElement {
   const t = useT();
   const openSheet = use(OpenSheetContext);
   return (
+    <Button
+      kind="primary"
+      icon={Plus}
+      label={t('progress.addSubject')}
+      onPress={() => openSheet({ kind: 'newSubject' })}
+    />
+  );
+}
+
+function NoSubjects(): ReactElement {
+  const t = useT();
+  return (
     <>
       <EmptyState icon={ListTree} title={t('progress.emptyTitle')} hint={t('progress.emptyHint')}>
-        <Button
-          kind="primary"
-          label={t('progress.addSubject')}
-          onPress={() => openSheet({ kind: 'newSubject' })}
-        />
         <TemplateOffer />
       </EmptyState>
       <ArchivedSubjects />
@@ -71,7 +79,7 @@ export default function ProgressScreen(): ReactElement {
   const hasSubjects = useData((data) => activeSubjects(data).length > 0);
   return (
     <WithSheets>
-      <Screen title={t('progress.title')} fill={hasSubjects}>
+      <Screen title={t('progress.title')} fill={hasSubjects} footer={!hasSubjects && <AddSubjectButton />}>
         {hasSubjects ? <Syllabus /> : <NoSubjects />}
       </Screen>
     </WithSheets>

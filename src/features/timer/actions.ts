@@ -1,10 +1,14 @@
+import { groups } from 'd3-array';
+
 import { type Change, inSequence } from '@/domain/data/change';
-import type { Cell } from '@/domain/time/cells';
+import { settingsOf } from '@/domain/settings/settings';
+import { type Cell, dayOfCell, isAhead } from '@/domain/time/cells';
 import { BLOCK_MINUTES, type Timer } from '@/domain/time/schema';
 import { freeCells } from '@/domain/time/sessions';
 import { earnedBlocks, earnedCells, onCurrentSubject, startTimer, stopTimer } from '@/domain/time/timer';
 import { i18n, useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { now } from '@/platform/clock';
 import { commitOrTell } from '@/store/commit';
 import { plannerStore } from '@/store/planner';
 
@@ -17,14 +21,21 @@ export function start(): void {
   commitOrTell(onSubject(null, startTimer));
 }
 
-/** Says what filling some cells saves, and how many of them other sessions keep. */
+/** Says what filling some cells saves and on which days, and how many of them other sessions keep. */
 export function useFillNotice(): (cells: readonly Cell[], editedId?: string) => string {
   const t = useT();
   const formats = useFormats();
+  const durationOf = ({ length }: readonly Cell[]): string => formats.duration(length * BLOCK_MINUTES);
   return (cells, editedId) => {
-    const count = freeCells(plannerStore.getState().data.studySessions, cells, editedId).length;
+    const { data } = plannerStore.getState();
+    const free = freeCells(data.studySessions, cells, editedId);
+    const count = free.length;
+    const days = groups(free, (cell) => dayOfCell(cell, settingsOf(data).dayStartHour));
+    const last = free.at(-1);
     return [
-      count > 0 && t('timer.saved', { count, duration: formats.duration(count * BLOCK_MINUTES) }),
+      count > 0 && t('timer.saved', { count, duration: durationOf(free) }),
+      days.length > 1 && days.map(([day, own]) => `${formats.shortDay(day)} ${durationOf(own)}`).join(' · '),
+      last !== undefined && isAhead(last, now()) && t('timer.ahead'),
       count < cells.length && t('timer.alreadyFilled', { count: cells.length - count }),
     ]
       .filter(Boolean)

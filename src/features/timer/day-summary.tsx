@@ -19,6 +19,7 @@ import { themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { start } from './actions';
+import { EarnedTime } from './earned-time';
 import { GoalMeter } from './goal-meter';
 import { useStudied } from './use-studied';
 
@@ -51,6 +52,7 @@ export function DaySummary({ day }: { day: Day }): ReactElement {
           </Row>
           <Highlight variant="title">{total}</Highlight>
         </Touchable>
+        {isToday && !idle && <EarnedTime />}
         {isToday && idle && (
           <Row gap="md">
             {subject && (

@@ -42,6 +42,7 @@ export default function ForgottenSheet({ timer, nextSubjectId, onClose }: Props)
         value: timeInto(run, minutes),
         label: t(minutes === whole ? 'timer.forgotten.whole' : 'timer.forgotten.after', {
           duration: formats.duration(minutes),
+          time: timeInto(run, minutes),
         }),
       }));
   };

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { Day } from '@/domain/day';
 import { isProblem, type Problem } from '@/domain/problem';
-import { cellsOf, dayOfCell, timesOf } from '@/domain/time/cells';
+import { cellsOf } from '@/domain/time/cells';
 import { enterSession, readSpan, type TypedTimes, typedTimesOf } from '@/domain/time/entry';
 import type { StudySession } from '@/domain/time/schema';
 import { deleteSession } from '@/domain/time/sessions';
 import { currentSubject } from '@/domain/time/timer';
-import { minutesIn } from '@/domain/time/totals';
 import { useT } from '@/i18n';
-import { useFormats } from '@/i18n/formats';
 import { NodePicker } from '@/parts/node-picker';
 import { SubjectPicker } from '@/parts/subject-picker';
 import { commit, commitOrTell } from '@/store/commit';
@@ -19,9 +17,9 @@ import { Disclosure } from '@/ui/disclosure';
 import { FormControl, FormDate, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
 
 import { onSubject, useFillNotice } from './actions';
+import { SpanPreview } from './span-preview';
 import { TimeField } from './time-field';
 
 interface Values extends TypedTimes {
@@ -30,23 +28,14 @@ interface Values extends TypedTimes {
   note: string;
 }
 
-/** Shows the rounding, and which night a late start falls in, before anything is saved. */
-function SpanPreview({ control }: { control: Control<Values> }): ReactElement | null {
-  const t = useT();
-  const formats = useFormats();
-  const [date, typedStart, typedEnd] = useWatch({ control, name: ['date', 'start', 'end'] });
-  const span = readSpan({ date, start: typedStart, end: typedEnd }, useSetting('dayStartHour'));
-  if (isProblem(span)) return null;
-  const [start, end] = timesOf(span);
+/** Watches the times apart from the form, so that a keystroke redraws only the preview. */
+function LivePreview({ form: { control, setValue } }: { form: UseFormReturn<Values> }): ReactElement {
+  const [date, start, end] = useWatch({ control, name: ['date', 'start', 'end'] });
   return (
-    <Text variant="caption" tone="muted">
-      {t('timer.sessions.preview', {
-        start,
-        end,
-        day: formats.shortDay(dayOfCell(span.first)),
-        duration: formats.duration(minutesIn([span])),
-      })}
-    </Text>
+    <SpanPreview
+      typed={{ date, start, end }}
+      onDate={(day) => setValue('date', day, { shouldDirty: true })}
+    />
   );
 }
 
@@ -111,7 +100,7 @@ export function SessionSheet({ day, session, onClose }: Props): ReactElement {
             <TimeField key={name} grow control={control} name={name} label={t(`timer.sessions.${name}`)} />
           ))}
         </Row>
-        <SpanPreview control={control} />
+        <LivePreview form={form} />
       </Column>
       <FormDate control={control} name="date" label={t('timer.sessions.date')} />
       <Disclosure label={t('timer.sessions.details')} startOpen={session !== undefined}>

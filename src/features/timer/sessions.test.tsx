@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { allRows } from '@/domain/data/table';
 import { ENGLISH, MATHS, NOW, type Rows } from '@tests/support/data';
 import { currentData, press, renderApp, type } from '@tests/support/render-app';
-import { sessionAt, sessionsOf } from '@tests/support/time';
+import { at, sessionAt, sessionsOf } from '@tests/support/time';
 
-async function openTimer(rows: Rows = {}) {
-  await renderApp({ subjects: [ENGLISH, MATHS], ...rows });
+async function openTimer(rows: Rows = {}, now = NOW) {
+  await renderApp({ subjects: [ENGLISH, MATHS], ...rows }, now);
   await press(/Open the timer/);
   await screen.findByRole('heading', { name: 'Timer' });
 }
@@ -37,6 +37,20 @@ test('a session is entered by its times, edited, deleted and brought back', asyn
   expect(sessionsOf(currentData())).toEqual([]);
   await press('Undo');
   expect(sessionsOf(currentData())).toEqual(['english 11-10 11:00 ×12']);
+});
+
+test('the night just ended, typed after midnight, is questioned and then named by its two days', async () => {
+  await openTimer({}, at('01:35', 11));
+  await press('Enter times');
+  await type('Start time', '2300');
+  await type('End time', '0130');
+  expect(screen.getByText('That time is still to come')).toBeOnTheScreen();
+  await press('Use the day before');
+  expect(screen.getByText('Fills 23:00 on 10 Nov to 01:30 the next day: 2h 30m')).toBeOnTheScreen();
+  expect(screen.queryByText('That time is still to come')).toBeNull();
+  await press('Save');
+  expect(sessionsOf(currentData())).toEqual(['english 11-10 23:00 ×6', 'english 11-11 00:00 ×9']);
+  expect(screen.getByText('Saved 2h 30m (15 blocks). 10 Nov 1h · 11 Nov 1h 30m')).toBeOnTheScreen();
 });
 
 test('a screen reader paints and erases through the actions of the grid', async () => {

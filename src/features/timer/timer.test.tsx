@@ -30,11 +30,12 @@ test('Start on Today makes a first subject, and the bar follows to other tabs', 
   await openTab('Progress');
   await passMinutes(47);
   expect(screen.getByText('47:00')).toBeOnTheScreen();
+  await openTab('Today');
+  expect(screen.getByText('+40m on the timer')).toBeOnTheScreen();
   await press('Pause');
   await passMinutes(30);
   await press('Resume');
   await press('Stop');
-  await openTab('Today');
   expect(screen.getByRole('button', { name: /^Studied today 40m/ })).toBeOnTheScreen();
 });
 

@@ -4,6 +4,9 @@ export const progress = {
   percent: '{{percent}}%',
   overall: 'Overall progress',
   overallCount: '{{done, number}} of {{total, number}} done',
+  overallBasis: 'The mean of subjects and topics',
+  countsAsZero:
+    'With no items, it counts as 0% in the overall mean. To leave it out, tap its name and archive it.',
   figuresOf: '{{name}}: {{percent}}%, {{done}} of {{total}}',
   emptyTitle: 'Add your first subject',
   emptyHint: 'Split it into topics, tick them off, and see how far you are.',
@@ -115,8 +118,9 @@ export const progress = {
   pace: {
     title: 'Pace',
     tooLittle: 'Not enough data for a finish date',
-    needs:
-      'It shows a week after your first tick, once you have ticked on {{days}} more days within four weeks.',
+    needsTicks_one: 'Tick items on {{count}} more day. Only the last four weeks count.',
+    needsTicks_other: 'Tick items on {{count}} more days. Only the last four weeks count.',
+    needsWeek: 'It shows a week after your first tick.',
     finished: 'Everything is done',
     finish: 'Done by {{day}}',
     tooFar: 'Over two years to go at this pace',
@@ -143,7 +147,7 @@ export const progress = {
     tooLittle: 'Not enough data to compare',
     subjectsNeed: 'It takes {{hours}} hours of study and {{count}} mistakes, across two subjects or more.',
     topicsNeed:
-      'It takes {{hours}} hours of study and {{count}} mistakes marked with a topic, across two topics or more.',
+      'It takes {{hours}} hours of study and {{count}} mistakes marked with a topic, across two topics or more. To mark a session, tap it on the Timer.',
     task: 'Task',
     taskTitle: 'Review {{name}}',
     makeTask: 'Make a task for {{name}}',

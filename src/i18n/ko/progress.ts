@@ -7,6 +7,8 @@ export const progress: Translation<typeof en.progress> = {
   percent: '{{percent}}%',
   overall: '전체 진도율',
   overallCount: '{{total, number}}개 중 {{done, number}}개 완료',
+  overallBasis: '과목·단원별 진도율의 평균',
+  countsAsZero: '항목이 없는 과목은 전체 진도율에 0%로 들어가요. 빼려면 과목 이름을 눌러 보관하세요.',
   figuresOf: '{{name}}: {{percent}}%, {{total}}개 중 {{done}}개',
   emptyTitle: '첫 과목을 추가해 보세요',
   emptyHint: '단원을 나누고 하나씩 체크하면\n진도율이 바로 보여요.',
@@ -110,7 +112,8 @@ export const progress: Translation<typeof en.progress> = {
   pace: {
     title: '진도 속도',
     tooLittle: '완료일을 계산하기엔 데이터가 부족해요',
-    needs: '첫 체크 후 일주일이 지나고, 최근 4주 안에 {{days}}일 더 체크하면 보여 드려요.',
+    needsTicks_other: '항목을 체크한 날이 {{count}}일 더 필요해요. 최근 4주 기준이에요.',
+    needsWeek: '처음 체크한 날부터 일주일이 지나면 보여 드려요.',
     finished: '모든 항목을 끝냈어요',
     finish: '{{day}} 완료 예상',
     tooFar: '이 속도라면 2년 넘게 걸려요',
@@ -136,7 +139,7 @@ export const progress: Translation<typeof en.progress> = {
     tooLittle: '비교하기엔 데이터가 부족해요',
     subjectsNeed: '두 과목 이상에 걸쳐 순공 {{hours}}시간, 오답 {{count}}개가 쌓이면 보여 드려요.',
     topicsNeed:
-      '두 단원 이상에 걸쳐, 단원을 지정한 순공 {{hours}}시간과 오답 {{count}}개가 쌓이면 보여 드려요.',
+      '두 단원 이상에 걸쳐, 단원을 지정한 순공 {{hours}}시간과 오답 {{count}}개가 쌓이면 보여 드려요. 단원은 타이머에서 공부 기록을 눌러 고를 수 있어요.',
     task: '할 일',
     taskTitle: '{{name}} 복습',
     makeTask: '{{name}} 할 일로 추가',

@@ -24,6 +24,8 @@ export const timer: Translation<typeof en.timer> = {
   },
   saved_other: '{{duration}}({{count}}칸)을 기록했어요',
   alreadyFilled_other: '이미 채워진 {{count}}칸은 원래 과목 그대로 뒀어요',
+  ahead: '아직 오지 않은 시간이에요',
+  onTheTimer: '+{{duration}} 재는 중',
   tooShort: '10분 미만이라 기록하지 않았어요',
   discarded: '기록하지 않고 타이머를 껐어요',
   erased: '{{duration}}을 지웠어요',
@@ -38,7 +40,7 @@ export const timer: Translation<typeof en.timer> = {
     stretch: '타이머가 {{day}} {{time}}부터 {{duration}} 동안 쉬지 않고 켜져 있었어요.',
     stoppedAt: '마친 시각',
     whole: '{{duration}} 모두',
-    after: '{{duration}} 뒤',
+    after: '{{duration}} ({{time}}까지)',
     suggestions: '빠른 선택',
   },
   grid: {
@@ -52,8 +54,8 @@ export const timer: Translation<typeof en.timer> = {
     erase: '지우기',
     done: '완료',
     emptyCell: '빈 칸',
-    nextHour: '한 시간 뒤',
-    previousHour: '한 시간 앞',
+    nextHour: '한 시간 후',
+    previousHour: '한 시간 전',
   },
   sessions: {
     title: '공부 기록',
@@ -63,7 +65,9 @@ export const timer: Translation<typeof en.timer> = {
     date: '날짜',
     start: '시작 시각',
     end: '종료 시각',
-    preview: '{{day}} {{start}}~{{end}}, {{duration}}을 채워요',
+    preview: '{{day}} {{start}}–{{end}}, {{duration}}을 채워요',
+    previewOvernight: '{{day}} {{start}}부터 다음 날 {{end}}까지, {{duration}}을 채워요',
+    dayBefore: '전날로 바꾸기',
     details: '단원과 메모',
     topic: '단원',
     note: '메모',
@@ -95,7 +99,7 @@ export const timer: Translation<typeof en.timer> = {
     hours: '시간',
     minutes: '분',
     keepAwake: '화면 켜 두기',
-    keepAwakeHint: '타이머가 도는 동안만요. 화면이 꺼져도 시간은 계속 재요.',
+    keepAwakeHint: '타이머가 켜져 있는 동안에만 적용돼요. 화면이 꺼져도 시간은 계속 기록돼요.',
   },
 };
 

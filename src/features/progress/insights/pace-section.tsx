@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { type Day, daysBetween, monthOf } from '@/domain/day';
-import { forecast, type Pace, PACE_MIN_TICK_DAYS, trend, weeklyPaceFor } from '@/domain/progress/pace';
+import { forecast, type Pace, trend, weeklyPaceFor } from '@/domain/progress/pace';
 import { overallTally, percentOf, weightedLeaves } from '@/domain/progress/roll-up';
 import { seasonEvents } from '@/domain/season/events';
 import { activeSubjects } from '@/domain/subjects/subjects';
@@ -83,7 +83,11 @@ export function PaceSection(): ReactElement {
         {outlook.kind === 'tooLittle' && (
           <TooLittle
             title={t('progress.pace.tooLittle')}
-            needs={t('progress.pace.needs', { days: PACE_MIN_TICK_DAYS })}
+            needs={
+              outlook.tickDaysNeeded > 0
+                ? t('progress.pace.needsTicks', { count: outlook.tickDaysNeeded })
+                : t('progress.pace.needsWeek')
+            }
           />
         )}
         {points.length > 0 && (

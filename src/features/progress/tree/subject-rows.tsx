@@ -60,8 +60,14 @@ export const SubjectEnd = memo(function SubjectEnd({ id }: { id: string }): Reac
   const styles = useStyles();
   const openSheet = use(OpenSheetContext);
   const name = useData((data) => rowById(data.subjects, id)?.name);
+  const lowersMean = useData(({ progressNodes }) => !progressNodes.has(id) && progressNodes.size > 0);
   return (
-    <View style={[styles.card, styles.bottom]}>
+    <View style={[styles.card, styles.bottom, styles.end]}>
+      {lowersMean && (
+        <Text variant="caption" tone="muted" style={styles.hint}>
+          {t('progress.countsAsZero')}
+        </Text>
+      )}
       <Touchable
         aria-label={t('progress.addItemsTo', { name })}
         onPress={() => openSheet({ kind: 'add', place: { subjectId: id, parentId: null } })}
@@ -95,8 +101,9 @@ const useStyles = themedStyles((colours) => ({
   name: { flexGrow: 1, maxWidth: '85%' },
   // Level with the name, above the bar.
   fold: { paddingBottom: 14 },
+  end: { flexDirection: 'column' },
+  hint: { paddingHorizontal: space.lg },
   add: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
@@ -7,7 +7,6 @@ import { GRID_ROWS } from '@/domain/time/strokes';
 import { minutesIn, type Studied } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useIsWide } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { EarnedMarks } from './earned-marks';
 import { StudiedMarks } from './marks';
@@ -17,6 +16,7 @@ import { usePaintSheet } from './use-paint-sheet';
 
 // On a phone the whole day fits under the clock.
 const ROW_HEIGHT = { narrow: 18, wide: 24 };
+const PRESSED = { opacity: 0.6 };
 
 /** The whole day at a glance. Its cells are too small for a thumb, so a tap opens them enlarged, at that row. */
 export function DayGrid({ day, studied }: { day: Day; studied: readonly Studied[] }): ReactElement {
@@ -30,7 +30,9 @@ export function DayGrid({ day, studied }: { day: Day; studied: readonly Studied[
   return (
     <View>
       <MinuteScale />
-      <Touchable
+      <Pressable
+        role="button"
+        style={({ pressed }) => pressed && PRESSED}
         aria-label={t('timer.grid.summary', { filled: minutesIn(studied) / BLOCK_MINUTES })}
         accessibilityHint={t('timer.grid.openHint')}
         // Most touches here begin a scroll, which should not flash the grid.
@@ -49,7 +51,7 @@ export function DayGrid({ day, studied }: { day: Day; studied: readonly Studied[
             <EarnedMarks gridStart={gridStart} />
           </Paper>
         </View>
-      </Touchable>
+      </Pressable>
       {paintSheet}
     </View>
   );

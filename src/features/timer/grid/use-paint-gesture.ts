@@ -1,5 +1,5 @@
-import { type ComponentProps, useEffect, useRef, useState } from 'react';
-import type { GestureResponderEvent, HostInstance, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import { type Cell, CELLS_PER_HOUR, type Span, spanBetween } from '@/domain/time/cells';
 import { GRID_ROWS } from '@/domain/time/strokes';
@@ -27,13 +27,12 @@ export function usePaintGesture(
   gridStart: Cell,
   onSpan: (span: Span) => void,
   onPainting: (painting: boolean) => void,
-): [dragged: Span | null, handlers: ComponentProps<typeof View>] {
-  const surface = useRef<HostInstance>(null);
+): [dragged: Span | null, handlers: ViewProps] {
   const size = useRef({ width: 0, height: 0 });
   const touch = useRef<Touch>(null);
   const byMouse = useRef(false);
   const [dragged, setDragged] = useState<Span | null>(null);
-  useEffect(() => holdTouchMoves(surface.current, () => touch.current?.kind === 'paint'), []);
+  useEffect(() => holdTouchMoves(() => touch.current?.kind === 'paint'), []);
 
   const cellAt = (x: number, y: number): Cell =>
     gridStart +
@@ -48,8 +47,7 @@ export function usePaintGesture(
     onPainting(false);
   };
 
-  const handlers: ComponentProps<typeof View> = {
-    ref: surface,
+  const handlers: ViewProps = {
     onLayout: ({ nativeEvent }) => (size.current = nativeEvent.layout),
     onPointerDown: ({ nativeEvent }) => (byMouse.current = nativeEvent.pointerType === 'mouse'),
     onStartShouldSetResponder: () => true,
