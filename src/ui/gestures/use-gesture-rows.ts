@@ -45,23 +45,21 @@ export function useGestureRows(
     const free = (): boolean =>
       wanted && !building.current && performance.now() >= busyUntil.current && !isTypingIn(list.current);
     const attempt = async (): Promise<void> => {
-      const { GestureRows } = await import('./gesture-rows');
-      if (!free()) return;
-      building.current = true;
-      startTransition(() => setRows(() => GestureRows));
+      const loaded = await (free() && import('./gesture-rows'));
+      if (loaded && free()) {
+        building.current = true;
+        startTransition(() => setRows(() => loaded.GestureRows));
+      }
+      if (wanted) retry = tryLater();
     };
-    const attempts = setInterval(() => {
-      if (!free()) return;
-      // The plain rows keep working when the code cannot be fetched.
-      attempt().catch((error: unknown) => {
-        clearInterval(attempts);
-        console.warn(error);
-      });
-    }, RETRY_MS);
+    // The plain rows keep working when the code cannot be fetched.
+    const tryLater = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => void attempt().catch(console.warn), RETRY_MS);
+    let retry = tryLater();
     return () => {
       wanted = false;
       building.current = false;
-      clearInterval(attempts);
+      clearTimeout(retry);
     };
   }, [myTurn, list]);
 
