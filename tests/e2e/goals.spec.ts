@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { SEASON_TARGETS } from '../support/season';
 import { button, expect, openApp, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { gesturesReady } from './support/gestures';
 import { centreOf, touchDrag } from './support/touch';
 
@@ -70,6 +70,7 @@ for (const [locale, colorScheme] of [
     test('the board and a crowded February stay readable', async ({ page }) => {
       await openApp(page, '/goals', season);
       const scrolling = page.getByRole('main').locator('[tabindex="0"]', { has: page.getByRole('slider') });
+      await expect(page.getByRole('slider')).toBeVisible();
       await expect.poll(() => unreadableIn(scrolling)).toEqual([]);
       await page.goto('/goals/hufs');
       await expect(page.getByRole('slider').getByText(/^2\/\d+$/)).toHaveCount(CROWDED.length);
@@ -85,7 +86,9 @@ for (const [locale, colorScheme] of [
       for (const [path, ...taps] of [
         ['/goals'],
         ['/goals', /^(Add a school|학교 추가)$/],
+        ['/goals', /^(Add a school|학교 추가)$/, /^(Add a custom school|직접 추가)$/],
         ['/goals/hanyang'],
+        ['/goals/hanyang', /^(Delete school|학교 삭제)$/],
         ['/goals/hanyang', /^(Add a date|일정 추가)$/],
         ['/goals/hanyang', /^(Edit school|학교 정보 수정)$/, /^(Links|링크,)/],
         ['/goals/hanyang', /^(Status|지원 상태)/],
@@ -96,14 +99,9 @@ for (const [locale, colorScheme] of [
         await page.goto(path);
         await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
         for (const name of taps) await button(page, name).tap();
-        await page.clock.runFor(1000);
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]),
-            `${path} ${taps}`,
-          )
-          .toEqual([]);
+        if (taps.length > 0) await expect(page.getByRole('dialog').last()).toBeVisible();
+        await page.waitForFunction(() => document.getAnimations().length === 0);
+        await test.step(`${path} ${taps}`, () => expectAccessible(page));
       }
     });
   });
@@ -199,4 +197,72 @@ test('with the network off, the list shows its badge', async ({ page, context })
   await context.setOffline(true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(button(page, /^Yonsei University/)).toBeVisible();
+});
+
+test('today’s flag stands on a date that is today', async ({ page }) => {
+  await openApp(page, '/goals/hanyang', { ...season, now: '2026-02-04T15:00:00+09:00' });
+  const slider = page.getByRole('slider');
+  const apart = async () =>
+    (await centreOf(slider.getByText('Today'))).x - (await centreOf(slider.getByText('2/4'))).x;
+  await expect.poll(apart).toBeCloseTo(0, 0);
+});
+
+test('a school is added, dated and given a checklist by keyboard alone', async ({ page }) => {
+  const tabTo = async (control: Locator) => {
+    await expect(control).toBeVisible();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(control).toBeFocused({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+  };
+  const enter = async (control: Locator, text = '') => {
+    await tabTo(control);
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  };
+  await openApp(page, '/goals');
+  await enter(button(page, 'Add a school'));
+  await enter(button(page, /^Yonsei University/));
+  await enter(button(page, 'Add a date'));
+  await tabTo(page.getByRole('textbox', { name: 'Date', exact: true }));
+  await page.keyboard.type('20261204');
+  await enter(page.getByRole('textbox', { name: 'End time' }), '1700');
+  await tabTo(page.getByRole('slider'));
+  await expect(page.getByRole('slider')).toHaveAttribute(
+    'aria-valuetext',
+    /^Application, Fri, 4 Dec until 17:00/,
+  );
+  await expect(page.getByRole('slider')).not.toHaveCSS('outline-style', 'none');
+  await enter(page.getByRole('textbox', { name: 'New checklist item' }), 'Photo');
+  await tabTo(page.getByRole('checkbox', { name: 'Photo' }));
+  await page.keyboard.press('Space');
+  await expect(page.getByText('1 of 1')).toBeVisible();
+});
+
+test('bare targets with odd ids and far dates open, and survive a reload', async ({ page }) => {
+  const ids = ['__proto__', 'a/b?c=%#', '한 양', '0'];
+  const dates = (['1999-01-01', '2026-12-04', '2026-12-04', '2999-12-31'] as const).map((date) => ({
+    label: '',
+    kind: 'exam' as const,
+    date,
+  }));
+  const targetSchools = ids.map((id) => ({
+    id,
+    schoolId: null,
+    customName: `School ${id}`,
+    themeColor: '#fff',
+    dates,
+    createdAt: '2026-03-01T00:00:00Z',
+  }));
+  await openApp(page, '/goals', { rows: { targetSchools } });
+  for (const id of ids) {
+    await page.goto('/goals');
+    await page
+      .getByRole('button', { name: `School ${id} Written exam` })
+      .last()
+      .tap();
+    await expect(page.getByRole('slider', { name: 'Date slider' })).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(`School ${id}`);
+  }
 });

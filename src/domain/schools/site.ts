@@ -1,4 +1,5 @@
 import type { Change } from '../data/change';
+import { joined } from '../joined';
 import { Problem } from '../problem';
 import { editTarget } from '../targets/changes';
 import type { TargetFacts } from '../targets/list';
@@ -21,7 +22,7 @@ export function siteOf(target: TargetFacts, { name, school }: SchoolIdentity): S
   const own = ownPin(target);
   const campus = own ? undefined : school;
   return {
-    name: target.examSiteName || [name, campus?.campusName].filter(Boolean).join(' '),
+    name: target.examSiteName || joined([name, campus?.campusName], ' '),
     address: target.address || (campus?.address ?? ''),
     pin: campus ? { lat: campus.lat, lng: campus.lng } : own,
     pinIsCampus: campus !== undefined,

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 
 import type { Conflict } from '@/domain/season/conflicts';
 import type { SeasonEvent } from '@/domain/season/events';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
-import { joined, useDateWords } from './use-date-words';
+import { useDateWords } from './use-date-words';
 import { usePaged } from './use-paged';
 import { useTargetName } from './use-target-name';
 

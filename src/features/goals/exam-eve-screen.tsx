@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { conflictsWith } from '@/domain/season/conflicts';
 import { isImminent } from '@/domain/season/events';
 import type { TargetFacts } from '@/domain/targets/list';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
 import { Screen } from '@/parts/screen';
@@ -18,7 +19,7 @@ import { BringList } from './eve/bring-list';
 import { PaperMistakes } from './eve/paper-mistakes';
 import { SiteSection } from './site/site-section';
 import { WithTarget } from './targets/with-target';
-import { joined, useDateWords } from './use-date-words';
+import { useDateWords } from './use-date-words';
 import { useSittingsAhead } from './use-season';
 
 function ExamEvePage({ target }: { target: TargetFacts }): ReactElement {

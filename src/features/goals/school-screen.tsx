@@ -51,6 +51,7 @@ function SchoolPage({ target }: { target: TargetFacts }): ReactElement {
       footer={<AddDateButton targetId={target.id} />}
       aside={
         <AfterPaint>
+          <ChecklistSection targetId={target.id} />
           <SiteSection target={target} />
           <FactsSection target={target} />
           <DeleteTarget target={target} />
@@ -62,7 +63,6 @@ function SchoolPage({ target }: { target: TargetFacts }): ReactElement {
       <AfterPaint>
         <GuidelineSection target={target} />
         <FitSection targetId={target.id} />
-        <ChecklistSection targetId={target.id} />
       </AfterPaint>
     </Screen>
   );

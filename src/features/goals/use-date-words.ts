@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { admissionCycle, type Day } from '@/domain/day';
 import { wallDay } from '@/domain/instant';
+import { joined } from '@/domain/joined';
 import {
   closingTime,
   countdown,
@@ -16,10 +17,6 @@ import {
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { now as currentInstant } from '@/platform/clock';
-
-export function joined(parts: readonly (string | false | null | undefined)[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator);
-}
 
 interface DateWords {
   /** With its year when it is outside the current cycle, so that a mistyped or old year shows. */

@@ -5,6 +5,7 @@ import { siteOf } from '@/domain/schools/site';
 import type { EventWords } from '@/domain/season/calendar-file';
 import type { SeasonEvent } from '@/domain/season/events';
 import { isSitting } from '@/domain/season/when';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { saveTextFile } from '@/platform/files';
 import { showNotice } from '@/store/notice';
@@ -13,7 +14,7 @@ import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 
 export function ExportCalendar({ events }: { events: readonly SeasonEvent[] }): ReactElement {
   const t = useT();

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { type Day, daysBetween, monthOf } from '@/domain/day';
 import { monthStarts, type Timeline } from '@/domain/season/timeline';
 import { isDeadline, isRange, koreaDay, lastDay } from '@/domain/season/when';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useWidth } from '@/ui/charts/use-width';
@@ -14,7 +15,7 @@ import { radius, space, themedStyles, useColours } from '@/ui/theme';
 
 import { DateMark } from '../date-mark';
 import { TodayTag } from '../today-tag';
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
 import { LANE_HEIGHT, LaneMarks, LaneNames } from './timeline-lanes';

@@ -5,6 +5,7 @@ import { type SeasonEvent, upcoming } from '@/domain/season/events';
 import { isUndecided, missingStep } from '@/domain/season/standing';
 import { isPast } from '@/domain/season/when';
 import type { TargetSchool } from '@/domain/targets/schema';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
 import { useAppNavigation } from '@/parts/routes';
@@ -18,7 +19,7 @@ import { Touchable } from '@/ui/touchable';
 import { CountdownText } from '../countdown-text';
 import { StatusBadge } from '../targets/status-badge';
 import { useTargetLine } from '../targets/use-target-line';
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 import { usePaged } from '../use-paged';
 import type { BoardProps } from './board-props';
 
@@ -41,7 +42,7 @@ const TargetRow = memo(function TargetRow({ target, next, overdue, fit, now }: R
   const standing = next
     ? words.dueName(next, now)
     : !missing && t(target.dates.length > 0 ? 'goals.nothingAhead' : 'goals.noDates');
-  const detail = joined([useTargetLine()(target), standing]);
+  const detail = joined([useTargetLine()(target), standing], '\n');
   return (
     <Touchable onPress={() => navigation.navigate('school', { targetId: target.id })} style={styles.row}>
       <Swatch colour={target.themeColor} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SeasonEvent } from '@/domain/season/events';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/parts/routes';
 import { Column, Row, RuledList } from '@/ui/layout';
@@ -11,7 +12,7 @@ import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { CountdownText } from '../countdown-text';
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
 

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { allRows, rowById } from '@/domain/data/table';
 import { unresolvedFromSchool } from '@/domain/season/paper-mistakes';
 import type { TargetFacts } from '@/domain/targets/list';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useSchools } from '@/store/catalogue';
 import { useData } from '@/store/use-data';
@@ -11,7 +12,6 @@ import { Card, Column, RuledList, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 
-import { joined } from '../use-date-words';
 import { usePaged } from '../use-paged';
 
 export function PaperMistakes({ target }: { target: TargetFacts }): ReactElement {

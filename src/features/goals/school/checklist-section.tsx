@@ -12,6 +12,7 @@ import {
   setItemDone,
 } from '@/domain/targets/checklist';
 import type { ChecklistItem } from '@/domain/targets/schema';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { commit, commitOrTell } from '@/store/commit';
 import { useMinute } from '@/store/use-clock';
@@ -25,7 +26,7 @@ import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 import { ItemSheet } from './item-sheet';
 
 /** A list shorter than this has hardly been started, so the template is still on offer. */

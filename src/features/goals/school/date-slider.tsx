@@ -5,6 +5,7 @@ import type { Day } from '@/domain/day';
 import { isSettled } from '@/domain/season/standing';
 import { isPast, koreaDay, lastDay } from '@/domain/season/when';
 import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useWidth } from '@/ui/charts/use-width';
 import { Column } from '@/ui/layout';
@@ -15,7 +16,7 @@ import { radius, space, themedStyles } from '@/ui/theme';
 
 import { DateMarks } from '../date-mark';
 import { TodayTag } from '../today-tag';
-import { joined, useDateWords } from '../use-date-words';
+import { useDateWords } from '../use-date-words';
 
 const LABEL_WIDTH = 42;
 const LABEL_HEIGHT = 20;

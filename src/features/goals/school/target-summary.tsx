@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
 import type { TargetFacts } from '@/domain/targets/list';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -13,7 +14,6 @@ import { statusText } from '../targets/status-badge';
 import { StatusSheet } from '../targets/status-sheet';
 import { EditTargetSheet } from '../targets/target-sheet';
 import { useTargetLine } from '../targets/use-target-line';
-import { joined } from '../use-date-words';
 import { useWon } from '../use-won';
 
 export function TargetSummary({ target }: { target: TargetFacts }): ReactElement {

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { writeCoordinates } from '@/domain/schools/coordinates';
 import { siteOf } from '@/domain/schools/site';
 import type { TargetFacts } from '@/domain/targets/list';
+import { joined } from '@/domain/joined';
 import { useLanguage, useT } from '@/i18n';
 import { openInMapApp } from '@/platform/browser';
 import { useTargetIdentity } from '@/store/use-school-identity';
@@ -14,7 +15,6 @@ import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
 import { openOrTell } from '../open-or-tell';
-import { joined } from '../use-date-words';
 import { SiteMap } from './site-map';
 import { SiteSheet } from './site-sheet';
 

@@ -1,7 +1,6 @@
 import type { TargetFacts } from '@/domain/targets/list';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-
-import { joined } from '../use-date-words';
 
 /** 경영학부 · 일반 · 인문, as far as it is known. */
 export function useTargetLine(): (target: TargetFacts) => string {
