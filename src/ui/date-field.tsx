@@ -39,7 +39,7 @@ export function DateField({ value, onChange, near, ...field }: Props): ReactElem
           label={field.label}
           value={value}
           onChangeText={onChange}
-          placeholder={t('common.example', { value: near ?? today })}
+          placeholder={t('common.example', { value: today })}
           inputMode="numeric"
           style={styles.input}
         />

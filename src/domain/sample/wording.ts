@@ -7,7 +7,7 @@ interface Wording {
   /** An area and a title, in which # stands for a number. */
   readonly tasks: readonly (readonly [area: string, title: string])[];
   readonly sources: readonly string[];
-  /** For English, then for maths. */
+  /** For English, then for maths. Each is true of any question. */
   readonly notes: readonly (readonly string[])[];
   readonly checklist: readonly string[];
   readonly lesson: string;
@@ -29,18 +29,8 @@ export const WORDING: Readonly<Record<Language, Wording>> = {
     ],
     sources: ['기본서 #쪽', '주간 테스트 #번', '실전 문제집 #번', '월례 모의고사 #번'],
     notes: [
-      [
-        'ubiquitous: 어디에나 있는',
-        'although 뒤의 반전을 놓쳤다',
-        '주어와 동사 사이의 수식어구를 먼저 묶기',
-        '',
-      ],
-      [
-        '치환한 뒤 적분 구간을 바꾸지 않았다',
-        '야코비안을 빼먹었다',
-        '행을 바꾸면 행렬식의 부호가 바뀐다',
-        '',
-      ],
+      ['선지를 끝까지 읽고 고르기', '해설을 보니 아는 내용이었다', '비슷한 문제 세 개 더 풀기', ''],
+      ['풀이를 가리고 처음부터 다시', '기본서 예제부터 복습하기', '질문해서 다른 풀이도 들어 보기', ''],
     ],
     checklist: ['모집요강 읽기', '성적증명서 발급', '전형료 결제', '수험표 출력'],
     lesson: '#강',
@@ -60,8 +50,13 @@ export const WORDING: Readonly<Record<Language, Wording>> = {
     ],
     sources: ['Textbook p. #', 'Weekly test no. #', 'Workbook no. #', 'Monthly mock no. #'],
     notes: [
-      ['ubiquitous: found everywhere', 'Missed the turn after "although"', 'Bracket the modifiers first', ''],
-      ['Kept the old limits after substituting', 'Left out the Jacobian', 'Swapping rows flips the sign', ''],
+      ['Read every choice before picking', 'Knew it once I saw the answer', 'Do three more like this', ''],
+      [
+        'Cover the solution and start again',
+        'Go back to the worked examples',
+        'Ask for another way to solve it',
+        '',
+      ],
     ],
     checklist: ['Read the guideline', 'Order the transcript', 'Pay the fee', 'Print the admission slip'],
     lesson: 'Lesson #',
