@@ -10,7 +10,7 @@ import { TemplateOffer } from '@/parts/template-offer';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { space, themedStyles } from '@/ui/theme';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
 
 import { ArchivedSubjects } from '../archived-subjects';
 import { OpenSheetContext } from '../open-sheet';
@@ -20,7 +20,7 @@ import { SubjectEnd, SubjectRow } from './subject-rows';
 
 const ROWS = { subject: SubjectRow, node: NodeRow, end: SubjectEnd };
 /** The overview above the rows, and the header and tab bar around the list. */
-const HEIGHT_BESIDE_ROWS = 300;
+const HEIGHT_BESIDE_ROWS = { narrow: 300, wide: 180 };
 const LIKELY_ROW_HEIGHT = 52;
 
 const keyOf = (key: RowKey): string => key;
@@ -63,14 +63,14 @@ const ListEnd = memo(function ListEnd(): ReactElement {
 /** Not a FlashList, whose recycled rows reach a keyboard or screen reader out of order once a branch opens. */
 export function TreeList(): ReactElement {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const room = useWindowDimensions().height - HEIGHT_BESIDE_ROWS[useIsWide() ? 'wide' : 'narrow'];
   const rows = useData(useShallow((data) => visibleRows(data.progressNodes, activeSubjects(data))));
   return (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={Math.max(4, Math.ceil((height - HEIGHT_BESIDE_ROWS) / LIKELY_ROW_HEIGHT))}
+      initialNumToRender={Math.max(4, Math.ceil(room / LIKELY_ROW_HEIGHT))}
       windowSize={3}
       ListHeaderComponent={Overview}
       ListFooterComponent={ListEnd}

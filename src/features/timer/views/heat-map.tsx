@@ -1,4 +1,4 @@
-import { memo, type ReactElement, use } from 'react';
+import { memo, type ReactElement, use, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { type Day, daysOfMonth, type Month, weekday } from '@/domain/day';
@@ -10,7 +10,7 @@ import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { radius, SchemeContext, space, themedStyles, useColours } from '@/ui/theme';
+import { radius, SchemeContext, space, themedStyles, typography, useColours } from '@/ui/theme';
 import { translucent } from '@/ui/theme/translucent';
 import { Touchable } from '@/ui/touchable';
 
@@ -71,7 +71,9 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
   const sessions = useData((data) => data.studySessions);
   const { accent } = useColours();
   const shades = OPACITIES[use(SchemeContext)].map((opacity) => translucent(accent, opacity));
-  const { width, fontScale } = useWindowDimensions();
+  // Measured on the legend, since a browser does not tell how far it has enlarged the text.
+  const [textScale, setTextScale] = useState(1);
+  const roomy = useWindowDimensions().width / textScale >= FIGURES_FIT;
 
   const tile = (day: Day, index: number): ReactElement => {
     const minutes = minutesOnDay(sessions, day, dayStartHour);
@@ -84,7 +86,7 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
         isToday={day === today}
         deepest={level === DEEPEST}
         backgroundColor={shades[level] ?? accent}
-        withFigure={width / fontScale >= FIGURES_FIT}
+        withFigure={roomy}
       />
     );
   };
@@ -103,7 +105,7 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
               maxFontSizeMultiplier={1.2}
               style={styles.column}
             >
-              {formats.weekday(index)}
+              {formats.weekday(index).slice(0, roomy ? undefined : 1)}
             </Text>
           ))}
           {Array.from({ length: weekday(`${month}-01`) }, (_, index) => (
@@ -115,7 +117,14 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
           {shades.map((backgroundColor) => (
             <View key={backgroundColor} style={[styles.key, { backgroundColor }]} />
           ))}
-          <Text variant="caption" tone="muted">
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTextScale(Math.max(1, layout.height / typography.caption.lineHeight))
+            }
+          >
             {t('timer.views.atLeast', { duration: formats.duration(fullDay) })}
           </Text>
         </Row>
