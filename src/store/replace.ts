@@ -30,10 +30,10 @@ async function rewrite(job: (file: SaveFile) => Promise<void>): Promise<void> {
 }
 
 /** Resolves once the new data is on disk, with the old kept as a copy. On failure nothing has changed. */
-export async function replaceData(incoming: Data, pace: Pace): Promise<void> {
+export async function replaceData(incoming: Data, pace: Pace, { undoable = true } = {}): Promise<void> {
   const outgoing = ownData();
   await rewrite((file) => importInto(file, outgoing, incoming, pace));
-  plannerStore.setState({ undoData: outgoing });
+  if (undoable) plannerStore.setState({ undoData: outgoing });
 }
 
 export async function eraseAllData(): Promise<void> {

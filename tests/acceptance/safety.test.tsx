@@ -101,6 +101,22 @@ describe('import', () => {
     await press(/1 record$/);
     await replace();
     expect(titles()).toEqual(['내 할 일']);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('can be undone, unless that would only empty the planner again', async () => {
+    await renderApp();
+    await press('Settings');
+    await choose(JSON.stringify(BACKUP));
+    await replace();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+
+    await choose(JSON.stringify({ ...BACKUP, ...OWN }));
+    await replace();
+    expect(titles()).toEqual(['내 할 일']);
+    await press('Undo');
+    await restartApp();
+    expect(titles()).toHaveLength(3);
   });
 
   test('refuses a bad row with its cause and place, and changes nothing', async () => {

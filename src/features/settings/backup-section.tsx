@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { countRecords } from '@/domain/backup/capacity';
 import type { Pace } from '@/domain/backup/pace';
 import type { Data } from '@/domain/data/data';
-import { i18n, useT } from '@/i18n';
+import { useT } from '@/i18n';
 import { ExportButton } from '@/parts/backup/export-button';
 import { ImportButton } from '@/parts/backup/import-button';
 import { useMomentText } from '@/parts/backup/use-moment-text';
@@ -15,16 +16,18 @@ import { Text } from '@/ui/text';
 
 import { KeptCopies } from './kept-copies';
 
-async function replaceAndTell(incoming: Data, pace: Pace): Promise<void> {
-  await replaceData(incoming, pace);
-  showNotice(i18n.t('settings.import.done'), 'undoable');
-}
-
 export function BackupSection(): ReactElement {
   const t = useT();
   const momentText = useMomentText();
   const data = useData((all) => all);
   const { lastBackupAt, changedSince } = useBackupNotes();
+  const isEmpty = countRecords(data) === 0;
+
+  const importData = async (incoming: Data, pace: Pace): Promise<void> => {
+    // Over an empty planner, Undo would bring nothing back and could only lose the import.
+    await replaceData(incoming, pace, { undoable: !isEmpty });
+    showNotice(t('settings.import.done'), isEmpty ? 'plain' : 'undoable');
+  };
 
   return (
     <>
@@ -46,12 +49,12 @@ export function BackupSection(): ReactElement {
             </Text>
           </Column>
           <Column gap="sm">
-            <ExportButton kind="primary" />
-            <ImportButton current={data} replace={replaceAndTell} />
+            <ExportButton kind={isEmpty ? 'secondary' : 'primary'} />
+            <ImportButton current={data} primary={isEmpty} replace={importData} />
           </Column>
         </Card>
       </Section>
-      <KeptCopies current={data} replace={replaceAndTell} />
+      <KeptCopies current={data} />
     </>
   );
 }

@@ -9,19 +9,14 @@ import { ReplaceSheet } from '@/parts/backup/replace-sheet';
 import { useMomentText } from '@/parts/backup/use-moment-text';
 import { noteChange } from '@/store/backup-notes';
 import { showNotice } from '@/store/notice';
-import { dataOfCopy, type KeptCopy, keptCopies, removeCopy } from '@/store/replace';
+import { dataOfCopy, type KeptCopy, keptCopies, removeCopy, replaceData } from '@/store/replace';
 import { IconButton } from '@/ui/button';
 import { Confirm } from '@/ui/confirm';
 import { Column, Row, RuledList, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 
-interface Props {
-  current: Data;
-  replace: (incoming: Data, pace: Pace) => Promise<void>;
-}
-
 /** The way back from an import: the data that the last three replaced. */
-export function KeptCopies({ current, replace }: Props): ReactElement | null {
+export function KeptCopies({ current }: { current: Data }): ReactElement | null {
   const t = useT();
   const momentText = useMomentText();
   const [copies, setCopies] = useState<readonly KeptCopy[]>([]);
@@ -35,6 +30,13 @@ export function KeptCopies({ current, replace }: Props): ReactElement | null {
     const data = await dataOfCopy(copy).catch(() => null);
     if (data) setRestoring({ copy, data });
     else showNotice(t('settings.copies.unreadable'), 'refusal');
+  };
+
+  const restore = async (data: Data, pace: Pace): Promise<void> => {
+    // The new copy can push out the one being restored, and an Undo would then leave its records nowhere.
+    await replaceData(data, pace, { undoable: false });
+    noteChange();
+    showNotice(t('settings.import.done'));
   };
 
   const remove = (copy: KeptCopy): void => {
@@ -72,7 +74,7 @@ export function KeptCopies({ current, replace }: Props): ReactElement | null {
           madeAt={toInstant(restoring.copy.savedAt)}
           current={current}
           incoming={restoring.data}
-          replace={(pace) => replace(restoring.data, pace).then(noteChange)}
+          replace={(pace) => restore(restoring.data, pace)}
           onClose={() => setRestoring(null)}
         />
       )}

@@ -91,7 +91,7 @@ export const settings = {
   },
   notSaved: {
     title: 'Not saved',
-    text: 'Not saved. Storage may be full. Keep the app open and free some space, or export your latest changes.',
+    text: 'Not saved. Keep the app open and free some storage space.',
     retry: 'Retry',
     export: 'Export',
   },

@@ -89,7 +89,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   notSaved: {
     title: '저장되지 않음',
-    text: '저장하지 못했어요. 저장 공간이 부족할 수 있어요. 앱을 닫지 말고 공간을 확보하거나 기록을 내보내 주세요.',
+    text: '저장하지 못했어요. 앱을 닫지 말고 저장 공간을 확보해 주세요.',
     retry: '다시 저장',
     export: '내보내기',
   },

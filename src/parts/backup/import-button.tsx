@@ -47,12 +47,13 @@ function ignoredText({ ignored }: Backup, t: TFunction): string | undefined {
 
 interface Props {
   current: Data;
+  primary?: boolean;
   /** Resolves once the data is on disk. */
   replace: (incoming: Data, pace: Pace) => Promise<void>;
 }
 
 /** Picks a backup, checks all of it, and shows what it holds before anything is replaced. */
-export function ImportButton({ current, replace }: Props): ReactElement {
+export function ImportButton({ current, primary, replace }: Props): ReactElement {
   const t = useT();
   const job = useJob();
   const [result, setResult] = useState<Backup | Refusal | null>(null);
@@ -78,6 +79,7 @@ export function ImportButton({ current, replace }: Props): ReactElement {
     <Column gap="sm">
       <Button
         icon={Download}
+        kind={primary ? 'primary' : 'secondary'}
         label={t('settings.import.button')}
         disabled={job.running}
         onPress={() => void choose()}

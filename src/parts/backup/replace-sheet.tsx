@@ -27,10 +27,10 @@ function Counts({ current, incoming }: { current: Data; incoming: Data }): React
   const styles = useStyles();
   const formats = useFormats();
   const lines = [
+    ['all', countRecords] as const,
     ...CORE_TABLES.map((name) => [name, (data: Data) => countRows(data[name])] as const),
     ['other', countOthers] as const,
-    ['all', countRecords] as const,
-  ].filter(([name, count]) => name !== 'other' || count(current) + count(incoming) > 0);
+  ].filter(([name, count]) => name === 'all' || count(current) + count(incoming) > 0);
 
   return (
     <Column gap="none" role="table" aria-label={t('settings.import.counts')}>
@@ -86,10 +86,12 @@ export function ReplaceSheet({ title, madeAt, warning, replace, onClose, ...data
   const momentText = useMomentText();
   // The comparison holds still while the data changes under it.
   const [current] = useState(data.current);
+  const hasRecords = countRecords(current) > 0;
 
   return (
     <Confirm
       title={title}
+      kind={hasRecords ? 'danger' : 'primary'}
       confirmLabel={t('settings.import.replace')}
       onConfirm={() => job.run((pace) => replace(pace).then(onClose))}
       onCancel={() => !job.running && onClose()}
@@ -102,7 +104,7 @@ export function ReplaceSheet({ title, madeAt, warning, replace, onClose, ...data
             {t('settings.import.madeAt', { time: momentText(Date.parse(madeAt)) })}
           </Text>
         )}
-        {countRecords(current) > 0 && <Text tone="muted">{t('settings.import.kept')}</Text>}
+        {hasRecords && <Text tone="muted">{t('settings.import.kept')}</Text>}
       </Column>
       {warning !== undefined && <Callout status="caution" text={warning} />}
       <Counts current={current} incoming={data.incoming} />
@@ -112,6 +114,7 @@ export function ReplaceSheet({ title, madeAt, warning, replace, onClose, ...data
 
 const useStyles = themedStyles((colours) => ({
   line: { paddingVertical: space.xs + 2, borderBottomWidth: 1, borderColor: colours.line },
-  name: { flex: 2 },
-  count: { flex: 1, textAlign: 'right' },
+  name: { flex: 1 },
+  // In large text a figure takes room from the name, and is never broken across lines.
+  count: { minWidth: '22%', flexShrink: 0, textAlign: 'right' },
 }));
