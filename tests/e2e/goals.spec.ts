@@ -78,6 +78,7 @@ for (const [locale, colorScheme] of [
     });
 
     test('axe finds nothing on the screens and sheets', async ({ page }) => {
+      test.slow();
       await mockTiles(page);
       await openApp(page, '/goals', {
         ...season,

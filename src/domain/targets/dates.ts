@@ -1,6 +1,6 @@
 import { type Change, editRow } from '../data/change';
 import { rowById } from '../data/table';
-import { type Day, readDay } from '../day';
+import { admissionCycle, type Day, isDay, readDay } from '../day';
 import { readTime, type TimeOfDay } from '../instant';
 import { isProblem, Problem } from '../problem';
 import type { Schedule } from '../schools/school';
@@ -16,6 +16,15 @@ export function readOptionalDay(typed: string, field: string): Day | null | Prob
 
 export function readOptionalTime(typed: string, field: string): TimeOfDay | null | Problem {
   return typed.trim() === '' ? null : (readTime(typed) ?? new Problem('badTime', field));
+}
+
+/** A season spans two years and is named after the second, so the year is easily mistyped. Gives the day meant. */
+export function dayInThisCycle(typed: string, today: Day): Day | null {
+  const day = readDay(typed);
+  const yearsOff = day === null ? 0 : admissionCycle(today) - admissionCycle(day);
+  if (day === null || yearsOff === 0) return null;
+  const meant = `${Number(day.slice(0, 4)) + yearsOff}${day.slice(4)}`;
+  return isDay(meant) ? meant : null;
 }
 
 export function readDate(id: string, typed: TypedDate): TargetDate | Problem {

@@ -6,7 +6,7 @@ import type { Data } from '../data/data';
 import { allRows } from '../data/table';
 import { addCatalogueTarget, addCustomTarget, editTarget, removeTarget } from './changes';
 import { addItems, addTemplate, CHECKLIST_TEMPLATE, checklistOf, editItem } from './checklist';
-import { copySchedule, removeDate, saveDate, type TypedDate, uncopiedDates } from './dates';
+import { copySchedule, removeDate, saveDate, type TypedDate, uncopiedDates, dayInThisCycle } from './dates';
 import { allTargets } from './list';
 
 const jnu = BUNDLED_SCHOOLS.find(({ id }) => id === 'jnu')!;
@@ -138,4 +138,15 @@ describe('the checklist', () => {
     const edit = editItem(id, { text: 'pen', bring: false, dueDate: '', dueTime: '17:00' });
     expect(refusalOf(withPen, edit)).toMatchObject({ code: 'required', field: 'dueDate' });
   });
+});
+
+test.each([
+  ['2026-01-09', '2027-01-09'],
+  ['2027. 12. 4.', '2026-12-04'],
+  ['20270109', null],
+  ['2026-12-01', null],
+  ['2024-02-29', null],
+  ['2026-0', null],
+])('%s, typed on 28 December 2026, is offered %s in its place', (typed, meant) => {
+  expect(dayInThisCycle(typed, '2026-12-28')).toBe(meant);
 });

@@ -77,6 +77,6 @@ export function DueNext({ pressing }: { pressing: boolean }): ReactElement | nul
 }
 
 const useStyles = themedStyles(() => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
   more: { paddingLeft: SWATCH + space.sm },
 }));

@@ -203,3 +203,12 @@ test('a very long list of schools is drawn a page at a time', async () => {
   await press('Show 5 more');
   expect(screen.getAllByText('가온대학교')).toHaveLength(45);
 });
+
+test('a January date typed with December’s year is questioned, and mended with one tap', async () => {
+  await openSchool(/Hanyang University/);
+  await press('Add a date');
+  await type('Date', '2026-01-09');
+  await press('Change to Sat, 9 Jan 2027');
+  await press('Save');
+  expect(allTargets(currentData())[0]?.dates).toMatchObject([{ date: '2027-01-09' }]);
+});

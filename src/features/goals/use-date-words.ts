@@ -61,10 +61,18 @@ export function useDateWords(): DateWords {
         return t(isDeadline(dated) ? 'goals.dates.closes' : 'goals.dates.ends', { name });
       },
       dueName: (dated, now) => (countsToEnd(dated, now) ? words.endName(dated) : words.name(dated)),
-      dueWhen: (dated, now) =>
-        countsToEnd(dated, now) && startOf(dated) <= now
-          ? joined([words.day(lastDay(dated)), closingTime(dated)], ' ')
-          : words.when(dated),
+      dueWhen: (dated, now) => {
+        if (!countsToEnd(dated, now)) return words.when(dated);
+        const opensLater = isRange(dated) && startOf(dated) > now;
+        return joined(
+          [
+            joined([words.day(lastDay(dated)), closingTime(dated)], ' '),
+            opensLater &&
+              t('goals.dates.opens', { when: joined([formats.shortDay(dated.date), dated.time], ' ') }),
+          ],
+          '\n',
+        );
+      },
       untimed: (dated, now) => {
         const count = hoursAtMost(dated, now);
         return count === null ? null : t('goals.dates.untimed', { count });

@@ -18,10 +18,11 @@ import { TodayTag } from '../today-tag';
 import { useDateWords } from '../use-date-words';
 import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
-import { LANE_HEIGHT, LaneMarks, LaneNames } from './timeline-lanes';
+import { LaneMarks, LaneNames } from './timeline-lanes';
 
 const LABEL_WIDTH = 44;
 const MONTH_WIDTH = 32;
+const LANE_HEIGHT = 26;
 const CURSOR = 16;
 const EDGE = CURSOR / 2;
 const LEGEND = { deadline: 'apply', sitting: 'exam', result: 'first' } as const;
@@ -75,8 +76,8 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
   const monthWidth = MONTH_WIDTH * fontScale;
   const height = LANE_HEIGHT * fontScale;
   const months = monthStarts(from, to, Math.floor(width / monthWidth));
-  // A span in which no month begins is labelled with its first day.
-  const labelled = months.filter((day) => xOf(day) + monthWidth <= width);
+  // The last label may reach into the card's padding. A span in which no month begins shows its first day.
+  const labelled = months.filter((day) => xOf(day) + monthWidth <= width + space.lg);
   const showsToday = today >= from && today <= to;
 
   return (
@@ -116,7 +117,12 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
               </View>
               <View style={{ height }}>
                 {(labelled.length > 0 ? labelled : [from]).map((day) => (
-                  <Text key={day} variant="caption" tone="muted" style={[styles.month, { left: xOf(day) }]}>
+                  <Text
+                    key={day}
+                    variant="caption"
+                    tone="muted"
+                    style={[styles.month, { left: xOf(day), minWidth: monthWidth }]}
+                  >
                     {labelled.length > 0 ? formats.shortMonth(monthOf(day)) : formats.shortDay(day)}
                   </Text>
                 ))}

@@ -42,11 +42,16 @@ export function SeasonTotals({ targets, fits }: Pick<BoardProps, 'targets' | 'fi
               <Badge
                 key={label}
                 status={FIT_STATUS[label]}
-                label={`${t(`exams.fit.labels.${label}`)} ${count}`}
+                label={t('goals.season.mixCount', { label: t(`exams.fit.labels.${label}`), schools: count })}
               />
             ))}
             {labels.length < undecided.length && (
-              <Badge label={`${t('goals.season.unrated')} ${undecided.length - labels.length}`} />
+              <Badge
+                label={t('goals.season.mixCount', {
+                  label: t('goals.season.unrated'),
+                  schools: undecided.length - labels.length,
+                })}
+              />
             )}
           </Row>
         </Column>

@@ -48,7 +48,9 @@ const TargetRow = memo(function TargetRow({ target, next, overdue, fit, now }: R
       <Swatch colour={target.themeColor} />
       <Column gap="none" grow>
         <Row wrap gap="none" style={styles.name}>
-          <Text variant="strong">{useTargetIdentity(target).name}</Text>
+          <Text variant="strong" style={styles.title}>
+            {useTargetIdentity(target).name}
+          </Text>
           {target.status !== 'interested' && <StatusBadge target={target} />}
           {fit && isUndecided(target) && <FitBadge label={fit} />}
           {overdue > 0 && <Badge status="bad" label={t('goals.season.overdue', { count: overdue })} />}
@@ -100,5 +102,6 @@ export function TargetList({ targets, events, fits, now }: BoardProps): ReactEle
 
 const useStyles = themedStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  title: { maxWidth: '100%' },
   name: { columnGap: 6, rowGap: 2 },
 }));

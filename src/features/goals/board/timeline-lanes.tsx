@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Day } from '@/domain/day';
@@ -10,21 +11,23 @@ import { useColours } from '@/ui/theme';
 import { DateMarks, type Mark } from '../date-mark';
 import { useTargetName } from '../use-target-name';
 
-export const LANE_HEIGHT = 26;
-
 interface Props {
   lanes: Timeline['lanes'];
   /** Of one lane at the student's text size. Names and marks are separate columns that share it. */
   height: number;
 }
 
-export const LaneNames = memo(function LaneNames({ lanes, height }: Props): ReactElement[] {
+export const LaneNames = memo(function LaneNames({ lanes, height }: Props): ReactElement {
   const nameOf = useTargetName();
-  return lanes.map(({ target }) => (
-    <Text key={target.id} variant="caption" numberOfLines={1} style={{ height, lineHeight: LANE_HEIGHT }}>
-      {nameOf(target)}
-    </Text>
-  ));
+  return (
+    <View style={{ height: lanes.length * height, justifyContent: 'space-around' }}>
+      {lanes.map(({ target }) => (
+        <Text key={target.id} variant="caption" numberOfLines={1}>
+          {nameOf(target)}
+        </Text>
+      ))}
+    </View>
+  );
 });
 
 interface MarksProps extends Props {

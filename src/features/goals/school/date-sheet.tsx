@@ -14,12 +14,13 @@ import { newId } from '@/platform/ids';
 import { commit, commitOrTell } from '@/store/commit';
 import { useMinute } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
-import { FormChips, FormDate, FormText } from '@/ui/form/fields';
+import { FormChips, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Row } from '@/ui/layout';
 
 import { ConflictNotes } from '../conflict-notes';
 import { useSittingsAhead } from '../use-season';
+import { SeasonDayField } from './season-day-field';
 
 function TypedConflicts({
   control,
@@ -51,9 +52,9 @@ function WhenFields({
   const clock = { control, grow: true, savesOnEnter: true, inputMode: 'numeric' } as const;
   return (
     <>
-      <FormDate control={control} name="date" label={t('goals.dates.date')} near={near} />
+      <SeasonDayField name="date" label={t('goals.dates.date')} near={near} />
       {(!isSitting({ kind }) || end !== '') && (
-        <FormDate control={control} name="endDate" label={t('goals.dates.endDate')} near={near} />
+        <SeasonDayField name="endDate" label={t('goals.dates.endDate')} near={near} />
       )}
       <Row>
         <FormText

@@ -5,8 +5,10 @@ import { editItem, removeItem, type TypedItem } from '@/domain/targets/checklist
 import type { ChecklistItem } from '@/domain/targets/schema';
 import { useT } from '@/i18n';
 import { commit, commitOrTell } from '@/store/commit';
-import { FormCheck, FormDate, FormText } from '@/ui/form/fields';
+import { FormCheck, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
+
+import { SeasonDayField } from './season-day-field';
 
 export function ItemSheet({ item, onClose }: { item: ChecklistItem; onClose: () => void }): ReactElement {
   const t = useT();
@@ -29,7 +31,7 @@ export function ItemSheet({ item, onClose }: { item: ChecklistItem; onClose: () 
       onDelete={() => commitOrTell(removeItem(item.id), t('common.deleted')) && onClose()}
     >
       <FormText control={control} savesOnEnter name="text" label={t('goals.checklist.text')} />
-      <FormDate control={control} name="dueDate" label={t('goals.checklist.dueDate')} />
+      <SeasonDayField name="dueDate" label={t('goals.checklist.dueDate')} />
       <FormText
         control={control}
         name="dueTime"
