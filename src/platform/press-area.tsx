@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, type ViewProps } from 'react-native';
 
-export interface PressAreaProps extends ViewProps, Pick<PressableProps, 'onPressIn' | 'unstable_pressDelay'> {
+export interface PressAreaProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
 }

@@ -1,7 +1,16 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { TextInput, type TextInputInstance } from 'react-native';
 
 import { Column } from './layout';
+import { SheetShownContext } from './sheet-stack';
 import { Text } from './text';
 import { radius, space, themedStyles, typography, useColours } from './theme';
 
@@ -57,12 +66,22 @@ export function TextField({
   hideLabel,
   grow,
   style,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const input = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => input.current as TextInputInstance, []);
+  // Asked again once its sheet is up, since until then the sheet behind takes the focus back.
+  const wantsFocus = props.autoFocus === true && use(SheetShownContext);
+  useEffect(() => {
+    if (wantsFocus) input.current?.focus();
+  }, [wantsFocus]);
+
   return (
     <Field label={label} hint={hint} error={error} hideLabel={hideLabel} grow={grow}>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={error !== undefined}
         autoComplete="off"

@@ -1,7 +1,10 @@
-import { useId, useLayoutEffect } from 'react';
+import { createContext, useId, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
 const useOpenSheets = create<readonly string[]>()(() => []);
+
+/** False until the surrounding sheet is on screen and can hold the focus. */
+export const SheetShownContext = createContext(true);
 
 /** Counts the caller as an open sheet, and says whether it is the one in front. */
 export function useIsFrontSheet(): boolean {

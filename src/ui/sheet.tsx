@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useState } from 'react';
 import { Modal, Platform, ScrollView, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { useBackCloses } from '@/platform/leaving';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Rise } from './rise';
-import { useIsFrontSheet } from './sheet-stack';
+import { SheetShownContext, useIsFrontSheet } from './sheet-stack';
 import { Heading } from './text';
 import { radius, space, themedStyles, useIsWide } from './theme';
 
@@ -36,6 +36,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
   const inFront = useIsFrontSheet();
   const notices = use(SheetNoticeContext);
   useLayoutEffect(() => notices?.clear(), [notices]);
+  const [shown, setShown] = useState(false);
   useBackCloses(inFront, onClose);
 
   return (
@@ -48,6 +49,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       // On phones a nested sheet is a child of this one, and would be hidden with it.
       aria-hidden={Platform.OS === 'web' && !inFront}
       onRequestClose={onClose}
+      onShow={() => setShown(true)}
     >
       <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
         {/* Text takes a tap without taking focus, as a Pressable would when the sheet opens. */}
@@ -64,18 +66,20 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
             <Heading>{title}</Heading>
             <IconButton label={t('common.close')} icon={X} tone="muted" onPress={onClose} />
           </Row>
-          {fill ? (
-            <Column grow style={styles.gutter}>
-              {children}
-            </Column>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.gutter, styles.body]}
-            >
-              {children}
-            </ScrollView>
-          )}
+          <SheetShownContext value={shown}>
+            {fill ? (
+              <Column grow style={styles.gutter}>
+                {children}
+              </Column>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.gutter, styles.body]}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </SheetShownContext>
           {inFront && notices?.bar}
           {Boolean(footer) && (
             <Column gap="sm" style={[styles.gutter, styles.footer]}>
