@@ -19,3 +19,9 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MapView, Marker: View };
 });
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
+// It warns of the native views that tests lack.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+  return reanimated;
+});
