@@ -23,11 +23,17 @@ export function dataFrom(batches: readonly Batch[]): Data {
     const table = tables.get(name);
     if (!table) throw new Error(`Unknown table: ${name}`);
     const spec = specOf(name);
+    // Stored rows come bucket by bucket, so most need no look-up.
+    let lastKey: string | undefined;
+    let bucket = new Map<string, Identified>();
     for (const row of rows) {
       const key = spec.bucketOf?.(row) ?? '';
-      const bucket = table.get(key);
-      if (bucket) bucket.set(row.id, row);
-      else table.set(key, new Map([[row.id, row]]));
+      if (key !== lastKey) {
+        lastKey = key;
+        bucket = table.get(key) ?? new Map();
+        table.set(key, bucket);
+      }
+      bucket.set(row.id, row);
     }
   }
   return { ...EMPTY_DATA, ...Object.fromEntries(tables) };
