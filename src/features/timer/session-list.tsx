@@ -51,8 +51,8 @@ const SessionRows = memo(function SessionRows({ studied, onEdit }: RowsProps): R
   if (studied.length === 0) return <Text tone="muted">{t('timer.sessions.empty')}</Text>;
   return (
     <RuledList>
-      {studied.map((part, index) => (
-        <SessionRow key={index} {...part} onEdit={onEdit} />
+      {studied.map((part) => (
+        <SessionRow key={part.session.id} {...part} onEdit={onEdit} />
       ))}
     </RuledList>
   );

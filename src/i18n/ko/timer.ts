@@ -25,7 +25,7 @@ export const timer: Translation<typeof en.timer> = {
   saved_other: '{{duration}}({{count}}칸)을 기록했어요',
   alreadyFilled_other: '이미 채워진 {{count}}칸은 원래 과목 그대로 뒀어요',
   ahead: '아직 오지 않은 시간이에요',
-  onTheTimer: '+{{duration}} 재는 중',
+  onTheTimer: '+{{duration}} 공부 중',
   tooShort: '10분 미만이라 기록하지 않았어요',
   discarded: '기록하지 않고 타이머를 껐어요',
   erased: '{{duration}}을 지웠어요',

@@ -60,13 +60,13 @@ export function StudiedMarks({
   gridStart: Cell;
 }): (ReactElement | undefined)[] {
   const subjects = useData((data) => data.subjects);
-  // Keyed by place, so that another day moves the strokes that are there and makes few new ones.
-  return studied.map(({ session, first, blocks }, index) => {
+  // Keyed by cell, since painting beside a session gives it a new id.
+  return studied.map(({ session, first, blocks }) => {
     const subject = rowById(subjects, session.subjectId);
     return (
       subject && (
         <Mark
-          key={index}
+          key={first - gridStart}
           first={first}
           blocks={blocks}
           gridStart={gridStart}
