@@ -4,13 +4,9 @@ import type { Reference } from '@/domain/fit/references';
 import { allSubjects } from '@/domain/subjects/subjects';
 import type { TargetSchool } from '@/domain/targets/schema';
 import { useLanguage, useT } from '@/i18n';
+import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useData } from '@/store/use-data';
-
-/** Joins the parts of a caption that have something to say. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 interface ReferenceWords {
   figures(reference: Reference): string;

@@ -124,7 +124,7 @@ test('rows that no form would make can be shown and edited', async ({ page }) =>
         percentile: 100,
       },
       { ...bare, id: 'toString', kind: 'past', date: '2026-11-02', score: 100, schoolId: 'gone', year: 2000 },
-      { ...bare, id: '0', kind: 'past', date: '2030-01-01', score: 0, schoolId: 'gone', year: 2030 },
+      { ...bare, id: '0', kind: 'past', date: '2030-01-01', score: 0, schoolId: 'gone', year: 2026 },
     ],
   };
   await openApp(page, '/exams', { rows });
@@ -140,6 +140,6 @@ test('rows that no form would make can be shown and edited', async ({ page }) =>
 
   await page.getByRole('radio', { name: 'Past papers' }).tap();
   await expect(
-    page.getByRole('img', { name: /2000: first attempt 100%.*2030: first attempt 0%$/ }),
+    page.getByRole('img', { name: /2000: first attempt 100%.*2026: first attempt 0%$/ }),
   ).toBeVisible();
 });

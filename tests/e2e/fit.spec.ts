@@ -4,6 +4,7 @@ import { ENGLISH, MATHS } from '../support/data';
 import { mock, paper, stat, target } from '../support/exams';
 import { button, expect, openApp, test } from './support/app';
 import { expectAccessible } from './support/axe';
+import { expectVisibleTabStops } from './support/focus';
 
 const sheet = (page: Page) => page.getByRole('dialog').last();
 
@@ -48,6 +49,7 @@ test('from one percentile to a school’s three readings', async ({ page }) => {
   await button(page, 'Graphs').tap();
   await expect(page.getByRole('radio', { name: 'Past papers' })).toBeInViewport();
   await page.getByRole('radio', { name: 'Past papers' }).tap();
+  await expect(page.getByText('4 unseen')).toBeVisible();
   await button(page, /^Hanyang 2026: 55/).tap();
   await save(page, { Score: '90' });
   await expect(page.getByText('2026: first attempt 55% · then 90% · admitted mean 70%')).toBeVisible();
@@ -76,6 +78,23 @@ test('the graph gives a value on tap and by keyboard', async ({ page }) => {
   await expect(values).toHaveAttribute('aria-valuetext', 'April 2026: 65%');
   await values.press('ArrowRight');
   await expect(values).toHaveAttribute('aria-valuetext', 'June 2026: 70%');
+});
+
+test('a paper is entered by keyboard alone', async ({ page }) => {
+  await openApp(page, '/exams', { rows });
+  await page.getByRole('radio', { name: 'Past papers' }).press('Space');
+  await expect(button(page, /^Hanyang 2024/)).toBeAttached();
+  await expectVisibleTabStops(page);
+  await button(page, /^Hanyang 2024/).press('Enter');
+  await expect(button(page, 'Close')).toBeFocused();
+  const score = sheet(page).getByRole('textbox', { name: 'Score', exact: true });
+  await expect(async () => {
+    await page.keyboard.press('Tab');
+    await expect(score).toBeFocused({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await page.keyboard.type('64');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Hanyang 2024: 64/)).toBeFocused();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

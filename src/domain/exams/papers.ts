@@ -1,4 +1,4 @@
-import { group } from 'd3-array';
+import { group, max } from 'd3-array';
 
 import { byOrder } from '../data/order';
 import { perObject, type Table } from '../data/table';
@@ -25,6 +25,12 @@ export const papersBySchool = perObject((table: Table<ExamRecord>): ReadonlyMap<
 
 export function attemptsAt(table: Table<ExamRecord>, schoolId: string, year: number): readonly Paper[] {
   return papersBySchool(table).get(schoolId)?.get(year) ?? [];
+}
+
+/** When a school's papers were last worked on, in epoch milliseconds, or 0 for never. */
+export function lastSat(papers: Attempts | undefined): number {
+  const latest = max(papers?.values() ?? [], (attempts) => attempts.at(-1)?.date);
+  return latest === undefined ? 0 : Date.parse(latest);
 }
 
 /** The exams of December belong to the next 학년도. */

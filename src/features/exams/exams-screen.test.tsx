@@ -81,7 +81,8 @@ test('a grid cell enters a paper, and the disagreement is said in words', async 
   shows('Attempt 2');
   await type('Score', '90');
   await press('Save');
-  shows('4 unseen');
+  // React Native's test window has large text, so the grid has three years.
+  shows('2 unseen');
   shows('2025: first attempt 55% · then 90%');
   shows('Its own papers disagree: z = −1.5, Reach');
 });
@@ -171,6 +172,27 @@ test('a paper that is saved from a school’s sheet is then in view', async () =
   await press('Close');
   shows(/^2026: first attempt 78%/);
   shows('Its own papers: z = 0.8, Safe');
+});
+
+test('months carry their year once the graph spans more than one', async () => {
+  await openExams({ examRecords: [mock('2025-03-01', 50), mock('2026-11-01', 80)] });
+  shows('Nov ’26');
+});
+
+test('the paper grid shows the schools last worked on, in the order of the targets', async () => {
+  const ids = 'snu yonsei korea sogang skku cau khu hanyang'.split(' ');
+  await openExams({
+    targetSchools: ids.map((id, index) => target(id, { createdAt: `2026-03-0${index + 1}T09:00:00+09:00` })),
+    examRecords: ids.map((schoolId, index) => paper(`2026-10-1${index}`, 2026, 60, { schoolId })),
+  });
+  const rows = screen.getAllByRole('button', { name: /2026: 60/ });
+  expect(rows.map(({ props }) => String(props.accessibilityLabel).split(' 2026')[0])).toEqual([
+    'Sogang',
+    'SKKU',
+    'Chung-Ang',
+    'Kyung Hee',
+    'Hanyang',
+  ]);
 });
 
 test('of a dozen targets, the graph draws the four nearest means until asked for more', async () => {

@@ -12,7 +12,7 @@ import { WorkedZScore } from './worked-z-score';
 
 const TOPICS = {
   tabs: ['today', 'timer', 'progress', 'mistakes', 'exams', 'goals'],
-  readings: ['mocks', 'papers', 'percentile', 'figures'],
+  readings: ['mocks', 'papers', 'percentile', 'disagreement', 'figures'],
   records: ['privacy', 'backup'],
 } as const;
 

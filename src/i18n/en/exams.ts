@@ -53,6 +53,8 @@ export const exams = {
     period: 'Period',
     periods: { day: 'Day', week: 'Week', month: 'Month' },
     meanOf: 'mean of {{total}} mocks',
+    unit: { percent: '% of the maximum', percentile: 'Percentile' },
+    monthWithYear: '{{month}} ’{{year}}',
     axis: { percent: 'Mock scores, % of the maximum', percentile: 'Mock percentiles' },
     guides: {
       percent: 'Admitted means: {{drawn}} of {{total}} drawn',
@@ -62,7 +64,7 @@ export const exams = {
   papers: {
     none: 'No past papers yet',
     noneHint: 'Add one, and each school’s years are drawn here.',
-    legend: { bar: 'Bar: first attempt', ring: 'ring: repeat', dash: 'dash: admitted mean' },
+    legend: { bar: 'Bar: first attempt', ring: '○\u00a0repeat', dash: '―\u00a0admitted\u00a0mean' },
     chart: '{{name}} papers, % of the maximum',
     first: '{{year}}: first attempt {{percent}}',
     repeats: 'then {{percents}}',

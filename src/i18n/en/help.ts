@@ -22,7 +22,7 @@ export const help = {
   topics: {
     today: {
       title: 'Today',
-      text: 'Type a task at the bottom and press Enter. The chips choose its sub-area.\nTap the box to tick it, tap the text to edit it, drag the handle to reorder, and swipe left to delete.\nA routine comes back on the weekdays that you choose. What you did not finish can be brought into today with one tap.',
+      text: 'Type a task at the bottom and press Enter. Choose its sub-area just above the box.\nTap the box to tick it, tap the text to edit it, drag the handle to reorder, and swipe left to delete.\nA routine comes back on the weekdays that you choose. What you did not finish can be brought into today with one tap.',
     },
     timer: {
       title: 'Timer and time grid',
@@ -30,7 +30,7 @@ export const help = {
     },
     progress: {
       title: 'Progress',
-      text: "Split each subject into topics and types, or start from a template or a pasted outline.\nAn item with nothing under it is done or not. Every other item shows the mean of those under it, and the ring is the mean of all subjects.\nItems that are out of scope do not count. Starting the next pass clears a topic’s ticks.",
+      text: 'Split each subject into topics and types, or start from a template or a pasted outline.\nAn item with nothing under it is done or not. Every other item shows the mean of those under it, and the ring is the mean of all subjects.\nItems that are out of scope do not count. Starting the next pass clears a topic’s ticks.',
     },
     mistakes: {
       title: 'Mistakes',
@@ -42,26 +42,26 @@ export const help = {
     },
     goals: {
       title: 'Goals',
-      text: "Add a school from the list, or your own. Its page holds the guideline link, the exam site, the dates and a checklist.\nOnce you add dates, Goals puts every school on one timeline and names exams that clash. All times are Korea time.\nExport the calendar to have your phone remind you. Always check dates and eligibility in the school’s own guideline.",
+      text: 'Add a school from the list, or your own. Its page holds the guideline link, the exam site, the dates and a checklist.\nOnce you add dates, Goals puts every school on one timeline and names exams that clash. All times are Korea time.\nExport the calendar to have your phone remind you. Always check dates and eligibility in the school’s own guideline.',
     },
     mocks: {
       title: '1. Your mocks',
-      text: "The mean of your last three mocks, scaled to the school’s maximum, against the admitted students of its latest year that has an SD. With subject weights, or when your last mocks were in different subjects, it takes each subject’s last three results instead.\nIts limit: a mock is not the school’s paper. If your mocks are easier, this reads too well.",
+      text: 'The mean of your last three mocks, scaled to the school’s maximum, against the admitted students of its latest year that has an SD. With subject weights, or when your last mocks were in different subjects, it takes each subject’s last three results instead.\nIts limit: a mock is not the school’s paper. If your mocks are easier, this reads too well.',
     },
     papers: {
-      title: "2. The school’s own papers",
-      text: "The mean z of your last three first attempts at that school’s papers, each against its own year’s figures, or the latest if that year has none. Repeats are left out, since you have seen the answers.\nIts limit: papers differ from year to year, and home is not an exam hall.",
+      title: '2. The school’s own papers',
+      text: 'The mean z of your last three first attempts at that school’s papers, each against its own year’s figures, or the latest if that year has none. Repeats are left out, since you have seen the answers.\nIts limit: papers differ from year to year, and home is not an exam hall.',
     },
     percentile: {
       title: '3. Your percentile',
-      text: "Your last three mock percentiles against the percentile line of a school’s admitted students. It is on the scale of all who sat the mock, so it shows as Δz: within ±0.25 is Near the line. It does not compare with z.\nIts limit: a percentile means something only among one academy’s students. The built-in lines are from one academy’s English mocks, for humanities, 2018 to 2022. Enter your own academy’s line when you have one.",
+      text: 'Your last three mock percentiles against the percentile line of a school’s admitted students. It is on the scale of all who sat the mock, so it shows as Δz: within ±0.25 is Near the line. It does not compare with z.\nIts limit: a percentile means something only among one academy’s students. The built-in lines are from one academy’s English mocks, for humanities, 2018 to 2022. Enter your own academy’s line when you have one.',
     },
     disagreement: {
       title: 'When they disagree',
       text: 'The first reading that can be computed gives a school its label. The others stand under it, and the app says when one falls in another band. Take the lower one seriously.\nNo reading is a chance of passing: departments, seats, documents and interviews count too.',
     },
     figures: {
-      title: "Where a school’s figures come from",
+      title: 'Where a school’s figures come from',
       text: 'We found no school that publishes both a mean and a standard deviation, so the app has none and invents none. Enter the figures of admitted students from a source that you trust.\nWith a mean and the score that 70% of the admitted reached, the app can estimate the SD, and marks it as an estimate.',
     },
     privacy: {
@@ -70,7 +70,7 @@ export const help = {
     },
     backup: {
       title: 'Backups and a new phone',
-      text: 'This device holds the only copy, and removing the app removes it. Export a backup from Settings now and then, keep the file somewhere else, and import it on a new device.\nAfter an edit or a delete, Undo stays in the header until your next change.',
+      text: 'This device holds the only copy, and removing the app removes it. Export a backup from Settings now and then, keep the file somewhere else, and import it on a new device.\nAfter an edit or a delete, Undo is in the notice at the bottom, and then stays in the header until your next change.',
     },
   },
 };

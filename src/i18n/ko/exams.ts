@@ -55,6 +55,8 @@ export const exams: Translation<typeof en.exams> = {
     period: '기간 단위',
     periods: { day: '일별', week: '주별', month: '월별' },
     meanOf: '{{total}}회 평균',
+    unit: { percent: '만점 대비 득점률', percentile: '백분위' },
+    monthWithYear: '{{year}}년 {{month}}',
     axis: { percent: '모의고사 득점률(만점 대비)', percentile: '모의고사 백분위' },
     guides: {
       percent: '목표 대학 평균선 고르기 ({{total}}곳 중 {{drawn}}곳)',
@@ -64,7 +66,7 @@ export const exams: Translation<typeof en.exams> = {
   papers: {
     none: '아직 기출 성적이 없어요',
     noneHint: '성적을 입력하면 학교별, 학년도별로 그려 드려요.',
-    legend: { bar: '막대는 1회독', ring: '동그라미는 다시 푼 점수', dash: '가로선은 합격자 평균' },
+    legend: { bar: '막대 1회독', ring: '○ 다시 푼 점수', dash: '― 합격자 평균' },
     chart: '{{name}} 기출 득점률',
     first: '{{year}}학년도 1회독 {{percent}}',
     repeats: '이후 {{percents}}',

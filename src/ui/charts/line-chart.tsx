@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { useT } from '@/i18n';
+import { dotted } from '@/i18n/dotted';
 
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -43,12 +45,14 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
   const gutter = plot.right + LEADER_WIDTH;
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       {picked && (
-        <Row wrap>
-          <Text variant="heading">{format(picked.value)}</Text>
+        <Row style={styles.readout}>
+          <Text variant="heading" style={styles.value}>
+            {format(picked.value)}
+          </Text>
           <Text variant="caption" tone="muted">
-            {[picked.point.label, picked.point.detail].filter(Boolean).join(' · ')}
+            {dotted(picked.point.label, picked.point.detail)}
           </Text>
         </Row>
       )}
@@ -99,3 +103,9 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for two lines, so that the chart stays under the finger when a longer name is picked.
+  readout: { minHeight: 36 },
+  value: { flexShrink: 0 },
+});

@@ -108,7 +108,7 @@ export function FitPanel({ blank, onToGraphs }: Props): ReactElement {
 
   return (
     <Column gap="sm">
-      <Column gap="none">
+      <Column gap="xs">
         <Title onToGraphs={fits.length > 2 ? onToGraphs : undefined} />
         <Standing fits={fits} />
         {said.length > 0 && (

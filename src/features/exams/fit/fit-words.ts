@@ -3,8 +3,9 @@ import type { Fit } from '@/domain/fit/fit';
 import { bandOf, type Caveat, type ComputedReading, type Need } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
+import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
-import { dotted, useReferenceWords } from '@/parts/reference-words';
+import { useReferenceWords } from '@/parts/reference-words';
 import { useData } from '@/store/use-data';
 
 interface FitWords {

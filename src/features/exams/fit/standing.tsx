@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Fit } from '@/domain/fit/fit';
 import { type FitLabel, LINE_SCALE, type Scale, SCORE_SCALE } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
-import { dotted } from '@/parts/reference-words';
+import { dotted } from '@/i18n/dotted';
 import { Highlight } from '@/ui/marks';
 import { Text } from '@/ui/text';
 

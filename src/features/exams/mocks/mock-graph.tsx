@@ -62,7 +62,6 @@ export const MockGraph = memo(function MockGraph({ mocks }: { mocks: readonly Ex
     return <EmptyState icon={ChartLine} title={t('exams.mocks.none')} hint={t('exams.mocks.noneHint')} />;
   return (
     <Card gap="sm">
-      <PeriodSwitch value={period} onChange={setPeriod} />
       {measures.length > 1 && (
         <MeasureChips
           oneLine
@@ -72,7 +71,9 @@ export const MockGraph = memo(function MockGraph({ mocks }: { mocks: readonly Ex
           onChange={setMeasure}
         />
       )}
-      <MockTrend mocks={mocks} measure={shown.measure} colour={shown.colour} period={period} />
+      <MockTrend mocks={mocks} measure={shown.measure} colour={shown.colour} period={period}>
+        <PeriodSwitch value={period} onChange={setPeriod} />
+      </MockTrend>
     </Card>
   );
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { addDays, type Day, monthOf } from '@/domain/day';
 import type { ExamRecord } from '@/domain/exams/schema';
@@ -54,10 +54,12 @@ interface Props {
   colour: string | undefined;
   measure: Measure;
   period: Period;
+  /** Controls to stand under the graph. */
+  children: ReactNode;
 }
 
 /** One measure over one length of period, a page at a time. */
-export function MockTrend({ mocks, colour, measure, period }: Props): ReactElement {
+export function MockTrend({ mocks, colour, measure, period, children }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const [paging, setPaging] = useState({ measure, period, untils: [] as readonly Day[] });
@@ -70,10 +72,14 @@ export function MockTrend({ mocks, colour, measure, period }: Props): ReactEleme
 
   const scale = measure === 'percentile' ? 'percentile' : 'percent';
   const format = (value: number): string => `${formats.number(value, 1)}${scale === 'percent' ? '%' : ''}`;
+  const monthWithYear = (day: Day): string =>
+    t('exams.mocks.monthWithYear', { month: formats.shortMonth(monthOf(day)), year: day.slice(2, 4) });
   const drawn = guides.filter((guide) => guide.drawn);
   const months = new Set(
-    [points[0], points.at(-1)].flatMap((point) => (point ? formats.month(monthOf(point.start)) : [])),
+    [points[0], points.at(-1)].flatMap((point) => (point ? monthWithYear(point.start) : [])),
   );
+  // Past a year, a month's name alone would stand on the axis twice.
+  const ticksNeedYears = period === 'month' && points.length > 12;
 
   return (
     <Column gap="xs">
@@ -84,13 +90,14 @@ export function MockTrend({ mocks, colour, measure, period }: Props): ReactEleme
         guides={drawn}
         points={points.map(({ start, value, count }) => ({
           ...namesOf(start, period, formats),
+          ...(ticksNeedYears && { tick: monthWithYear(start) }),
           value,
           detail: count > 1 ? t('exams.mocks.meanOf', { total: count }) : undefined,
         }))}
       />
       <Row spread>
         <Text variant="caption" tone="muted">
-          {`${t(`exams.mocks.axis.${scale}`)}\n${[...months].join(' – ')}`}
+          {`${t(`exams.mocks.unit.${scale}`)}\n${[...months].join(' – ')}`}
         </Text>
         {(earlier !== null || until !== undefined) && (
           <Pager
@@ -99,6 +106,7 @@ export function MockTrend({ mocks, colour, measure, period }: Props): ReactEleme
           />
         )}
       </Row>
+      {children}
       {guides.length > 0 && (
         <Disclosure label={t(`exams.mocks.guides.${scale}`, { drawn: drawn.length, total: guides.length })}>
           <GuideChips guides={guides} format={format} onToggle={toggle} />

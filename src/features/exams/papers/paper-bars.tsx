@@ -2,13 +2,13 @@ import { range, sort } from 'd3-array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { memo, type ReactElement } from 'react';
 
-import type { Attempts } from '@/domain/exams/papers';
+import { type Attempts, lastSat } from '@/domain/exams/papers';
 import { percentOf, totalOf } from '@/domain/exams/records';
 
 import type { Reference } from '@/domain/fit/references';
 import { useT } from '@/i18n';
+import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
-import { dotted } from '@/parts/reference-words';
 import { useYardsticks } from '@/store/use-fits';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { type Bar, BarChart } from '@/ui/charts/bar-chart';
@@ -59,10 +59,6 @@ function SchoolBars({ schoolKey, papers, references }: SchoolProps): ReactElemen
       <BarChart label={t('exams.papers.chart', { name })} bars={bars} colour={colour} />
     </Card>
   );
-}
-
-function lastSat(papers: Attempts): number {
-  return Math.max(...[...papers.values()].map((attempts) => Date.parse(attempts.at(-1)?.date ?? '')));
 }
 
 /** A bar graph for each school, the one last worked on first. */

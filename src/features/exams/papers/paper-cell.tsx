@@ -2,13 +2,16 @@ import { memo, type ReactElement } from 'react';
 
 import type { Paper } from '@/domain/exams/papers';
 import { useT } from '@/i18n';
+import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
-import { dotted } from '@/parts/reference-words';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { type ScoreStart, USUAL_MAX } from '../scores/score-values';
+
+// A cell too narrow for 42/50 breaks here, and not inside a number.
+const WRAP_POINT = '\u200b';
 
 interface Props {
   schoolId: string;
@@ -48,7 +51,7 @@ export const PaperCell = memo(function PaperCell({
       <Text variant="label" tone={first ? 'ink' : 'muted'} centred>
         {first ? number(first.score) : '+'}
         {first && first.maxScore !== USUAL_MAX && (
-          <Text style={styles.notes}>{`/${number(first.maxScore)}`}</Text>
+          <Text style={styles.notes}>{`${WRAP_POINT}/${number(first.maxScore)}`}</Text>
         )}
       </Text>
       {notes !== '' && (

@@ -1,7 +1,8 @@
 import { range } from 'd3-array';
 import { memo, type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { type Attempts, latestPaperYear } from '@/domain/exams/papers';
+import { type Attempts, lastSat, latestPaperYear } from '@/domain/exams/papers';
 import { FIRST_YEAR } from '@/domain/fit/schema';
 import { schoolKey } from '@/domain/schools/identity';
 import { allTargets } from '@/domain/targets/list';
@@ -20,7 +21,7 @@ import { useFirstFew } from '../use-first-few';
 import { PaperCell } from './paper-cell';
 
 // Five cells stay a thumb wide on the smallest phone.
-const COLUMNS = 5;
+const COLUMNS = { usual: 5, largeText: 3 };
 
 /** 회독표: each target and each school with a paper, by 학년도. */
 export const PaperGrid = memo(function PaperGrid({
@@ -32,13 +33,18 @@ export const PaperGrid = memo(function PaperGrid({
   const identify = useSchoolIdentity();
   const targets = useData(allTargets);
   const latest = latestPaperYear(useToday());
+  const columns = useWindowDimensions().fontScale > 1.3 ? COLUMNS.largeText : COLUMNS.usual;
   const [yearsBack, setYearsBack] = useState(0);
   const [entering, setEntering] = useState<ScoreStart | null>(null);
-  const [schools, toggle] = useFirstFew([...new Set([...papers.keys(), ...targets.map(schoolKey)])], 5);
+  const [schools, toggle] = useFirstFew(
+    [...new Set([...targets.map(schoolKey), ...papers.keys()])],
+    5,
+    (key) => -lastSat(papers.get(key)),
+  );
 
   if (schools.length === 0) return null;
-  const first = Math.max(FIRST_YEAR, latest - yearsBack - COLUMNS + 1);
-  const years = range(first, first + COLUMNS);
+  const first = Math.max(FIRST_YEAR, latest - yearsBack - columns + 1);
+  const years = range(first, first + columns);
 
   return (
     <Section
@@ -46,8 +52,8 @@ export const PaperGrid = memo(function PaperGrid({
 
       action={
         <Pager
-          onEarlier={first > FIRST_YEAR ? () => setYearsBack(yearsBack + COLUMNS) : null}
-          onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - COLUMNS) : null}
+          onEarlier={first > FIRST_YEAR ? () => setYearsBack(yearsBack + columns) : null}
+          onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - columns) : null}
         />
       }
     >
