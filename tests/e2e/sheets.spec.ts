@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { en } from '@/i18n/en';
+
 import { button, expect, openApp, test } from './support/app';
 import { expectAccessible } from './support/axe';
 
@@ -14,6 +16,8 @@ test('pasted scores are previewed, added, exported, and known when pasted again'
     }
   };
   await button(page, 'Paste scores').tap();
+  await rows.fill('날짜,점수\n2026-12-25,70');
+  await expect(page.getByText(en.exams.form.dateAhead)).toBeVisible();
   await rows.fill(
     '모의고사 성적\n\n날짜\t시험명\t점수\n2026. 3. 5.\t=1+1\t72.5\n2026년 4월 5일\t4월\t80\n5/5\t5월\t90',
   );

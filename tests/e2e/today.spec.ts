@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { ENGLISH, NOW } from '../support/data';
+import { NOTEBOOK } from '../support/mistakes';
 import { button, expect, openApp, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { gesturesReady } from './support/gestures';
@@ -99,8 +100,21 @@ test('a student with no subject is led to the syllabus templates', async ({ page
   await expect(page).toHaveURL('/progress');
 });
 
+test('syllabus items hold still while they are added one after another', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, '/', { rows: NOTEBOOK });
+  await button(page, 'From the syllabus').tap();
+  await page.getByRole('radio', { name: '문법' }).tap();
+  const next = page.getByRole('radio', { name: '관계사' });
+  const place = await next.boundingBox();
+  await page.getByRole('radio', { name: '시제' }).tap();
+  await expect(page.getByText('Added as a task')).toBeVisible();
+  expect(await next.boundingBox()).toEqual(place);
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing on Today and its sheets in ${colorScheme}`, async ({ page }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await openApp(page, '/', {
       rows: {

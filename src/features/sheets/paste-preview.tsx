@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { isAhead } from '@/domain/exams/records';
 import type { PastedRow, PastePlan } from '@/domain/sheets/paste-scores';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { problemText } from '@/i18n/problem-text';
+import { useToday } from '@/store/use-clock';
 import { Button } from '@/ui/button';
 import { Column, Row, RuledList } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
@@ -22,6 +24,7 @@ function PreviewRow({ row }: { row: PastedRow }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
+  const today = useToday();
 
   if (row.status === 'unreadable') {
     return (
@@ -50,6 +53,11 @@ function PreviewRow({ row }: { row: PastedRow }): ReactElement {
         <Text variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        {status === 'new' && isAhead(exam.date, today) && (
+          <Text variant="caption" tone="caution">
+            {t('exams.form.dateAhead')}
+          </Text>
+        )}
       </Column>
       <Text variant="strong" tone={tone}>
         {`${formats.number(exam.score)} / ${formats.number(exam.maxScore)}`}
