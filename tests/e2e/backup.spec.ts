@@ -68,6 +68,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     page,
   }) => {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    // Small enough that the preview has to scroll.
+    await page.setViewportSize({ width: 320, height: 568 });
     await openApp(page, '/today', { rows: OWN });
     await addTask(page, '둘째');
     await button(page, 'Settings').tap();

@@ -1,7 +1,6 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { chromium, type Page } from '@playwright/test';
 
 import { chromiumLaunchOptions } from '../../scripts/chromium';
@@ -9,8 +8,10 @@ import { PROJECT_ROOT } from '../../scripts/expo';
 import { writeServiceWorker } from '../../scripts/web/service-worker';
 import { buildSite } from '../../scripts/web/site';
 import { test as base, button, expect } from './support/app';
+import { expectAccessible } from './support/axe';
 import { expectEveryRouteToOpen } from './support/routes';
 import { type StaticHost, withStaticHost } from './support/static-host';
+import { addTask, storedText, task } from './support/storage';
 
 const test = base.extend<{ basePath: string; host: StaticHost }>({
   basePath: ['', { option: true }],
@@ -28,14 +29,7 @@ const test = base.extend<{ basePath: string; host: StaticHost }>({
 });
 
 const newTask = (page: Page) => page.getByRole('textbox', { name: 'New task' });
-const task = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const newVersionMark = (page: Page) => page.locator('meta[name=new-version]');
-
-async function addTask(page: Page, title: string) {
-  await newTask(page).fill(title);
-  await newTask(page).press('Enter');
-  await expect(task(page, title)).toBeVisible();
-}
 
 async function openUntilKeptOffline(page: Page, path: string) {
   await page.goto(path);
@@ -83,7 +77,7 @@ test('an update waits to be accepted, and keeps records and typing', async ({ pa
   await openUntilKeptOffline(page, '/today');
   await newTask(page).fill('Half a thought');
   await publishNewVersion(page, host);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   await button(page, 'Update').tap();
   await button(page, 'Keep editing').tap();
@@ -130,6 +124,16 @@ test('no update is offered while a change is unsaved', async ({ page, host }) =>
   await button(page, 'Update').tap();
   await expect(newVersionMark(page)).toHaveCount(1);
   await expect(task(page, 'Not on disk yet')).toBeVisible();
+});
+
+test('records from a newer version come with the offer of that version', async ({ page, host }) => {
+  await openUntilKeptOffline(page, '/today');
+  await storedText(page, { 'slot-a/head': '{"version":99}' });
+  await publishNewVersion(page, host);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Update the app' })).toBeVisible();
+  await button(page, 'Update').tap();
+  await expect(newVersionMark(page)).toHaveCount(1);
 });
 
 test.describe('under a sub-path', () => {
