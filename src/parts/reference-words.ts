@@ -3,8 +3,8 @@ import type { Line, LineSource } from '@/domain/fit/lines';
 import type { Reference } from '@/domain/fit/references';
 import { allSubjects } from '@/domain/subjects/subjects';
 import type { TargetSchool } from '@/domain/targets/schema';
+import { joined } from '@/domain/joined';
 import { useLanguage, useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useData } from '@/store/use-data';
 
@@ -32,7 +32,7 @@ export function useReferenceWords(): ReferenceWords {
     publisher,
     lineSource,
     figures: ({ meanScore, sdScore, maxScore, sdEstimated, source }) =>
-      dotted(
+      joined([
         t('exams.references.meanOutOf', { mean: number(meanScore), max: number(maxScore) }),
         sdScore === null
           ? t('exams.references.sdMissing')
@@ -40,7 +40,7 @@ export function useReferenceWords(): ReferenceWords {
               sd: number(sdScore),
             }),
         t(`exams.references.origins.${source}`),
-      ),
+      ]),
     line: (line) =>
       t('exams.references.lineFrom', {
         percentile: number(line.percentile),

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { papersBySchool } from '@/domain/exams/papers';
 import { schoolKey } from '@/domain/schools/identity';
+import { searchSchools } from '@/domain/schools/search-schools';
 import { searchMatcher } from '@/domain/search';
 import { allTargets } from '@/domain/targets/list';
 import { useT } from '@/i18n';
@@ -37,13 +38,9 @@ export function SchoolPicker({ value, onChange }: Props): ReactElement {
   const searching = query !== null || familiar.length === 0;
   const search = (): string[] => {
     const matches = searchMatcher(query ?? '');
-    const isMatch = (key: string): boolean => {
-      const { name, shortName, school } = identify(key);
-      return [name, shortName, ...(school ? [school.name, school.nameEn, ...school.aliases] : [])].some(
-        matches,
-      );
-    };
-    return [...new Set([...known, ...catalogue.map(({ id }) => id)])].filter(isMatch).slice(0, MOST_MATCHES);
+    const listed = searchSchools(catalogue, query ?? '').map(({ id }) => id);
+    const named = known.filter((key) => !listed.includes(key) && matches(identify(key).name));
+    return [...named, ...listed].slice(0, MOST_MATCHES);
   };
   const offered = query || familiar.length === 0 ? search() : familiar;
   const optionFor = (key: string): Option<string> => {

@@ -148,9 +148,9 @@ test('a target that lacks data comes before schools that were not chosen, and lo
   });
   shows('30 more need data.');
   shows(/Your percentile disagrees: Δz = −0.04/);
-  expect(screen.getAllByText('Not enough data')).toHaveLength(2);
+  expect(screen.getAllByText('Not enough data')).toHaveLength(4);
   await press('Show 20 more schools');
-  expect(screen.getAllByText('Not enough data')).toHaveLength(22);
+  expect(screen.getAllByText('Not enough data')).toHaveLength(24);
   await press('Show all 33 schools');
   shows(/^Sogang University/);
 });

@@ -1,3 +1,6 @@
+import { pairs } from 'd3-array';
+
+const LABEL_GAP = 6;
 export const LABEL_SIZE = 11;
 export const LABEL_HEIGHT = 14;
 
@@ -23,16 +26,14 @@ export function labelsThatFit(
   centreOf: (index: number) => number,
   [min, max]: readonly [number, number],
 ): PlacedLabel[] {
-  const widest = Math.max(0, ...texts.map(labelWidth));
-  const stride = Math.max(1, Math.ceil((widest + 6) / (centreOf(1) - centreOf(0) || Infinity)));
-  const placed: PlacedLabel[] = [];
-  for (let index = texts.length - 1; index >= 0; index -= stride) {
-    const text = texts[index] ?? '';
+  const all = texts.map((text, index): PlacedLabel => {
     const width = labelWidth(text);
-    const left = Math.max(min, Math.min(centreOf(index) - width / 2, max - width));
-    if (left + width <= (placed[0]?.left ?? max)) placed.unshift({ text, left, width });
+    return { text, width, left: Math.max(min, Math.min(centreOf(index) - width / 2, max - width)) };
+  });
+  for (let stride = 1; ; stride++) {
+    const placed = all.filter((_, index) => (all.length - 1 - index) % stride === 0);
+    if (pairs(placed).every(([a, b]) => a.left + a.width + LABEL_GAP <= b.left)) return placed;
   }
-  return placed;
 }
 
 /** Moves ascending positions apart, up and down alike, to keep a line of text between each two. */

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -52,7 +52,7 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
             {format(picked.value)}
           </Text>
           <Text variant="caption" tone="muted">
-            {dotted(picked.point.label, picked.point.detail)}
+            {joined([picked.point.label, picked.point.detail])}
           </Text>
         </Row>
       )}

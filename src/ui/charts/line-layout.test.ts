@@ -13,6 +13,14 @@ test('a gap breaks the line, and a lone point still has its dot', () => {
   expect(dots.map(({ value }) => value)).toEqual([60, 62, 70, 80, 81]);
 });
 
+test('the labels of periods are evenly spaced, at any width', () => {
+  for (let width = 240; width < 700; width += 7) {
+    const { periodTicks } = layOutLine({ format, points: pointsOf(Array<number>(30).fill(60)) }, width);
+    const days = periodTicks.map(({ text }) => parseInt(text.slice(4)));
+    expect(new Set(days.slice(1).map((day, index) => day - days[index]!)).size).toBe(1);
+  }
+});
+
 test('no label overlaps another or leaves the chart', () => {
   const percent = fc.integer({ min: 0, max: 100 });
   const values = fc.array(fc.option(percent), { minLength: 1, maxLength: 60, size: 'max' });

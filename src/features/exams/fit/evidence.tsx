@@ -5,8 +5,8 @@ import type { ExamRecord } from '@/domain/exams/schema';
 import { meanPercent } from '@/domain/fit/mock-reading';
 import type { ComputedReading, MockReading, PaperReading, PercentileReading } from '@/domain/fit/reading';
 import { zDigits, zText } from '@/domain/fit/z-score';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useReferenceWords } from '@/parts/reference-words';
 import { openPage } from '@/platform/browser';
@@ -21,7 +21,7 @@ function ExamLine({ exam, figure }: { exam: ExamRecord; figure: string }): React
   return (
     <Row spread>
       <Column grow>
-        <Text variant="caption">{dotted(date, exam.name)}</Text>
+        <Text variant="caption">{joined([date, exam.name])}</Text>
       </Column>
       <Text variant="label">{figure}</Text>
     </Row>
@@ -82,7 +82,7 @@ function PaperEvidence({ reading }: { reading: PaperReading }): ReactElement {
       {reading.attempts.map(({ exam, reference, z }) => (
         <Column key={exam.id} gap="none">
           <Text variant="label">
-            {dotted(t('exams.fit.paperOf', { year: exam.year }), reading.count > 1 && zText(z))}
+            {joined([t('exams.fit.paperOf', { year: exam.year }), reading.count > 1 && zText(z)])}
           </Text>
           <ExamLine exam={exam} figure={`${number(exam.score)} / ${number(exam.maxScore)}`} />
           <Note>{`${t('common.admissionYear', { year: reference.year })}: ${words.figures(reference)}`}</Note>

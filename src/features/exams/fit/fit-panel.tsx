@@ -96,7 +96,7 @@ interface Props {
 export function FitPanel({ blank, onToGraphs }: Props): ReactElement {
   const words = useFitWords();
   const fits = useFits();
-  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 3, showingOrder(fits));
+  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 5, showingOrder(fits));
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
   const open =

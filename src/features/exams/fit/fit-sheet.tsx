@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Fit } from '@/domain/fit/fit';
 import { isComputed, type Reading } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { FitBadge } from '@/parts/fit-badge';
 import { ReferenceList } from '@/parts/reference-list';
 import { useSchoolIdentity } from '@/store/use-school-identity';
@@ -63,7 +63,7 @@ export function FitSheet({ fit, onClose }: { fit: Fit; onClose: () => void }): R
   const { name } = useSchoolIdentity()(fit.target ?? fit.schoolKey);
   const readings = [...fit.readings].sort((a, b) => Number(isComputed(b)) - Number(isComputed(a)));
   return (
-    <Sheet title={dotted(name, fit.target?.department)} onClose={onClose}>
+    <Sheet title={joined([name, fit.target?.department])} onClose={onClose}>
       {disagreement !== '' && <Callout status="caution" text={disagreement} />}
       {readings.map((reading) => (
         <ReadingCard key={reading.kind} fit={fit} reading={reading} />

@@ -2,8 +2,8 @@ import { rowById } from '@/domain/data/table';
 import type { Fit } from '@/domain/fit/fit';
 import { bandOf, type Caveat, type ComputedReading, type Need } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useReferenceWords } from '@/parts/reference-words';
 import { useData } from '@/store/use-data';
@@ -67,16 +67,16 @@ export function useFitWords(): FitWords {
       const { count } = reading;
       if (reading.kind === 'papers') return t('exams.fit.basis.papers', { count });
       if (reading.kind === 'percentile') {
-        return dotted(
+        return joined([
           t('exams.fit.basis.percentile', { count, percentile: reading.percentile }),
           references.line(reading.line),
-        );
+        ]);
       }
       const { maxScore, year } = reading.reference;
-      return dotted(
+      return joined([
         t('exams.fit.basis.mocks', { count, score: number(reading.score, 1), max: number(maxScore) }),
         t('exams.fit.basis.figures', { year }),
-      );
+      ]);
     },
 
     disagreement: ({ headline, dissent }) =>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Fit } from '@/domain/fit/fit';
 import { type FitLabel, LINE_SCALE, type Scale, SCORE_SCALE } from '@/domain/fit/z-score';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { Highlight } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
@@ -13,8 +13,8 @@ export function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | nul
   const totalOf = (label?: FitLabel): number =>
     fits.filter(({ headline }) => headline?.label === label).length;
   const tally = ({ labels }: Scale): string =>
-    dotted(
-      ...[...labels]
+    joined(
+      [...labels]
         .reverse()
         .map((label) => totalOf(label) > 0 && t(`exams.fit.tally.${label}`, { total: totalOf(label) })),
     );

@@ -6,8 +6,8 @@ import { type Attempts, lastSat } from '@/domain/exams/papers';
 import { percentOf, totalOf } from '@/domain/exams/records';
 
 import type { Reference } from '@/domain/fit/references';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useYardsticks } from '@/store/use-fits';
 import { useSchoolIdentity } from '@/store/use-school-identity';
@@ -35,18 +35,18 @@ function SchoolBars({ schoolKey, papers, references }: SchoolProps): ReactElemen
     const [value = null, ...marks] = (papers.get(year) ?? []).map((paper) => percentOf(totalOf(paper)));
     const reference = references.find((other) => other.year === year);
     const level = reference ? percentOf({ score: reference.meanScore, max: reference.maxScore }) : null;
-    const description = dotted(
+    const description = joined([
       value !== null && t('exams.papers.first', { year, percent: percent(value) }),
       marks.length > 0 && t('exams.papers.repeats', { percents: marks.map(percent).join(', ') }),
       level !== null && t('exams.papers.mean', { percent: percent(level) }),
-    );
+    ]);
     return { tick: String(year), value, marks, level, description };
   });
-  const legend = dotted(
+  const legend = joined([
     t('exams.papers.legend.bar'),
     bars.some(({ marks }) => marks.length > 0) && t('exams.papers.legend.ring'),
     bars.some(({ value, level }) => value !== null && level !== null) && t('exams.papers.legend.dash'),
-  );
+  ]);
 
   return (
     <Card gap="sm">

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import type { Paper } from '@/domain/exams/papers';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -34,11 +34,11 @@ export const PaperCell = memo(function PaperCell({
   const [first] = attempts;
   const minutes = first?.minutes ? t('common.minutes', { minutes: first.minutes }) : null;
   const state = first
-    ? dotted(
+    ? joined([
         `${number(first.score)} / ${number(first.maxScore)}`,
         t('exams.papers.attempts', { count: attempts.length }),
         minutes,
-      )
+      ])
     : t('exams.papers.unseen');
   const notes = [attempts.length > 1 && `×${attempts.length}`, minutes].filter(Boolean).join(' ');
 

@@ -5,8 +5,8 @@ import type { Table } from '@/domain/data/table';
 import { attemptsAt, isPaper } from '@/domain/exams/papers';
 import { examsInOrder } from '@/domain/exams/records';
 import type { ExamKind, ExamRecord } from '@/domain/exams/schema';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
-import { dotted } from '@/i18n/dotted';
 import { useFormats } from '@/i18n/formats';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
@@ -33,19 +33,19 @@ const ScoreRow = memo(function ScoreRow({ exam, attempt, onEdit }: RowProps): Re
   const identify = useSchoolIdentity();
   const school = isPaper(exam) ? identify(exam.schoolId) : null;
   const date = formats.fullDay(exam.date);
-  const title = school ? dotted(`${school.shortName} ${exam.year}`, exam.name) : exam.name;
+  const title = school ? joined([`${school.shortName} ${exam.year}`, exam.name]) : exam.name;
 
   return (
     <ListRow
       title={title || date}
-      detail={dotted(
+      detail={joined([
         title && date,
         attempt > 0 && t('exams.papers.attempt', { attempt }),
         exam.percentile !== null &&
           t('exams.list.percentile', { percentile: formats.number(exam.percentile) }),
         exam.minutes !== null && t('common.minutes', { minutes: exam.minutes }),
         exam.leftOutOfFit && t('exams.list.leftOut'),
-      )}
+      ])}
       leading={school && <Swatch colour={school.colour} />}
       trailing={
         <Text variant="strong" style={{ flexShrink: 0 }}>
