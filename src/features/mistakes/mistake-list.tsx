@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
@@ -9,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { Filter } from '@/domain/mistakes/filter';
 import type { Mistake } from '@/domain/mistakes/schema';
@@ -23,7 +22,6 @@ import { ListTools } from './list-tools';
 import { MistakeRow } from './mistake-row';
 import { type Matches, useMatches } from './use-matches';
 
-const FROM_THE_TOP = { disabled: true };
 const NOTICE_ROOM = 64;
 
 export interface MistakeListHandle {
@@ -59,10 +57,10 @@ const MatchList = memo(function MatchList({
   const thisYear = useToday().slice(0, 4);
   const { rows, count, loadMore } = matches;
 
-  const list = useRef<FlashListRef<Mistake>>(null);
+  const list = useRef<FlatList<Mistake>>(null);
   const aboveHeight = useRef(0);
   const reveal = useCallback(
-    () => list.current?.scrollToOffset({ offset: aboveHeight.current, skipFirstItemOffset: true }),
+    () => list.current?.scrollToOffset({ offset: aboveHeight.current, animated: false }),
     [],
   );
   useImperativeHandle(ref, () => ({ reveal }), [reveal]);
@@ -102,7 +100,7 @@ const MatchList = memo(function MatchList({
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={rows}
       keyExtractor={keyOf}
@@ -111,13 +109,15 @@ const MatchList = memo(function MatchList({
       ListFooterComponent={footer}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={FROM_THE_TOP}
+      initialNumToRender={6}
+ maxToRenderPerBatch={6}
+ windowSize={3}
       keyboardShouldPersistTaps="handled"
     />
   );
 });
 
-/** FlashList measures the page on every render, so it is redrawn only once new matches have been found. */
+/** Typing redraws the list only once new matches have been found. */
 export function MistakeList(props: Props): ReactElement {
   const [query, setQuery] = useState('');
   return <MatchList {...props} matches={useMatches(props.filter, query)} onSearch={setQuery} />;
