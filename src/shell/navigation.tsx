@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { useT } from '@/i18n';
 import type { StackParams } from '@/parts/routes';
+import { useUpdate } from '@/platform/updates';
 import { leaveNoticeBehind } from '@/store/notice';
 import { useColours } from '@/ui/theme';
 
@@ -21,7 +22,9 @@ export function Navigation(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
-  useEffect(() => preloadScreens(), []);
+  const updateWaits = useUpdate() !== null;
+  // Chromium can leave an accepted update stuck if a request reaches the old service worker as it stops.
+  useEffect(() => (updateWaits ? undefined : preloadScreens()), [updateWaits]);
 
   return (
     <NavigationContainer
