@@ -3,7 +3,7 @@ const preset = require('jest-expo/jest-preset');
 // The worked cases are in Korea time.
 process.env.TZ = 'Asia/Seoul';
 
-const ES_MODULES = ['d3-', 'internmap', 'lucide-react-native', '@shopify/flash-list'];
+const ES_MODULES = ['d3-', 'internmap', 'lucide-react-native'];
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
@@ -30,7 +30,6 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
         '<rootDir>/tests/support/seed-properties.js',
         '<rootDir>/tests/support/native-modules.js',
       ],

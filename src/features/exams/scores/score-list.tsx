@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import type { Table } from '@/domain/data/table';
 import { attemptsAt, isPaper } from '@/domain/exams/papers';
@@ -110,7 +110,8 @@ export const ScoreList = memo(function ScoreList({
       )}
       {showingAll ? (
         <Sheet fill title={title} onClose={() => setShowingAll(false)}>
-          <FlashList
+          <FlatList
+            windowSize={5}
             data={exams}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ScoreRow {...rowProps(item)} />}

@@ -85,7 +85,6 @@ export default function AddSchoolSheet({ onAdded, onClose }: Props): ReactElemen
         enterKeyHint="search"
       />
       <OfflineBadge />
-      {/* Not FlashList: its recycled rows leave the best match out of order for keyboards and screen readers. */}
       <FlatList
         data={found}
         keyExtractor={({ id }) => id}

@@ -60,7 +60,6 @@ const ListEnd = memo(function ListEnd(): ReactElement {
   );
 });
 
-/** Not a FlashList, whose recycled rows reach a keyboard or screen reader out of order once a branch opens. */
 export function TreeList(): ReactElement {
   const styles = useStyles();
   const room = useWindowDimensions().height - HEIGHT_BESIDE_ROWS[useIsWide() ? 'wide' : 'narrow'];
