@@ -110,8 +110,8 @@ const MatchList = memo(function MatchList({
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       initialNumToRender={6}
- maxToRenderPerBatch={6}
- windowSize={3}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
     />
   );
