@@ -6,6 +6,7 @@ import { addDays, type Day, type Month } from '@/domain/day';
 import type { Language } from '@/domain/settings/schema';
 
 import { i18n, useLanguage } from '.';
+import { withSeparators } from './separators';
 
 const PATTERNS = {
   ko: {
@@ -40,7 +41,6 @@ export interface Formats {
 function formatsFor(language: Language): Formats {
   const patterns = PATTERNS[language];
   const t = i18n.getFixedT(language);
-  let numbers: Intl.NumberFormat | undefined;
   const write = (day: Day, pattern: string): string =>
     format(new Date(`${day}T12:00:00`), pattern, { locale: LOCALES[language] });
   return {
@@ -59,8 +59,7 @@ function formatsFor(language: Language): Formats {
       ];
       return parts.filter(Boolean).join(' ');
     },
-    number: (value, decimals = 2) =>
-      (numbers ??= new Intl.NumberFormat(language)).format(Number(value.toFixed(decimals))),
+    number: (value, decimals = 2) => withSeparators(Number(value.toFixed(decimals))),
   };
 }
 

@@ -7,6 +7,7 @@ import type { Language } from '@/domain/settings/schema';
 
 import { en } from './en';
 import { ko } from './ko';
+import { withSeparators } from './separators';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,6 +24,8 @@ void i18n.init({
   // React Native draws strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('number', withSeparators);
 
 const TRANSLATORS = { en: i18n.getFixedT('en'), ko: i18n.getFixedT('ko') };
 
