@@ -1,25 +1,8 @@
-import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { ko } from 'date-fns/locale/ko';
-
-import { addDays, type Day, type Month } from '@/domain/day';
+import { type Day, type Month, weekday } from '@/domain/day';
 import type { Language } from '@/domain/settings/schema';
 
 import { i18n, useLanguage } from '.';
 import { withSeparators } from './separators';
-
-const PATTERNS = {
-  ko: {
-    day: 'M월 d일 (EEE)',
-    short: 'M월 d일',
-    full: 'yyyy년 M월 d일 (EEE)',
-    month: 'yyyy년 M월',
-    shortMonth: 'M월',
-  },
-  en: { day: 'EEE, d MMM', short: 'd MMM', full: 'EEE, d MMM yyyy', month: 'MMMM yyyy', shortMonth: 'MMM' },
-};
-const LOCALES = { ko, en: enUS };
-const A_MONDAY = '2024-01-01';
 
 export interface Formats {
   /** 1월 10일 (토) */
@@ -38,18 +21,40 @@ export interface Formats {
   number(value: number, decimals?: number): string;
 }
 
+type DateFormats = Omit<Formats, 'duration' | 'number'>;
+
+const KO_WEEKDAYS = [...'월화수목금토일'];
+const EN_WEEKDAYS = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
+const EN_MONTHS =
+  'January February March April May June July August September October November December'.split(' ');
+
+const yearOf = (day: Day): string => day.slice(0, 4);
+const monthNumber = (day: Day): number => Number(day.slice(5, 7));
+const dateOf = (day: Day): number => Number(day.slice(8));
+
+// Plain templates: a graph names every point on each redraw, and a pattern formatter made that slow.
+const ko: DateFormats = {
+  day: (day) => `${ko.shortDay(day)} (${ko.weekday(weekday(day))})`,
+  shortDay: (day) => `${ko.shortMonth(day)} ${dateOf(day)}일`,
+  fullDay: (day) => `${yearOf(day)}년 ${ko.day(day)}`,
+  month: (month) => `${yearOf(month)}년 ${ko.shortMonth(month)}`,
+  shortMonth: (month) => `${monthNumber(month)}월`,
+  weekday: (index) => KO_WEEKDAYS[index] ?? '',
+};
+
+const en: DateFormats = {
+  day: (day) => `${en.weekday(weekday(day))}, ${en.shortDay(day)}`,
+  shortDay: (day) => `${dateOf(day)} ${en.shortMonth(day)}`,
+  fullDay: (day) => `${en.day(day)} ${yearOf(day)}`,
+  month: (month) => `${EN_MONTHS[monthNumber(month) - 1]} ${yearOf(month)}`,
+  shortMonth: (month) => en.month(month).slice(0, 3),
+  weekday: (index) => EN_WEEKDAYS[index] ?? '',
+};
+
 function formatsFor(language: Language): Formats {
-  const patterns = PATTERNS[language];
   const t = i18n.getFixedT(language);
-  const write = (day: Day, pattern: string): string =>
-    format(new Date(`${day}T12:00:00`), pattern, { locale: LOCALES[language] });
   return {
-    day: (day) => write(day, patterns.day),
-    shortDay: (day) => write(day, patterns.short),
-    fullDay: (day) => write(day, patterns.full),
-    month: (month) => write(`${month}-01`, patterns.month),
-    shortMonth: (month) => write(`${month}-01`, patterns.shortMonth),
-    weekday: (index) => write(addDays(A_MONDAY, index), 'EEE'),
+    ...{ ko, en }[language],
     duration: (total) => {
       const hours = Math.floor(total / 60);
       const minutes = total % 60;
@@ -63,7 +68,7 @@ function formatsFor(language: Language): Formats {
   };
 }
 
-const FORMATS = { ko: formatsFor('ko'), en: formatsFor('en') };
+export const FORMATS = { ko: formatsFor('ko'), en: formatsFor('en') };
 
 export function useFormats(): Formats {
   return FORMATS[useLanguage()];
