@@ -37,13 +37,14 @@ export function Screen({ title, actions, aside, footer, fill, scrollRef, childre
   const styles = useStyles();
   const isTab = use(InTabsContext);
   const { bottom } = useSafeAreaInsets();
-  const twoColumns = useIsWide() && Boolean(aside);
+  // A screen that fills itself lays out its own two columns.
+  const twoColumns = useIsWide() && (Boolean(aside) || fill === true);
 
   return (
     <AboveKeyboard style={styles.page}>
       <View
         role="main"
-        style={[styles.frame, !twoColumns && !fill && styles.narrow, !isTab && { marginBottom: bottom }]}
+        style={[styles.frame, !twoColumns && styles.narrow, !isTab && { marginBottom: bottom }]}
       >
         <ScreenHeader title={title} isTab={isTab}>
           {actions}

@@ -54,7 +54,7 @@ const useStyles = themedStyles((colours, scheme) => ({
     left: -3,
     right: -5,
     // Light text cannot stand on yellow, so in the dark the stroke runs under it.
-    ...(scheme === 'dark' ? { bottom: 0, height: 3 } : { bottom: '8%', height: '36%' }),
+    ...(scheme === 'dark' ? { bottom: '4%', height: 3 } : { bottom: '8%', height: '36%' }),
     borderRadius: radius.cell,
     backgroundColor: colours.highlighter,
     transform: [{ skewX: '-12deg' }],

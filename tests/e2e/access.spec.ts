@@ -35,7 +35,7 @@ async function tour(page: Page, sample: boolean, check: Check) {
   await openApp(page, '/help');
   await button(page, sample ? 'Look around with sample data' : 'Back').tap();
   for (const tab of ['Progress', 'Mistakes', 'Exams']) await openTab(tab);
-  await visit('Review a paper', 'Paper review');
+  await visit('Paper review', 'Paper review');
   await openTab('Goals');
   await openTab('Today');
   await visit(/Open the timer$/, 'Timer', () => visit('Study time', 'Study time'));

@@ -5,12 +5,11 @@ import { type ScrollViewInstance, View } from 'react-native';
 
 import { countRows } from '@/domain/data/table';
 import { useT } from '@/i18n';
-import { useAppNavigation } from '@/parts/routes';
+import { BesidePaperReview } from '@/parts/beside-paper-review';
 import { Screen } from '@/parts/screen';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
 import { space, useIsWide } from '@/ui/theme';
 
 import { FitPanel } from './fit/fit-panel';
@@ -36,7 +35,6 @@ function AddScore(): ReactElement {
 
 export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactElement {
   const t = useT();
-  const navigation = useAppNavigation();
   const wide = useIsWide();
   const hasScores = useData((data) => countRows(data.examRecords) > 0);
   const hasSchools = useData((data) => countRows(data.targetSchools) + countRows(data.percentileLines) > 0);
@@ -53,15 +51,9 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
         scrollRef={scroller}
         aside={!blank && <ScoresPane>{pasteButton}</ScoresPane>}
         footer={
-          <Row wrap>
-            <Button
-              small
-              style={{ alignSelf: 'stretch' }}
-              label={t('exams.reviewPaper')}
-              onPress={() => navigation.navigate('paperReview')}
-            />
+          <BesidePaperReview>
             <AddScore />
-          </Row>
+          </BesidePaperReview>
         }
       >
         {blank && (

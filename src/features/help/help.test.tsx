@@ -17,7 +17,7 @@ test('the sample can be changed and left, and the student’s records are as the
   await press('Help');
   await press('Look around with sample data');
 
-  expect(await screen.findByText('Sample: every figure is made up')).toBeOnTheScreen();
+  expect(await screen.findByText('Sample: made-up figures')).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox', { name: 'My own task' })).toBeNull();
   await press(/^Grammar drill/, 'checkbox');
   expect(ownData()).toBe(before);

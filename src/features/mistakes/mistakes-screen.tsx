@@ -5,22 +5,18 @@ import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react
 
 import { NO_FILTER, withoutDeleted } from '@/domain/mistakes/filter';
 import { useT } from '@/i18n';
-import { useAppNavigation } from '@/parts/routes';
+import { BesidePaperReview } from '@/parts/beside-paper-review';
 import { Screen } from '@/parts/screen';
 import { TemplateOffer } from '@/parts/template-offer';
 import { useData } from '@/store/use-data';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
-import { space, themedStyles } from '@/ui/theme';
 
 import { Notebook } from './notebook';
 import { NotebookSheets, type OpenSheet } from './notebook-sheets';
 
 export default function MistakesScreen(): ReactElement {
   const t = useT();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
   const empty = useData((data) => data.mistakes.size === 0);
   const subjects = useData((data) => data.subjects);
   const mistakeReasons = useData((data) => data.mistakeReasons);
@@ -47,22 +43,9 @@ export default function MistakesScreen(): ReactElement {
           />
         }
         footer={
-          <Row wrap>
-            <Button
-              grow
-              style={styles.review}
-              label={t('review.title')}
-              onPress={() => navigation.navigate('paperReview')}
-            />
-            <Button
-              grow
-              kind="primary"
-              icon={Plus}
-              label={t('mistakes.add')}
-              onPress={() => open('add')}
-              style={styles.add}
-            />
-          </Row>
+          <BesidePaperReview>
+            <Button grow kind="primary" icon={Plus} label={t('mistakes.add')} onPress={() => open('add')} />
+          </BesidePaperReview>
         }
       >
         {empty ? (
@@ -77,9 +60,3 @@ export default function MistakesScreen(): ReactElement {
     </>
   );
 }
-
-// Narrow enough to share a line on the smallest phone.
-const useStyles = themedStyles(() => ({
-  review: { paddingHorizontal: space.sm },
-  add: { flexGrow: 3, paddingHorizontal: space.sm },
-}));

@@ -15,7 +15,8 @@ import { Touchable } from '@/ui/touchable';
 import { useReasonName } from './use-names';
 
 const CARDS = 3;
-const CARD_WIDTH = 88;
+/** Room for a long English word. On the smallest phones the third card takes a line of its own. */
+const CARD_WIDTH = 100;
 
 interface Props {
   tallies: Tallies;

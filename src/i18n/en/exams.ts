@@ -6,7 +6,6 @@ export const exams = {
   kinds: { mock: 'Mock exams', past: 'Past papers' },
   addScore: 'Add a score',
   editScore: 'Edit score',
-  reviewPaper: 'Review a paper',
   showAllSchools: 'Show all {{total}} schools',
   showMoreSchools: 'Show {{total}} more schools',
   toGraphs: 'Graphs',

@@ -4,7 +4,7 @@ export const help = {
     title: 'What does a year look like?',
     about: 'Try every screen on a made-up student and made-up schools. Your own records stay as they are.',
     enter: 'Look around with sample data',
-    banner: 'Sample: every figure is made up',
+    banner: 'Sample: made-up figures',
     leave: 'Leave sample',
   },
   z: {
@@ -38,7 +38,7 @@ export const help = {
     },
     exams: {
       title: 'Exams',
-      text: 'School fit ranks your schools as Safe, Target or Reach. Tap one for the exams and figures behind its label.\nMocks are drawn as a line, by day, week or month, in percent of the maximum. A period with no mock is a gap, and a dashed line is a school’s admitted mean.\nPast papers are bars for each school and year. A bar is your first attempt, and a ring is a repeat. The paper grid shows which papers are still unseen.\n“Review a paper” saves a score and its mistakes together. You can also paste scores from a spreadsheet.',
+      text: 'School fit ranks your schools as Safe, Target or Reach. Tap one for the exams and figures behind its label.\nMocks are drawn as a line, by day, week or month, in percent of the maximum. A period with no mock is a gap, and a dashed line is a school’s admitted mean.\nPast papers are bars for each school and year. A bar is your first attempt, and a ring is a repeat. The paper grid shows which papers are still unseen.\nA paper review saves a score and its mistakes together. You can also paste scores from a spreadsheet.',
     },
     goals: {
       title: 'Goals',

@@ -8,7 +8,6 @@ export const exams: Translation<typeof en.exams> = {
   kinds: { mock: '모의고사', past: '기출' },
   addScore: '성적 입력',
   editScore: '성적 수정',
-  reviewPaper: '시험지 채점',
   showAllSchools: '{{total}}개 학교 모두 보기',
   showMoreSchools: '{{total}}개 학교 더 보기',
   toGraphs: '그래프',

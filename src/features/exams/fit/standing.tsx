@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Fit } from '@/domain/fit/fit';
 import { type FitLabel, LINE_SCALE, type Scale, SCORE_SCALE } from '@/domain/fit/z-score';
@@ -6,6 +7,8 @@ import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { Highlight } from '@/ui/marks';
 import { Text } from '@/ui/text';
+
+const ROOM_FOR_TALLY = 360;
 
 /** How many schools have each label. Lines are counted apart, since they are on another scale. */
 export function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | null {
@@ -23,6 +26,7 @@ export function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | nul
   const lines = lineTally && t('exams.fit.tally.ofLines', { tally: lineTally });
   const lacking = totalOf(undefined);
 
+  const roomy = useWindowDimensions().width >= ROOM_FOR_TALLY;
   if (!scores && !lines) return null;
   const notes = [
     totalOf('safe') === 0 && t(scores ? 'exams.fit.noneSafe' : 'exams.fit.noneSafeByLine'),
@@ -31,7 +35,7 @@ export function Standing({ fits }: { fits: readonly Fit[] }): ReactElement | nul
   ].filter(Boolean);
   return (
     <>
-      <Highlight variant="title">{scores || lines}</Highlight>
+      <Highlight variant={roomy ? 'title' : 'heading'}>{scores || lines}</Highlight>
       {notes.map((note, index) => (
         <Text key={index} variant="caption" tone="muted">
           {note}
