@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { PERCENTILE_LINES } from '@/catalogue/percentile-lines';
 import { type Fit, rankedFits } from '@/domain/fit/fit';
@@ -36,7 +36,8 @@ export function useYardsticks(): readonly Yardstick[] {
 /** Every target and every other school with a reference, best standing first. */
 export function useFits(): readonly Fit[] {
   const input = useYardstickInput();
-  const examRecords = useData((data) => data.examRecords);
+  // A score's sheet closes first, and every school is ranked again in the next frame.
+  const examRecords = useDeferredValue(useData((data) => data.examRecords));
   const today = useToday();
   return useMemo(() => rankedFits({ ...input, examRecords, today }), [input, examRecords, today]);
 }

@@ -93,9 +93,8 @@ interface Props {
   onToGraphs?: () => void;
 }
 
-export function FitPanel({ blank, onToGraphs }: Props): ReactElement {
+const Ranking = memo(function Ranking({ fits, blank, onToGraphs }: Props & { fits: readonly Fit[] }) {
   const words = useFitWords();
-  const fits = useFits();
   const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 5, showingOrder(fits));
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
@@ -132,4 +131,8 @@ export function FitPanel({ blank, onToGraphs }: Props): ReactElement {
       {open && <FitSheet fit={open} onClose={() => setTapped(null)} />}
     </Column>
   );
+});
+
+export function FitPanel(props: Props): ReactElement {
+  return <Ranking fits={useFits()} {...props} />;
 }
