@@ -12,33 +12,29 @@ interface Props {
   onChange: (checked: boolean) => void;
 }
 
-function Box({ checked }: Pick<Props, 'checked'>): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.box, checked === true && styles.checked]}>
-      {checked === true && <View style={styles.tick} />}
-      {checked === 'mixed' && <View style={styles.dash} />}
-    </View>
-  );
-}
-
-/** The box alone, named by its label, for rows whose text opens an editor. */
+/** A box named by its label. Alone, it suits rows whose text opens an editor. */
 export function Checkbox({
   label,
   checked,
   onChange,
+  children,
   ...props
 }: Props & Omit<TouchableProps, 'onPress'>): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
       onPress={() => onChange(checked !== true)}
-      style={useStyles().alone}
+      style={styles.alone}
       {...props}
     >
-      <Box checked={checked} />
+      <View style={[styles.box, checked === true && styles.checked]}>
+        {checked === true && <View style={styles.tick} />}
+        {checked === 'mixed' && <View style={styles.dash} />}
+      </View>
+      {children}
     </Touchable>
   );
 }
@@ -46,14 +42,7 @@ export function Checkbox({
 /** A box and its text as one target, for options in forms and settings. */
 export function CheckOption({ label, hint, checked, onChange }: Props & { hint?: string }): ReactElement {
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={checked}
-      onPress={() => onChange(checked !== true)}
-      style={useStyles().option}
-    >
-      <Box checked={checked} />
+    <Checkbox label={label} checked={checked} onChange={onChange} style={useStyles().option}>
       <Column gap="none" grow>
         <Text>{label}</Text>
         {hint !== undefined && (
@@ -62,7 +51,7 @@ export function CheckOption({ label, hint, checked, onChange }: Props & { hint?:
           </Text>
         )}
       </Column>
-    </Touchable>
+    </Checkbox>
   );
 }
 
