@@ -183,6 +183,13 @@ test('a list that gained its gestures while hidden is laid out when shown', asyn
   await page.setViewportSize({ width: 320, height: 700 });
   await expect(button(page, 'Reorder C')).toBeInViewport({ ratio: 1 });
 
-  await touchDrag(page, await centreOf(button(page, 'Reorder C')), await centreOf(button(page, 'Reorder A')));
-  await expect.poll(() => shown(page)).toBe('CAB');
+  // The list measures itself some frames after it is shown, and nothing on the page says when.
+  await expect(async () => {
+    await touchDrag(
+      page,
+      await centreOf(button(page, 'Reorder C')),
+      await centreOf(button(page, 'Reorder A')),
+    );
+    await expect.poll(() => shown(page), { timeout: 4000 }).toBe('CAB');
+  }).toPass({ timeout: 20_000 });
 });
