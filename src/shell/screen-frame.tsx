@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, Suspense, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 
 import { ErrorBoundary } from '@/features/recovery/error-boundary';
 import { useAppNavigation } from '@/parts/routes';
@@ -15,9 +15,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   return (
     <DataScope live={focused}>
       <Backstage hidden={!focused}>
-        <ErrorBoundary onBack={isTab ? undefined : navigation.goBack}>
-          <Suspense>{children}</Suspense>
-        </ErrorBoundary>
+        <ErrorBoundary onBack={isTab ? undefined : navigation.goBack}>{children}</ErrorBoundary>
       </Backstage>
     </DataScope>
   );
