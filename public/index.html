@@ -23,6 +23,9 @@
       body {
         margin: 0;
         overflow: hidden;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, 'Apple SD Gothic Neo', 'Noto Sans CJK KR',
+          'Malgun Gothic', sans-serif;
         word-break: keep-all;
         background: #f6f6f3;
       }
@@ -33,6 +36,46 @@
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+      }
+      /* View and Text. :where() leaves them no weight against the styles of each use. */
+      :where(.view, .text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.view) {
+        z-index: 0;
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        font: inherit;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      :where(.text .text) {
+        white-space: inherit;
+      }
+      :where(.selectable) {
+        user-select: text;
+      }
+      :where(button) {
+        font: inherit;
       }
       /* PressArea */
       [data-press-area] {

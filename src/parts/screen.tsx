@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
-import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/platform/above-keyboard';
+import { View } from '@/platform/view';
 import { Column } from '@/ui/layout';
 import { useAnySheetOpen } from '@/ui/sheet-stack';
 import { space, themedStyles, useIsWide } from '@/ui/theme';

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import type * as native from './above-keyboard';
+import { View } from './view';
 
 const FILL = { flex: 1 };
 

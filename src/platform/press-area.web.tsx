@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import type { PressAreaProps } from './press-area';
+import { quickTap } from './quick-tap.web';
+import { View } from './view';
 
 // public/index.html styles the press.
-const MARKED = { dataSet: { pressArea: '' } };
+const MARKED = { 'data-press-area': '' };
 
 /** The browser tracks the press itself. Pressable would redraw on each hover, focus, press and release. */
 export function PressArea({ onPress, disabled, onKeyDown, ...props }: PressAreaProps): ReactElement {
@@ -26,6 +28,7 @@ export function PressArea({ onPress, disabled, onKeyDown, ...props }: PressAreaP
         if (!disabled) onPress();
       }}
       onKeyDown={answerKey}
+      {...(!disabled && quickTap(onPress))}
       {...props}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { SampleBanner } from '@/features/help/sample-banner';
 import { UpdateBanner } from '@/features/updates/update-banner';
+import { View } from '@/platform/view';
 
 /** Lasting messages above every screen. */
 export function Banners(): ReactElement {

@@ -5,10 +5,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useT } from '@/i18n';
 import type { TabParams } from '@/parts/routes';
+import { View } from '@/platform/view';
 import { type Glyph, Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';

@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { addMonths, type Day, daysOfMonth, monthOf, weekday } from '@/domain/day';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 
 import { IconButton } from './button';
 import { Row } from './layout';

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { type Glyph, Icon } from './icon';
 import { Swatch } from './marks';

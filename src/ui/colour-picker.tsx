@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { PALETTE } from '@/domain/palette';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 
 import { Swatch } from './marks';
 import { radius, themedStyles } from './theme';

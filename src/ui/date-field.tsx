@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { type Day, readDay } from '@/domain/day';
 import { wallDay } from '@/domain/instant';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { now } from '@/platform/clock';
+import { View } from '@/platform/view';
 
 import { IconButton } from './button';
 import { Calendar } from './calendar';

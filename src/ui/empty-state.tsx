@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { type Glyph, Icon } from './icon';
 import { Column } from './layout';

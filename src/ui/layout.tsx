@@ -1,5 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { Heading, Text } from './text';
 import { radius, space, themedStyles } from './theme';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';

@@ -1,5 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
-import { type HostInstance, View } from 'react-native';
+import type { HostInstance } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { RISE, type RiseProps } from './motion';
 

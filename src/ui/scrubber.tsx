@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { type GestureResponderEvent, View, type ViewStyle } from 'react-native';
+import type { GestureResponderEvent, ViewStyle } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { onKeys } from './keys';
 

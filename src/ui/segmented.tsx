@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import type { ChoiceProps } from './chips';
 import { Text } from './text';

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useState } from 'react';
-import { Modal, Platform, ScrollView, Text } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/i18n';
 import { AboveKeyboard } from '@/platform/above-keyboard';
 import { useBackCloses } from '@/platform/leaving';
+import { Text } from '@/platform/view';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
+
+import { Text as NativeText } from '@/platform/view';
 
 import { themedStyles, typography } from './theme';
 

@@ -1,12 +1,13 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { type ScrollViewInstance, View } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 
 import { countRows } from '@/domain/data/table';
 import { useT } from '@/i18n';
 import { BesidePaperReview } from '@/parts/beside-paper-review';
 import { Screen } from '@/parts/screen';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';

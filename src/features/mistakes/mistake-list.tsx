@@ -8,11 +8,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 
 import type { Filter } from '@/domain/mistakes/filter';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { useToday } from '@/store/use-clock';
 import { Column, Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { rowById } from '@/domain/data/table';
 import { wallDay } from '@/domain/instant';
 import { type Mistake, SOLVES_TO_RESOLVE } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { IconButton } from '@/ui/button';
 import { Disclosure } from '@/ui/disclosure';

@@ -2,11 +2,11 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { type Mark, MARKS } from '@/domain/review/marking';
 import type { Question } from '@/domain/review/questions';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { isChosen } from '@/domain/mistakes/changes';
 import { nextWithoutReason, type Question } from '@/domain/review/questions';
@@ -8,6 +7,7 @@ import { useT } from '@/i18n';
 import { NodePicker } from '@/parts/node-picker';
 import { ReasonPicker } from '@/parts/reason-picker';
 import { SubjectPicker } from '@/parts/subject-picker';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { Disclosure } from '@/ui/disclosure';
 import { Field, TextField } from '@/ui/field';

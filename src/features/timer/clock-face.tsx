@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/instant';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
 import { currentSubject, elapsedMs, isRunning, timerOf } from '@/domain/time/timer';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useRef } from 'react';
-import { type HostInstance, View } from 'react-native';
+import type { HostInstance } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import type { Day } from '@/domain/day';
@@ -7,6 +7,7 @@ import { deleteTask, reorderArea } from '@/domain/tasks/changes';
 import type { Area } from '@/domain/tasks/day-plan';
 import type { Task } from '@/domain/tasks/schema';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { commitOrTell } from '@/store/commit';
 import { SortableList } from '@/ui/gestures/sortable-list';
 import { Row } from '@/ui/layout';

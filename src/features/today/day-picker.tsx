@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { addDays, type Day, dayRange, weekday, weekStart } from '@/domain/day';
 import { wasStudied } from '@/domain/tasks/studied';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chips';

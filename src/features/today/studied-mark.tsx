@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/platform/view';
 import { themedStyles } from '@/ui/theme';
 
 /** Takes its room on every day, so that the numbers above it stay in line. */

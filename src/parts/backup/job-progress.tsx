@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/platform/view';
 import { Meter } from '@/ui/charts/meter';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';

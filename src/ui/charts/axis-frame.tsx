@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 
 import { Scrubber } from '../scrubber';
 import { type Axis, ChartLabel, type LabelProps, ValueAxis } from './axis-marks';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@/platform/view';
 
 import { themedStyles, useColours } from '../theme';
 import { useLegible } from '../theme/legible';

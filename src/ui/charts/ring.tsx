@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+
+import { View } from '@/platform/view';
 
 import { useColours } from '../theme';
 

@@ -1,7 +1,7 @@
 import { type ComponentType, Fragment, memo, type ReactElement, type ReactNode, use } from 'react';
-import { View } from 'react-native';
 
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 
 import { onKeys } from '../keys';
 import { themedStyles, TOUCH_TARGET } from '../theme';

@@ -7,12 +7,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type HostInstance, View } from 'react-native';
+import type { HostInstance } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { moved } from '@/domain/data/order';
 import type { Identified } from '@/domain/data/table';
 import { rememberFocus } from '@/platform/focus';
+import { View } from '@/platform/view';
 
 import { type ListActions, RowsContext, type RowsProps } from './list-context';
 import { RowFrame } from './row-frame';

@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { cancelClick } from '@/platform/click';
+import { View } from '@/platform/view';
 
 import { Icon } from '../icon';
 import { space, themedStyles } from '../theme';

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { bandOf, type ComputedReading } from '@/domain/fit/reading';
 import { type Scale, zDigits } from '@/domain/fit/z-score';
 import { useT } from '@/i18n';
 import { FIT_STATUS } from '@/parts/fit-badge';
+import { View } from '@/platform/view';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles, useColours } from '@/ui/theme';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useCallback, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { type Day, daysBetween, monthOf } from '@/domain/day';
 import { monthStarts, type Timeline } from '@/domain/season/timeline';
@@ -7,6 +7,7 @@ import { isDeadline, isRange, koreaDay, lastDay } from '@/domain/season/when';
 import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { useWidth } from '@/ui/charts/use-width';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Scrubber } from '@/ui/scrubber';

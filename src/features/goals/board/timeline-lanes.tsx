@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Day } from '@/domain/day';
 import type { Timeline } from '@/domain/season/timeline';
 import { isPast, lastDay } from '@/domain/season/when';
+import { View } from '@/platform/view';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { isSettled } from '@/domain/season/standing';
@@ -7,6 +7,7 @@ import { isPast, koreaDay, lastDay } from '@/domain/season/when';
 import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
 import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { useWidth } from '@/ui/charts/use-width';
 import { Column } from '@/ui/layout';
 import { Highlight } from '@/ui/marks';

@@ -1,11 +1,11 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
 
 import { changeSettings } from '@/domain/settings/settings';
 import { useT } from '@/i18n';
 import type { PinMapProps } from '@/platform/map';
 import { CAN_SHOW_MAP, MAP_PROVIDER } from '@/platform/map-support';
+import { View } from '@/platform/view';
 import { commitOrTell } from '@/store/commit';
 import { useSetting } from '@/store/use-data';
 import { Button } from '@/ui/button';

@@ -1,10 +1,11 @@
 import { memo, type ReactElement, use } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { editNode } from '@/domain/progress/arrange';
 import { percentOf, type Tally } from '@/domain/progress/roll-up';
 import { setNodeDone } from '@/domain/progress/ticks';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { commitOrTell } from '@/store/commit';
 import { Meter } from '@/ui/charts/meter';
 import { Checkbox } from '@/ui/checkbox';

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, use } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
 import { rowById } from '@/domain/data/table';
 import { percentOf, subjectTally } from '@/domain/progress/roll-up';
 import { editSubject } from '@/domain/subjects/subjects';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { commitOrTell } from '@/store/commit';
 import { useData } from '@/store/use-data';
 import { Meter } from '@/ui/charts/meter';

@@ -1,11 +1,12 @@
 import { type ReactElement, useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
 import { GRID_ROWS } from '@/domain/time/strokes';
 import { minutesIn, type Studied } from '@/domain/time/totals';
 import { useT } from '@/i18n';
+import { View } from '@/platform/view';
 import { useIsWide } from '@/ui/theme';
 
 import { EarnedMarks } from './earned-marks';

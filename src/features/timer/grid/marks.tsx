@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { rowById } from '@/domain/data/table';
 import { type Cell, CELLS_PER_HOUR, type Span } from '@/domain/time/cells';
 import { GRID_ROWS, type Stroke, strokesOf } from '@/domain/time/strokes';
 import type { Studied } from '@/domain/time/totals';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { Text } from '@/ui/text';
 import { radius, themedStyles } from '@/ui/theme';

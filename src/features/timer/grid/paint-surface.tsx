@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { rowById } from '@/domain/data/table';
 import { type Cell, CELLS_PER_HOUR, endOf, type Span, timesOf } from '@/domain/time/cells';
@@ -7,6 +7,7 @@ import { CELLS_PER_DAY } from '@/domain/time/schema';
 import { minutesIn, type Studied } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { useData } from '@/store/use-data';
 import { onKeys } from '@/ui/keys';
 import { useColours } from '@/ui/theme';

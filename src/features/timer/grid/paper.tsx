@@ -1,10 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { CELLS_PER_HOUR } from '@/domain/time/cells';
 import { BLOCK_MINUTES } from '@/domain/time/schema';
 import { GRID_ROWS } from '@/domain/time/strokes';
+import { View } from '@/platform/view';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColours } from '@/ui/theme';
 

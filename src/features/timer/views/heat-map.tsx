@@ -1,11 +1,12 @@
 import { memo, type ReactElement, use, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { type Day, daysOfMonth, type Month, weekday } from '@/domain/day';
 import { minutesOnDay } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useAppNavigation } from '@/parts/routes';
+import { View } from '@/platform/view';
 import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 import { Card, Row, Section } from '@/ui/layout';

@@ -1,12 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { weekday } from '@/domain/day';
 import type { Period, PeriodUnit } from '@/domain/time/periods';
 import { minutesIn, studiedBetween } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { useData, useSetting } from '@/store/use-data';
 import { LABEL_HEIGHT, LABEL_SIZE, labelWidth } from '@/ui/charts/axis';
 import { ValueAxis } from '@/ui/charts/axis-marks';

@@ -1,0 +1,43 @@
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+
+const SLOP_PX = 8;
+const LONG_PRESS_MS = 400;
+/** A finger that lands this soon after a scroll may only mean to stop it. */
+const AFTER_SCROLL_MS = 200;
+
+let scrolledAt = -Infinity;
+let landing: { x: number; y: number; at: number } | null = null;
+
+addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
+
+function noteLanding({ nativeEvent: { touches }, timeStamp }: GestureResponderEvent): void {
+  const [finger, second] = touches;
+  landing = finger && !second ? { x: finger.pageX, y: finger.pageY, at: timeStamp } : null;
+}
+
+function isPlainTap({ nativeEvent, timeStamp, cancelable }: GestureResponderEvent): boolean {
+  const [finger] = nativeEvent.changedTouches;
+  if (!landing || !finger || !cancelable) return false;
+  return (
+    Math.hypot(finger.pageX - landing.x, finger.pageY - landing.y) <= SLOP_PX &&
+    timeStamp - landing.at < LONG_PRESS_MS &&
+    landing.at - scrolledAt > AFTER_SCROLL_MS &&
+    // Only a real click leaves a text box, which ends the syllable being composed there.
+    !document.activeElement?.matches('input, textarea')
+  );
+}
+
+/**
+ * Answers a plain tap as the finger lifts, as a phone does, which is a frame or two before the browser's click.
+ * Any touch that is in doubt is left to the browser.
+ */
+export function quickTap(onTap: () => void): Pick<ViewProps, 'onTouchStart' | 'onTouchEnd'> {
+  return {
+    onTouchStart: noteLanding,
+    onTouchEnd: (event) => {
+      if (!isPlainTap(event)) return;
+      event.preventDefault();
+      onTap();
+    },
+  };
+}

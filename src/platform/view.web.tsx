@@ -1,0 +1,40 @@
+import { type CSSProperties, createElement, type ReactElement, type Ref } from 'react';
+import {
+  Text as FullText,
+  View as FullView,
+  type HostInstance,
+  StyleSheet,
+  type TextProps,
+  type ViewProps,
+} from 'react-native';
+
+// react-native-web gives every view a dozen hooks for measuring and gestures, which is half the cost of drawing a
+// screen. A view that uses neither is a plain element here. public/index.html has their base styles.
+
+const SAME_IN_DOM =
+  /^(aria-|data-|(role|tabIndex|children)$|on(Click|Focus|Blur|Key(Down|Up)|Touch(Start|End))$)/;
+
+const resolveStyle = StyleSheet as unknown as (style: unknown) => [string, CSSProperties | null];
+
+function plainElement(tag: string, baseClass: string, props: ViewProps | TextProps): ReactElement {
+  const [classes, inline] = resolveStyle([props.style]);
+  const attributes: Record<string, unknown> = {
+    className: `${baseClass} ${classes}`,
+    style: inline,
+    'data-testid': props.testID,
+  };
+  for (const name in props) if (SAME_IN_DOM.test(name)) attributes[name] = Reflect.get(props, name);
+  return createElement(tag, attributes);
+}
+
+export function View(props: ViewProps & { ref?: Ref<HostInstance> }): ReactElement {
+  if (props.ref || props.onLayout || props.onStartShouldSetResponder) return <FullView {...props} />;
+  return plainElement(props.role === 'button' ? 'button' : 'div', 'view', props);
+}
+
+export function Text(props: TextProps & { 'aria-level'?: number }): ReactElement {
+  if (props.onLayout || props.onPress || (props.numberOfLines ?? 1) > 1) return <FullText {...props} />;
+  const tag = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : 'span';
+  const classes = `text${props.numberOfLines ? ' one-line' : ''}${props.selectable ? ' selectable' : ''}`;
+  return plainElement(tag, classes, props);
+}
