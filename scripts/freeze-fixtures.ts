@@ -2,13 +2,13 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MIGRATIONS, versionAfter } from '@/domain/backup/migrations';
-import { writeBackup } from '@/domain/backup/write-backup';
 import { applyEntries } from '@/domain/data/entries';
 import { allRows } from '@/domain/data/table';
 import { accepted, fixture, opened } from '@tests/support/backups';
 import { NOW } from '@tests/support/data';
 import { MemoryDisk } from '@tests/support/memory-disk';
 
+import { backupText } from './backup-text';
 import { PROJECT_ROOT } from './expo';
 
 /** Puts the current version's backup fixture into the app's own form, and writes the save file to match. */
@@ -17,7 +17,7 @@ async function main(): Promise<void> {
   const write = (kind: string, text: string): Promise<void> =>
     writeFile(join(PROJECT_ROOT, `tests/fixtures/${kind}-v${version}.json`), text);
   const { data } = await accepted(fixture(`backup-v${version}.json`));
-  await write('backup', await writeBackup(data, NOW));
+  await write('backup', await backupText(data, NOW));
 
   // Both slots are filled, and the log holds a changed row and a deleted one.
   const task = allRows(data.tasks).at(-1);

@@ -1,9 +1,10 @@
 import { MIGRATIONS, versionAfter } from '@/domain/backup/migrations';
-import { writeBackup } from '@/domain/backup/write-backup';
 import { specOf, TABLE_NAMES } from '@/domain/data/data';
 import { accepted, fixture, opened } from '@tests/support/backups';
 import { NOW } from '@tests/support/data';
 import { MemoryDisk, rowsOf } from '@tests/support/memory-disk';
+
+import { backupText } from '../scripts/backup-text';
 
 const CURRENT = versionAfter(MIGRATIONS);
 const VERSIONS = Array.from({ length: CURRENT }, (_, index) => index + 1);
@@ -41,7 +42,7 @@ test('the current fixture uses every table and field', () => {
 
 test('the current fixture exports again byte for byte', async () => {
   const text = fixture(`backup-v${CURRENT}.json`);
-  expect(await writeBackup((await accepted(text)).data, NOW)).toBe(text);
+  expect(await backupText((await accepted(text)).data, NOW)).toBe(text);
 });
 
 // Stored rows are not checked on start, so this fails for a schema that changed without a migration.

@@ -2,16 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { BackstageProps } from './backstage';
 
-const FILL = {
-  display: 'flex',
-  flex: 1,
-  flexDirection: 'column',
-  minHeight: 0,
-  contain: 'strict',
-  // The navigators turn these two on the way in and out. Inherited, they would restyle the whole screen.
-  pointerEvents: 'auto',
-  visibility: 'visible',
-} as const;
+const FILL = { display: 'flex', flex: 1, flexDirection: 'column', minHeight: 0, contain: 'strict' } as const;
 
 /** On the web a hidden tab only moves behind the others. This keeps its layout and scroll, at no cost. */
 export function Backstage({ hidden, children }: BackstageProps): ReactElement {

@@ -4,11 +4,13 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import type { BackupFile } from '@/domain/backup/backup-file';
+import type { Append } from '@/domain/backup/write-backup';
 
 export interface TextFile {
   readonly name: string;
   readonly mimeType: string;
-  readonly text: string;
+  /** Gives the file's text, in as many pieces as it likes. */
+  write(append: Append): Promise<void> | void;
 }
 
 /**
@@ -22,12 +24,18 @@ const OUTGOING = 'Outgoing';
 const INCOMING = 'DocumentPicker';
 
 /** Hands a file to the share sheet. Rejects when it cannot be written. */
-export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<SaveOutcome> {
+export async function saveTextFile({ name, mimeType, write }: TextFile): Promise<SaveOutcome> {
   // The receiving app may read the file after the sheet has closed, so it stays until the next export.
   discardFileCopies();
   const file = new File(Paths.cache, OUTGOING, name);
   file.create({ intermediates: true });
-  await file.write(text);
+  // Not `file.write` with `append`, whose iOS call raises no Swift error when the disk is full.
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await write((text) => handle.writeBytesSync(new TextEncoder().encode(text)));
+  } finally {
+    handle.close();
+  }
 
   if (Platform.OS === 'ios') {
     const { action } = await Share.share({ url: file.uri });

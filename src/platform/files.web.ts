@@ -5,9 +5,11 @@ import type * as native from './files';
 /** Safari reads the address some time after the click. */
 const DOWNLOAD_GRACE_MS = 60_000;
 
-export const saveTextFile: typeof native.saveTextFile = async ({ name, mimeType, text }) => {
+export const saveTextFile: typeof native.saveTextFile = async ({ name, mimeType, write }) => {
+  const pieces: Blob[] = [];
+  await write((text) => pieces.push(new Blob([text])));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);

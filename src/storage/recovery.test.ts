@@ -1,5 +1,4 @@
 import { countRecords } from '@/domain/backup/capacity';
-import { writeBackup } from '@/domain/backup/write-backup';
 import { type Data, EMPTY_DATA } from '@/domain/data/data';
 import { allRows, countRows } from '@/domain/data/table';
 import { addTask } from '@/domain/tasks/add-task';
@@ -7,6 +6,7 @@ import { accepted, opened, plannerFrom } from '@tests/support/backups';
 import { apply, NOW } from '@tests/support/data';
 import { MemoryDisk, rowsOf, type Stored } from '@tests/support/memory-disk';
 
+import { backupText } from '../../scripts/backup-text';
 import type { Area } from './areas';
 import { listCopies, readCopy } from './kept-copies';
 import { openSaveFile } from './open';
@@ -91,7 +91,7 @@ test('whichever key is lost, the readable part is a valid planner that lacks at 
     const { readable, previous } = await survey(disk);
     const lost = key.startsWith('rows/') ? JSON.parse(text)[1].length : Number(key !== 'head');
     expect(countRecords(readable)).toBeGreaterThanOrEqual(countRecords(data) - lost);
-    expect(rowsOf((await accepted(await writeBackup(readable, NOW))).data)).toEqual(rowsOf(readable));
+    expect(rowsOf((await accepted(await backupText(readable, NOW))).data)).toEqual(rowsOf(readable));
     expect([previous, disk.writes]).toEqual([null, 0]);
   }
 });

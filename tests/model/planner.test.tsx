@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { type Batch, dataFrom } from '@/domain/backup/batches';
 import { UNPACED } from '@/domain/backup/pace';
-import { writeBackup } from '@/domain/backup/write-backup';
 import type { Change } from '@/domain/data/change';
 import { EMPTY_DATA } from '@/domain/data/data';
 import { studyDay } from '@/domain/instant';
@@ -19,6 +18,7 @@ import { accepted, opened, plannerFrom } from '@tests/support/backups';
 import { NOW } from '@tests/support/data';
 import { rowsOf } from '@tests/support/memory-disk';
 
+import { backupText } from '../../scripts/backup-text';
 import { ACTIONS, diceFor, NothingToActOn } from './actions';
 
 /** The planner as plain text, with no buckets, shared rows, diffs or disk to go wrong. */
@@ -89,7 +89,7 @@ const EVENTS: Record<string, (model: Model) => Promise<void>> = {
   },
   checkpoint: () => attachedSaveFile()!.checkpoint(),
   async export(model) {
-    model.exported = { text: await writeBackup(live(), now()), rows: model.rows };
+    model.exported = { text: await backupText(live(), now()), rows: model.rows };
   },
   async import(model) {
     if (!model.exported) return;
@@ -133,7 +133,7 @@ test('any run of actions, undos, restarts and round trips leaves what the model 
 
     await settled();
     expect(print((await opened(disk)).position.data)).toBe(model.rows);
-    expect(print((await accepted(await writeBackup(live(), now()))).data)).toBe(model.rows);
+    expect(print((await accepted(await backupText(live(), now()))).data)).toBe(model.rows);
   });
   await fc.assert(property, { numRuns: 40, endOnFailure: true });
   expect(Object.keys(ACTIONS).filter((name) => !succeeded.has(name))).toEqual([]);

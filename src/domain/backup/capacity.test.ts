@@ -1,6 +1,7 @@
 import { accepted } from '@tests/support/backups';
 import { apply, dataWith, ENGLISH, NOW } from '@tests/support/data';
 
+import { backupText } from '../../../scripts/backup-text';
 import { type Change, putRows, removeRows } from '../data/change';
 import { type Data, EMPTY_DATA } from '../data/data';
 import { allRows } from '../data/table';
@@ -8,7 +9,6 @@ import { LIMITS } from '../limits';
 import { isProblem } from '../problem';
 import { addTask } from '../tasks/add-task';
 import { bytesAtMostFor, checkImportable, countRecords } from './capacity';
-import { writeBackup } from './write-backup';
 
 jest.mock('../limits', () => ({
   LIMITS: { ...jest.requireActual('../limits').LIMITS, rows: 100, backupBytes: 40_000 },
@@ -30,12 +30,12 @@ function fill(title: string) {
 test('a planner takes exactly as many records as an import does', async () => {
   const { data, code } = fill('a');
   expect([countRecords(data), code]).toEqual([LIMITS.rows, 'tooManyRows']);
-  expect(countRecords((await accepted(await writeBackup(data, NOW))).data)).toBe(LIMITS.rows);
+  expect(countRecords((await accepted(await backupText(data, NOW))).data)).toBe(LIMITS.rows);
 });
 
 test('a planner fills up just short of the largest backup, in bytes and not characters', async () => {
   const { data, ceiling, code } = fill('가'.repeat(200));
-  const text = await writeBackup(data, NOW);
+  const text = await backupText(data, NOW);
   expect(code).toBe('plannerTooLarge');
   expect(Buffer.byteLength(text)).toBeGreaterThan(LIMITS.backupBytes - 5000);
   expect(countRecords((await accepted(text)).data)).toBe(countRecords(data));

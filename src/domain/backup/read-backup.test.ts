@@ -4,12 +4,12 @@ import { accepted, fileOf, fixture } from '@tests/support/backups';
 import { ENGLISH, NOW } from '@tests/support/data';
 import { rowsOf } from '@tests/support/memory-disk';
 
+import { backupText } from '../../../scripts/backup-text';
 import { inOrder } from '../data/order';
 import { allRows } from '../data/table';
 import { LIMITS } from '../limits';
 import { CORE_TABLES, readBackup } from './read-backup';
 import { Refusal } from './read-tables';
-import { writeBackup } from './write-backup';
 
 const TEXT = fixture('backup-v1.json');
 const JSON_VALUE = JSON.parse(TEXT);
@@ -194,7 +194,7 @@ test('any string is an id', async () => {
   const subjectScores = Object.fromEntries(ids.map((id) => [id, 1]));
   const subjects = ids.map((id, order) => ({ ...ENGLISH, id, name: `${order}` }));
   const first = await accepted(backupWith({ subjects, examRecords: [{ ...mock('a'), subjectScores }] }));
-  const { data } = await accepted(await writeBackup(first.data, NOW));
+  const { data } = await accepted(await backupText(first.data, NOW));
   expect(Object.keys(allRows(data.examRecords)[0].subjectScores).sort()).toEqual([...ids].sort());
 });
 
@@ -218,8 +218,8 @@ test('any value in any field is refused, or gives records that export and import
       const result = await readBackup(fileOf(JSON.stringify(json)));
       if (result instanceof Refusal) expect(result.place).toBeDefined();
       else {
-        const text = await writeBackup(result.data, NOW);
-        expect(await writeBackup((await accepted(text)).data, NOW)).toBe(text);
+        const text = await backupText(result.data, NOW);
+        expect(await backupText((await accepted(text)).data, NOW)).toBe(text);
       }
     },
   );

@@ -6,15 +6,28 @@ import { type Pace, UNPACED } from './pace';
 
 export const BACKUP_APP = 'transfer-exam-study-planner';
 
-/** JSON with one row to a line, so that a person can find a row that an import names. */
-export async function writeBackup(data: Data, exportedAt: Instant, pace: Pace = UNPACED): Promise<string> {
+export type Append = (text: string) => void;
+
+/**
+ * JSON with one row to a line, so that a person can find a row that an import names.
+ * It is given out in pieces, since copying it as one string took longer than writing its rows.
+ */
+export async function writeBackup(
+  data: Data,
+  exportedAt: Instant,
+  append: Append,
+  pace: Pace = UNPACED,
+): Promise<void> {
   const batches = batchesOf(data);
-  const written = new Map(TABLE_NAMES.map((name) => [name, [] as string[]]));
-  for (const [index, [name, rows]] of batches.entries()) {
-    written.get(name)?.push(rows.map((row) => `\n${JSON.stringify(row)}`).join(','));
-    await pace(index / batches.length);
+  let written = 0;
+  append(JSON.stringify({ app: BACKUP_APP, version: versionAfter(MIGRATIONS), exportedAt }).slice(0, -1));
+  for (const name of TABLE_NAMES) {
+    append(`,\n"${name}":[`);
+    for (const [index, [, rows]] of batches.filter(([table]) => table === name).entries()) {
+      append(`${index > 0 ? ',' : ''}\n${rows.map((row) => JSON.stringify(row)).join(',\n')}`);
+      await pace(written++ / batches.length);
+    }
+    append(']');
   }
-  const header = JSON.stringify({ app: BACKUP_APP, version: versionAfter(MIGRATIONS), exportedAt });
-  const tables = [...written].map(([name, parts]) => `"${name}":[${parts.join(',')}]`);
-  return `${[header.slice(0, -1), ...tables].join(',\n')}}\n`;
+  append('}\n');
 }

@@ -14,7 +14,11 @@ import { Text } from '@/ui/text';
 
 async function exportRawData(): Promise<void> {
   const name = `transfer-planner-raw-${wallDay(now())}.json`;
-  await saveTextFile({ name, mimeType: 'application/json', text: await rawData() });
+  await saveTextFile({
+    name,
+    mimeType: 'application/json',
+    write: async (append) => append(await rawData()),
+  });
 }
 
 export function RawExportButton(): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { countRows } from '@/domain/data/table';
 import { mistakesCsv, scoresCsv, type SheetWords, studyTimeCsv } from '@/domain/sheets/write-csv';
 import { useT } from '@/i18n';
-import { saveTextFile } from '@/platform/files';
+import { saveTextFile, type TextFile } from '@/platform/files';
 import { showNotice } from '@/store/notice';
 import { useToday } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
@@ -33,10 +33,10 @@ export function CsvExports(): ReactElement | null {
       values: t('sheets.values', { returnObjects: true }),
       schoolName: (schoolId) => identify(schoolId).name,
     };
-    const file = {
+    const file: TextFile = {
       name: `transfer-planner-${name}-${today}.csv`,
       mimeType: 'text/csv',
-      text: write(data, words),
+      write: (append) => append(write(data, words)),
     };
     try {
       const outcome = await saveTextFile(file);

@@ -36,8 +36,12 @@ export function ExportButton({ label, ...look }: Props): ReactElement {
     job.run(async (pace) => {
       const instant = now();
       const name = `transfer-planner-${wallDay(instant)}-${wallTime(instant).replace(':', '')}.json`;
-      const text = await writeBackup(ownData(), instant, pace);
-      const outcome = await saveTextFile({ name, mimeType: 'application/json', text });
+      const data = ownData();
+      const outcome = await saveTextFile({
+        name,
+        mimeType: 'application/json',
+        write: (append) => writeBackup(data, instant, append, pace),
+      });
       if (outcome === 'saved') confirmSaved();
       else if (outcome === 'unknown') setAsking(true);
       else if (outcome === 'downloading') {

@@ -47,7 +47,11 @@ export function ExportCalendar({ events }: { events: readonly SeasonEvent[] }): 
     try {
       const { calendarFile } = await import('./calendar-writer');
       const text = calendarFile(t('goals.calendar.name'), events, wordsOf, Date.now());
-      const outcome = await saveTextFile({ name: 'transfer-season.ics', mimeType: 'text/calendar', text });
+      const outcome = await saveTextFile({
+        name: 'transfer-season.ics',
+        mimeType: 'text/calendar',
+        write: (append) => append(text),
+      });
       if (outcome === 'saved' || outcome === 'downloading') showNotice(t(`goals.calendar.${outcome}`));
     } catch (error) {
       console.warn('The calendar file could not be exported', error);
