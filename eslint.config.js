@@ -42,6 +42,12 @@ const WHOLE_LIBRARIES = ['lucide-react-native', 'date-fns', 'date-fns/locale'].m
   message: 'Import by path: Metro would bundle the whole library.',
 }));
 
+const HEAVY_ON_THE_WEB = {
+  name: 'react-native',
+  importNames: ['View', 'Text'],
+  message: 'Import it from platform/view, whose web twin draws it with less work.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results', 'coverage']),
   expo,
@@ -68,6 +74,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': ['error', { paths: WHOLE_LIBRARIES }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     },
+  },
+  {
+    files: ['src/{shell,features,parts,ui}/**'],
+    rules: { 'no-restricted-imports': ['error', HEAVY_ON_THE_WEB] },
   },
   {
     files: ['src/domain/**'],

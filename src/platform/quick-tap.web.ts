@@ -15,11 +15,16 @@ function noteLanding({ nativeEvent: { touches }, timeStamp }: GestureResponderEv
   landing = finger && !second ? { x: finger.pageX, y: finger.pageY, at: timeStamp } : null;
 }
 
-function isPlainTap({ nativeEvent, timeStamp, cancelable }: GestureResponderEvent): boolean {
-  const [finger] = nativeEvent.changedTouches;
-  if (!landing || !finger || !cancelable) return false;
+function noteMove({ nativeEvent: { touches } }: GestureResponderEvent): void {
+  const [finger] = touches;
+  if (landing && finger && Math.hypot(finger.pageX - landing.x, finger.pageY - landing.y) > SLOP_PX)
+    landing = null;
+}
+
+function isPlainTap({ timeStamp, cancelable }: GestureResponderEvent): boolean {
   return (
-    Math.hypot(finger.pageX - landing.x, finger.pageY - landing.y) <= SLOP_PX &&
+    landing !== null &&
+    cancelable === true &&
     timeStamp - landing.at < LONG_PRESS_MS &&
     landing.at - scrolledAt > AFTER_SCROLL_MS &&
     // Only a real click leaves a text box, which ends the syllable being composed there.
@@ -31,13 +36,18 @@ function isPlainTap({ nativeEvent, timeStamp, cancelable }: GestureResponderEven
  * Answers a plain tap as the finger lifts, as a phone does, which is a frame or two before the browser's click.
  * Any touch that is in doubt is left to the browser.
  */
-export function quickTap(onTap: () => void): Pick<ViewProps, 'onTouchStart' | 'onTouchEnd'> {
+export function quickTap(onTap: () => void): Pick<ViewProps, 'onTouchStart' | 'onTouchMove' | 'onTouchEnd'> {
   return {
     onTouchStart: noteLanding,
+    onTouchMove: noteMove,
     onTouchEnd: (event) => {
       if (!isPlainTap(event)) return;
+      // A control around this one must not take the same tap.
+      landing = null;
       event.preventDefault();
       onTap();
+      // After a touch, react-native-web ignores the mouse until it has seen the mouseup that was just prevented.
+      setTimeout(() => document.dispatchEvent(new MouseEvent('mouseup')));
     },
   };
 }

@@ -12,7 +12,7 @@ import {
 // screen. A view that uses neither is a plain element here. public/index.html has their base styles.
 
 const SAME_IN_DOM =
-  /^(aria-|data-|(role|tabIndex|children)$|on(Click|Focus|Blur|Key(Down|Up)|Touch(Start|End))$)/;
+  /^(aria-|data-|(role|tabIndex|children)$|on(Click|Focus|Blur|Key(Down|Up)|Touch(Start|Move|End))$)/;
 
 const resolveStyle = StyleSheet as unknown as (style: unknown) => [string, CSSProperties | null];
 
@@ -28,7 +28,7 @@ function plainElement(tag: string, baseClass: string, props: ViewProps | TextPro
 }
 
 export function View(props: ViewProps & { ref?: Ref<HostInstance> }): ReactElement {
-  if (props.ref || props.onLayout || props.onStartShouldSetResponder) return <FullView {...props} />;
+  if ('ref' in props || props.onLayout || props.onStartShouldSetResponder) return <FullView {...props} />;
   return plainElement(props.role === 'button' ? 'button' : 'div', 'view', props);
 }
 

@@ -131,7 +131,7 @@ test('the keyboard ticks, reorders and deletes', async ({ page }) => {
 test('rows work before the gestures load, and keep their place and focus when they do', async ({ page }) => {
   const release = await holdGesturesBack(page);
   await openApp(page, '/', dayOf(5));
-  await box(page, 'B').tap();
+  await box(page, 'B').press('Space');
   await expect(box(page, 'B')).toBeChecked();
   await expect(page.getByTestId('plain-rows')).toBeVisible();
 

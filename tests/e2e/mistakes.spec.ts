@@ -14,8 +14,8 @@ async function scrollTo(page: Page, row: Locator) {
       () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
     );
     expect(await row.count()).toBe(1);
+    await row.scrollIntoViewIfNeeded({ timeout: 2000 });
   }).toPass({ intervals: [0] });
-  await row.scrollIntoViewIfNeeded();
 }
 
 test('one more mistake from the same source takes at most four taps', async ({ page }) => {

@@ -60,13 +60,14 @@ export function postponedDay(task: Task, today: Day): Day {
   return addDays(task.date > today ? task.date : today, 1);
 }
 
-/** Takes all the tasks of one area in their new order. */
+/** Takes tasks of one area in their new order. Those that are left out keep their places. */
 export function reorderArea(day: Day, tasks: readonly Task[]): Change {
   return (data) => {
     const ids = new Set(tasks.map(({ id }) => id));
-    const all = byArea(tasksOn(data, day)).flatMap((area) =>
-      area.tasks.some(({ id }) => ids.has(id)) ? tasks : area.tasks,
-    );
+    const reordered = tasks.values();
+    const all = byArea(tasksOn(data, day))
+      .flatMap((area) => area.tasks)
+      .map((task) => (ids.has(task.id) && reordered.next().value) || task);
     return putRows(data, 'tasks', renumbered(all));
   };
 }

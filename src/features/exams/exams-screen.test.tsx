@@ -149,9 +149,9 @@ test('a target that lacks data comes before schools that were not chosen, and lo
   shows('30 more need data.');
   shows(/Your percentile disagrees: Δz = −0.04/);
   expect(screen.getAllByText('Not enough data')).toHaveLength(4);
-  await press('Show 20 more schools');
+  await press('Show 20 more');
   expect(screen.getAllByText('Not enough data')).toHaveLength(24);
-  await press('Show all 33 schools');
+  await press('Show 8 more');
   shows(/^Sogang University/);
 });
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { Activity, memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { papersBySchool } from '@/domain/exams/papers';
 import { mocksInOrder } from '@/domain/exams/records';
@@ -33,11 +33,13 @@ export function ScoresPane({ children }: { children: ReactNode }): ReactElement 
     <>
       <Column>
         <KindSwitch />
-        {kind === 'mock' ? (
+        {/* The other graph is built in the background, and keeps its period and measure. */}
+        <Activity mode={kind === 'mock' ? 'visible' : 'hidden'}>
           <MockGraph mocks={mocksInOrder(records)} />
-        ) : (
+        </Activity>
+        <Activity mode={kind === 'past' ? 'visible' : 'hidden'}>
           <PaperBars schools={papersBySchool(records)} />
-        )}
+        </Activity>
       </Column>
       {kindBelow === 'past' && <PaperGrid papers={papersBySchool(records)} />}
       <ScoreList kind={kindBelow} records={records} />

@@ -8,9 +8,9 @@ import { useFormats } from '@/i18n/formats';
 import { Card, Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
+import { usePaged } from '@/ui/use-paged';
 
 import { useDateWords } from './use-date-words';
-import { usePaged } from './use-paged';
 import { useTargetName } from './use-target-name';
 
 const SHOWN_AT_FIRST = 3;

@@ -11,12 +11,12 @@ import { Screen } from '@/parts/screen';
 import { useMinute } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
 import { useTargetFits } from '@/store/use-fits';
+import { AfterPaint } from '@/ui/after-paint';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { onDemand } from '@/ui/on-demand';
 
-import { AfterPaint } from './after-paint';
 import { SeasonOverview } from './board/season-overview';
 import { TargetList } from './board/target-list';
 import { UpNext } from './board/up-next';

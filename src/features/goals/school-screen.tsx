@@ -6,9 +6,9 @@ import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useTargetIdentity } from '@/store/use-school-identity';
+import { AfterPaint } from '@/ui/after-paint';
 import { Button, IconButton } from '@/ui/button';
 
-import { AfterPaint } from './after-paint';
 import { ChecklistSection } from './school/checklist-section';
 import { DateSheet } from './school/date-sheet';
 import { DatesSection } from './school/dates-section';

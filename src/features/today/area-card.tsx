@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import type { HostInstance } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -13,29 +13,39 @@ import { SortableList } from '@/ui/gestures/sortable-list';
 import { Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
+import { usePaged } from '@/ui/use-paged';
 
 import { TaskRow } from './task-row';
 import type { Reveal } from './use-reveal';
 
+/** Rows that can be dragged cannot be virtualised, so a longer area folds. */
+const UNFOLDED_TASKS = 40;
+
 interface Props {
   day: Day;
   area: Area;
+  /** How many of its tasks to draw yet. */
+  rows: number;
   onEdit: (task: Task) => void;
   reveal: Reveal;
 }
 
-function sameTasks({ area: before }: Props, { area: after }: Props): boolean {
+function sameTasks(before: Props, after: Props): boolean {
   return (
-    before.tasks.length === after.tasks.length &&
-    before.tasks.every((task, index) => shallow(task, after.tasks[index]))
+    before.rows === after.rows &&
+    before.area.tasks.length === after.area.tasks.length &&
+    before.area.tasks.every((task, index) => shallow(task, after.area.tasks[index]))
   );
 }
 
-export const AreaCard = memo(function AreaCard({ day, area, onEdit, reveal }: Props): ReactElement {
+export const AreaCard = memo(function AreaCard({ day, area, rows, onEdit, reveal }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const card = useRef<HostInstance>(null);
   const done = area.tasks.filter((task) => task.done).length;
+  const [thereAtFirst] = useState(() => new Set(area.tasks.map(({ id }) => id)));
+  // A task that was just added stays in view.
+  const [shown, more] = usePaged(area.tasks, UNFOLDED_TASKS, ({ id }) => Number(thereAtFirst.has(id)));
 
   return (
     <View
@@ -51,12 +61,13 @@ export const AreaCard = memo(function AreaCard({ day, area, onEdit, reveal }: Pr
       </Row>
       <SortableList
         scrollRef={reveal.scrollRef}
-        items={area.tasks}
+        items={shown.slice(0, rows)}
         nameOf={(task) => task.title}
         renderItem={(task) => <TaskRow task={task} onEdit={onEdit} />}
         onReorder={(tasks) => commitOrTell(reorderArea(day, tasks), t('today.reordered'))}
         onDelete={(task) => commitOrTell(deleteTask(task), t('today.taskDeleted'))}
       />
+      {more}
     </View>
   );
 }, sameTasks);

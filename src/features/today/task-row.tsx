@@ -14,6 +14,8 @@ import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+export const ROW_HEIGHT = 48;
+
 interface Props {
   task: Task;
   onEdit: (task: Task) => void;
@@ -52,7 +54,7 @@ const useStyles = themedStyles(() => ({
   row: { paddingLeft: 5 },
   title: {
     flex: 1,
-    minHeight: 48,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',

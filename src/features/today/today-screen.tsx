@@ -5,6 +5,7 @@ import { type Day, monthOf } from '@/domain/day';
 import { useT } from '@/i18n';
 import { Screen } from '@/parts/screen';
 import { useToday } from '@/store/use-clock';
+import { AfterPaint } from '@/ui/after-paint';
 import { Card, Column } from '@/ui/layout';
 import { useIsWide } from '@/ui/theme';
 
@@ -64,8 +65,10 @@ export function TodayScreen({ renderSummary, due, prompts }: Props): ReactElemen
         <DayPicker day={day} today={today} onPick={pick} />
         {!wide && standing}
         <TaskBoard day={day} onAdd={() => input.current?.focus()} reveal={reveal} />
-        <TaskTools day={day} today={today} />
-        {!wide && isToday && prompts}
+        <AfterPaint>
+          <TaskTools day={day} today={today} />
+          {!wide && isToday && prompts}
+        </AfterPaint>
       </Column>
     </Screen>
   );

@@ -138,3 +138,22 @@ test('leaves become tasks one tap each, once a day, and a task ticks its leaf', 
   await press('Tenses', 'checkbox');
   expect(rowById(currentData().progressNodes, 'Tenses')).toMatchObject({ done: true, doneOn: TODAY });
 });
+
+test('a very long area folds, keeps a new task in view, and reorders without losing the folded ones', async () => {
+  const many = Array.from({ length: 70 }, (_, order) => ({
+    id: `${order}`,
+    date: TODAY,
+    title: `T${order}`,
+    order,
+  }));
+  const names = many.map(({ title }) => title);
+  await renderApp({ tasks: many });
+  expect(titles()).toEqual(names.slice(0, 40));
+
+  await addTask('New');
+  expect(titles()).toEqual([...names.slice(0, 39), 'New']);
+  await rowAction('New', 'moveUp');
+  await press('Show 20 more');
+  await press('Show 11 more');
+  expect(titles()).toEqual([...names.slice(0, 38), 'New', ...names.slice(39), 'T38']);
+});

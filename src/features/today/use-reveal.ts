@@ -4,6 +4,9 @@ import type { HostInstance, ScrollViewInstance } from 'react-native';
 import { labelKey } from '@/domain/text';
 import { space } from '@/ui/theme';
 
+/** A card grows in more than one step, as its list measures the new row. */
+const FOLLOW_MS = 1000;
+
 export interface Reveal {
   scrollRef: RefObject<ScrollViewInstance | null>;
   revealNext: (subArea: string) => void;
@@ -23,20 +26,19 @@ function scrollToBottomOf(card: HostInstance, scroll: ScrollViewInstance): void 
   );
 }
 
-/** A new task ends its area's card, which may be out of view: scrolls there once the card has grown. */
+/** A new task ends its area's card, which may be out of view: scrolls there as the card grows. */
 export function useReveal(): Reveal {
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const awaited = useRef<string | null>(null);
+  const awaited = useRef({ areaKey: '', until: 0 });
   return useMemo(
     () => ({
       scrollRef,
       revealNext: (subArea) => {
-        awaited.current = labelKey(subArea);
+        awaited.current = { areaKey: labelKey(subArea), until: performance.now() + FOLLOW_MS };
       },
       onAreaLayout: (areaKey, card) => {
-        if (areaKey !== awaited.current || !scrollRef.current) return;
-        awaited.current = null;
-        scrollToBottomOf(card, scrollRef.current);
+        const wanted = areaKey === awaited.current.areaKey && performance.now() < awaited.current.until;
+        if (wanted && scrollRef.current) scrollToBottomOf(card, scrollRef.current);
       },
     }),
     [],

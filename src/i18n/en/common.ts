@@ -11,6 +11,8 @@ export const common = {
   close: 'Close',
   back: 'Back',
   more: 'More',
+  showMore: 'Show {{total, number}} more',
+  showFewer: 'Show fewer',
   all: 'All',
   none: 'None',
   clear: 'Clear',

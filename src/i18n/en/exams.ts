@@ -6,10 +6,7 @@ export const exams = {
   kinds: { mock: 'Mock exams', past: 'Past papers' },
   addScore: 'Add a score',
   editScore: 'Edit score',
-  showAllSchools: 'Show all {{total}} schools',
-  showMoreSchools: 'Show {{total}} more schools',
   toGraphs: 'Graphs',
-  showFewer: 'Show fewer',
   earlier: 'Earlier',
   later: 'Later',
   empty: {

@@ -54,10 +54,8 @@ export const dates = {
 
 export const season = {
   dueNext: 'Due next',
-  showMore: 'Show {{count}} more',
   moreToday_one: '{{count}} more deadline today',
   moreToday_other: '{{count}} more deadlines today',
-  showFewer: 'Show fewer',
   timeline: 'Season',
   slider: 'Season timeline',
   legend: { deadline: 'Deadline', sitting: 'Exam, interview', result: 'Result' },

@@ -14,6 +14,8 @@ export const common: Translation<typeof en.common> = {
   close: '닫기',
   back: '뒤로',
   more: '더 보기',
+  showMore: '{{total, number}}개 더 보기',
+  showFewer: '접기',
   all: '전체',
   none: '없음',
   clear: '지우기',

@@ -8,10 +8,7 @@ export const exams: Translation<typeof en.exams> = {
   kinds: { mock: '모의고사', past: '기출' },
   addScore: '성적 입력',
   editScore: '성적 수정',
-  showAllSchools: '{{total}}개 학교 모두 보기',
-  showMoreSchools: '{{total}}개 학교 더 보기',
   toGraphs: '그래프',
-  showFewer: '접기',
   earlier: '이전 기간',
   later: '다음 기간',
   empty: {

@@ -53,9 +53,7 @@ export const dates: Translation<typeof en.dates> = {
 
 export const season: Translation<typeof en.season> = {
   dueNext: '다가오는 일정',
-  showMore: '{{count}}개 더 보기',
   moreToday_other: '오늘 마감이 {{count}}개 더 있어요',
-  showFewer: '접기',
   timeline: '전체 일정',
   slider: '전체 일정 타임라인',
   legend: { deadline: '마감', sitting: '시험·면접', result: '발표' },

@@ -14,8 +14,8 @@ import { Button } from '@/ui/button';
 import { Card, Column, Row, RuledList } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { usePaged } from '@/ui/use-paged';
 
-import { useFirstFew } from '../use-first-few';
 import { FitRow } from './fit-row';
 import { FitSheet } from './fit-sheet';
 import { useFitWords } from './fit-words';
@@ -95,7 +95,7 @@ interface Props {
 
 const Ranking = memo(function Ranking({ fits, blank, onToGraphs }: Props & { fits: readonly Fit[] }) {
   const words = useFitWords();
-  const [shown, toggle] = useFirstFew(fits, useIsWide() ? 8 : 5, showingOrder(fits));
+  const [shown, toggle] = usePaged(fits, useIsWide() ? 8 : 5, showingOrder(fits));
   const [tapped, setTapped] = useState<Fit | null>(null);
   // Its id changes when the school is made a target from its own sheet.
   const open =

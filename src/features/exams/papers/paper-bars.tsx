@@ -15,9 +15,9 @@ import { type Bar, BarChart } from '@/ui/charts/bar-chart';
 import { EmptyState } from '@/ui/empty-state';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { usePaged } from '@/ui/use-paged';
 
 import { SchoolName } from '../school-name';
-import { useFirstFew } from '../use-first-few';
 
 interface SchoolProps {
   schoolKey: string;
@@ -69,7 +69,7 @@ export const PaperBars = memo(function PaperBars({
 }): ReactElement {
   const t = useT();
   const yardsticks = useYardsticks();
-  const [shown, toggle] = useFirstFew(
+  const [shown, toggle] = usePaged(
     sort(schools, ([, papers]) => -lastSat(papers)),
     2,
   );

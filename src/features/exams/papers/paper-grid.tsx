@@ -12,12 +12,12 @@ import { useData } from '@/store/use-data';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { usePaged } from '@/ui/use-paged';
 
 import { Pager } from '../pager';
 import { SchoolName } from '../school-name';
 import { ScoreForm } from '../scores/score-form';
 import type { ScoreStart } from '../scores/score-values';
-import { useFirstFew } from '../use-first-few';
 import { PaperCell } from './paper-cell';
 
 // Five cells stay a thumb wide on the smallest phone.
@@ -36,7 +36,7 @@ export const PaperGrid = memo(function PaperGrid({
   const columns = useWindowDimensions().fontScale > 1.3 ? COLUMNS.largeText : COLUMNS.usual;
   const [yearsBack, setYearsBack] = useState(0);
   const [entering, setEntering] = useState<ScoreStart | null>(null);
-  const [schools, toggle] = useFirstFew(
+  const [schools, toggle] = usePaged(
     [...new Set([...targets.map(schoolKey), ...papers.keys()])],
     5,
     (key) => -lastSat(papers.get(key)),

@@ -13,11 +13,11 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { Scrubber } from '@/ui/scrubber';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColours } from '@/ui/theme';
+import { usePaged } from '@/ui/use-paged';
 
 import { DateMark } from '../date-mark';
 import { TodayTag } from '../today-tag';
 import { useDateWords } from '../use-date-words';
-import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
 import { LaneMarks, LaneNames } from './timeline-lanes';
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { FitLabel } from '@/domain/fit/z-score';
 import { type SeasonEvent, upcoming } from '@/domain/season/events';
@@ -10,17 +10,18 @@ import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
 import { useAppNavigation } from '@/parts/routes';
 import { useTargetIdentity } from '@/store/use-school-identity';
+import { usePainted } from '@/ui/after-paint';
 import { Column, Row, RuledList, Section } from '@/ui/layout';
 import { Badge, Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { usePaged } from '@/ui/use-paged';
 
 import { CountdownText } from '../countdown-text';
 import { StatusBadge } from '../targets/status-badge';
 import { useTargetLine } from '../targets/use-target-line';
 import { useDateWords } from '../use-date-words';
-import { usePaged } from '../use-paged';
 import type { BoardProps } from './board-props';
 
 const FIRST_SCREENFUL = 5;
@@ -74,7 +75,7 @@ const TargetRow = memo(function TargetRow({ target, next, overdue, fit, now }: R
 export function TargetList({ targets, events, fits, now }: BoardProps): ReactElement {
   const t = useT();
   const [shown, more] = usePaged(targets);
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
 
   const row = (target: TargetSchool): ReactElement => {
     const own = events.filter((event) => event.target.id === target.id);

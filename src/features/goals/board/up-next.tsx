@@ -10,10 +10,10 @@ import { Highlight, Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { usePaged } from '@/ui/use-paged';
 
 import { CountdownText } from '../countdown-text';
 import { useDateWords } from '../use-date-words';
-import { usePaged } from '../use-paged';
 import { useTargetName } from '../use-target-name';
 
 const SHOWN_AT_FIRST = 3;

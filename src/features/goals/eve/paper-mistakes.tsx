@@ -11,8 +11,7 @@ import { useTargetIdentity } from '@/store/use-school-identity';
 import { Card, Column, RuledList, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
-
-import { usePaged } from '../use-paged';
+import { usePaged } from '@/ui/use-paged';
 
 export function PaperMistakes({ target }: { target: TargetFacts }): ReactElement {
   const t = useT();

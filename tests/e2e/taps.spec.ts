@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import { button, expect, openApp, test } from './support/app';
+import { gesturesReady } from './support/gestures';
+import { centreOf, touchDrag } from './support/touch';
+
+const tasks = Array.from({ length: 30 }, (_, order) => ({
+  id: `t${order}`,
+  date: '2026-11-10',
+  title: `Task ${order}`,
+  order,
+}));
+
+const box = (page: Page, order: number) => page.getByRole('checkbox', { name: `Task ${order}`, exact: true });
+const ticked = (page: Page) => page.getByRole('checkbox', { checked: true });
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, '/', { rows: { tasks } });
+  await gesturesReady(page);
+});
+
+test('a tap, a long press and a click each tick once', async ({ page }) => {
+  await box(page, 0).tap();
+  const held = await centreOf(box(page, 1));
+  await touchDrag(page, held, held, { holdMs: 220, steps: 0 });
+  await box(page, 2).click();
+
+  await expect(ticked(page)).toHaveCount(3);
+});
+
+test('a scroll or a swipe that starts on a checkbox ticks nothing', async ({ page }) => {
+  const quickly = { holdMs: 0, steps: 4 };
+  const swiped = await centreOf(box(page, 2));
+  await touchDrag(page, swiped, { ...swiped, x: swiped.x + 60 }, quickly);
+  const scrolled = await centreOf(box(page, 5));
+  await touchDrag(page, scrolled, { ...scrolled, y: scrolled.y - 200 }, quickly);
+
+  await expect(button(page, 'Previous week')).not.toBeInViewport();
+  await expect(ticked(page)).toHaveCount(0);
+});
+
+test('a tap while typing leaves the text box, and keeps its text', async ({ page }) => {
+  const newTask = page.getByRole('textbox', { name: 'New task' });
+  await newTask.fill('Grammar');
+  await box(page, 0).tap();
+
+  await expect(box(page, 0)).toBeChecked();
+  await expect(newTask).not.toBeFocused();
+  await expect(newTask).toHaveValue('Grammar');
+});
