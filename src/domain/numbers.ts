@@ -10,3 +10,8 @@ export function readNumber(typed: string): number | null {
   if (THOUSANDS.test(digits)) return Number(digits.replaceAll(',', ''));
   return DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 }
+
+/** Drops floating-point dust and the sign of −0, so that 0.5 on paper is not 0.49999999999999994. */
+export function exact(value: number): number {
+  return Number(value.toFixed(9)) + 0;
+}

@@ -4,7 +4,7 @@ import type { Change } from '../data/change';
 import { rowById } from '../data/table';
 import { numberFor, orNull, parse, refusal } from '../fields';
 import { maximum, points } from '../fit/schema';
-import { exact } from '../fit/z-score';
+import { exact } from '../numbers';
 import { isProblem, Problem } from '../problem';
 import { addExam, editExam, type ExamFields } from './changes';
 import type { ExamRecord } from './schema';

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import type { Day } from '../day';
 import { percentOf, subjectResult, totalOf } from '../exams/records';
 import type { NumberById } from '../fields';
+import { exact } from '../numbers';
 import { ageCaveats, estimateCaveats, scoreCaveats } from './caveats';
 import type { MockEvidence } from './evidence';
 import type { MissingReading, MockPart, MockReading, Need } from './reading';
@@ -14,7 +15,7 @@ import {
   pointsToNextLabel,
   type Reference,
 } from './references';
-import { exact, SCORE_SCALE } from './z-score';
+import { SCORE_SCALE } from './z-score';
 
 /** Empty when the totals can be averaged as they are. */
 function subjectWeights({ latest }: MockEvidence, weights: NumberById): [string, number][] {

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import type { Day } from '../day';
 import type { Attempts } from '../exams/papers';
 import { percentOf, totalOf } from '../exams/records';
+import { exact } from '../numbers';
 import { ageCaveats, estimateCaveats, scoreCaveats } from './caveats';
 import { type MissingReading, type Need, type PaperReading, RESULTS_USED } from './reading';
 import {
@@ -14,7 +15,7 @@ import {
   type Reference,
   zOfResult,
 } from './references';
-import { exact, SCORE_SCALE } from './z-score';
+import { SCORE_SCALE } from './z-score';
 
 export function paperReading(
   papers: Attempts | undefined,

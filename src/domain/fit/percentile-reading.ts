@@ -2,13 +2,14 @@ import { sum } from 'd3-array';
 
 import { perObject } from '../data/table';
 import type { Day } from '../day';
+import { exact } from '../numbers';
 import { isOldYear, scoreCaveats } from './caveats';
 import type { MockEvidence } from './evidence';
 
 import { nearestPercentile, percentileOver, zOfPercentile } from './normal';
 import type { MissingReading, Need, PercentileReading } from './reading';
 import type { Yardstick } from './yardsticks';
-import { exact, LINE_SCALE } from './z-score';
+import { LINE_SCALE } from './z-score';
 
 const meanZ = perObject(
   ({ withPercentile: exams }: MockEvidence): number =>

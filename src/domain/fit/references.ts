@@ -1,8 +1,9 @@
 import { percentOf, type Result } from '../exams/records';
+import { exact } from '../numbers';
 import { Problem } from '../problem';
 import { zOfPercentile } from './normal';
 import type { YearlyStat } from './schema';
-import { exact, SCORE_SCALE } from './z-score';
+import { SCORE_SCALE } from './z-score';
 
 export interface Reference extends YearlyStat {
   readonly source: 'own' | 'catalogue';

@@ -1,3 +1,5 @@
+import { exact } from '../numbers';
+
 export type ScoreLabel = 'safe' | 'target' | 'reach';
 export type LineLabel = 'above' | 'near' | 'below';
 export type FitLabel = ScoreLabel | LineLabel;
@@ -25,11 +27,6 @@ export const LINE_SCALE: Scale<LineLabel> = {
   labels: ['below', 'near', 'above'],
   labelOf: (gap) => (gap > 0.25 ? 'above' : gap >= -0.25 ? 'near' : 'below'),
 };
-
-/** Drops floating-point dust, so that a z of exactly 0.5 on paper is not 0.49999999999999994. */
-export function exact(value: number): number {
-  return Number(value.toFixed(9)) + 0;
-}
 
 /** Two decimals with one trailing zero dropped, never rounded into another band. */
 export function zDigits(value: number, scale: Scale = SCORE_SCALE): string {

@@ -1,4 +1,5 @@
 import { addDays, type Day, daysBetween } from '../day';
+import { exact } from '../numbers';
 import { percentOf, type WeightedLeaf } from './roll-up';
 
 const PACE_DAYS = 28;
@@ -88,7 +89,7 @@ export function trend(leaves: readonly WeightedLeaf[], today: Day, percentNow: n
     const day = addDays(today, (index - steps) * step);
     const done = leaves.filter((leaf) => wasDone(leaf, day));
     // Summed weights drift from 1, which a finished syllabus must show exactly.
-    const share = Number(done.reduce((sum, { weight }) => sum + weight, 0).toFixed(9));
+    const share = exact(done.reduce((sum, { weight }) => sum + weight, 0));
     return { day, percent: percentOf({ share, done: done.length, total: leaves.length }) };
   });
   return [...past, { day: today, percent: percentNow }];
