@@ -61,6 +61,17 @@ const LABELLED = /^([^:]+):\s*(.+)$/s;
 const SUFFIXED = /^(.+?)[\s_]*(점수|원점수|만점|배점|score|max|maximum)?$/is;
 const REMARK = /\s*[([]([^()[\]]*)[)\]]$|\s*\/\s*(\d+)$/;
 
+/** Remarks that put a column on another scale, as in `점수(%)`, `영어(석차)` or `백분위(상위 %)`. */
+const OTHER_SCALE: Partial<Record<ScoreField, RegExp>> = {
+  score: /%|백분위|석차|등수|순위|등급|평균|표준|\b(?:percent(?:ile)?|rank|grade|average|avg|mean)\b/i,
+  percentile: /상위|\btop\b/i,
+  minutes: /^(?:초|시간|s|secs?|seconds|h|hrs?|hours)$/i,
+};
+
+export function namesDateColumn(cell: string): boolean {
+  return FIELDS.get(wordKey(cell.replace(REMARK, ''))) === 'date';
+}
+
 function subjectColumn(name: string, word: string, subjects: readonly string[]): Omit<Column, 'header'> {
   const field = FIELDS.get(wordKey(word));
   return field === 'score' || field === 'max'
@@ -73,14 +84,13 @@ export function readColumn(cell: string, subjects: readonly string[]): Column {
   const [, label, labelled] = LABELLED.exec(header) ?? [];
   if (label && labelled) return { header, ...subjectColumn(labelled, label, subjects) };
 
-  const [, inBrackets, afterSlash] = REMARK.exec(header) ?? [];
+  // The brackets of a subject such as `미적분(2)` are part of its name.
+  const [whole = '', inBrackets, afterSlash] = (!subjects.includes(header) && REMARK.exec(header)) || [];
   const remark = inBrackets ?? afterSlash ?? '';
   const max = readNumber(remark.replace(/만점|out of|max|\//gi, '')) || undefined;
-  const bare = subjects.includes(header) ? header : header.replace(REMARK, '');
+  const bare = header.slice(0, header.length - whole.length);
   const field = FIELDS.get(wordKey(bare));
-  const isScore = field === undefined || field === 'score';
-  // `점수(%)` is not a raw score.
-  if (isScore && remark.includes('%')) return { header };
+  if (OTHER_SCALE[field ?? 'score']?.test(remark)) return { header };
   if (field) {
     const subject = field === 'score' || field === 'max' ? subjectCalled(remark, subjects) : undefined;
     return { header, field, subject, max };
@@ -88,6 +98,6 @@ export function readColumn(cell: string, subjects: readonly string[]): Column {
 
   const [, name = '', word = 'score'] = SUFFIXED.exec(bare) ?? [];
   if (subjectCalled(name, subjects) === undefined) return { header };
-  // `영어(만점)` is a maximum, and `영어(백분위)` no score at all.
+  // `영어(만점)` is a maximum, and `영어(시간)` no score at all.
   return { header, max, ...subjectColumn(name, FIELDS.has(wordKey(remark)) ? remark : word, subjects) };
 }

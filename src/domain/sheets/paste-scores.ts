@@ -1,3 +1,5 @@
+import { group } from 'd3-array';
+
 import { type Change, type ChangeContext, inSequence, putRows } from '../data/change';
 import type { Data } from '../data/data';
 import { nextOrder } from '../data/order';
@@ -5,6 +7,7 @@ import { allRows, rowById } from '../data/table';
 import { addExam } from '../exams/changes';
 import type { ExamRecord } from '../exams/schema';
 import { isProblem, Problem } from '../problem';
+import { namesOf } from '../schools/catalogue';
 import { schoolKey } from '../schools/identity';
 import type { School } from '../schools/school';
 import { addSubject, allSubjects, subjectNamed } from '../subjects/subjects';
@@ -12,7 +15,7 @@ import { addCustomTarget } from '../targets/changes';
 import { allTargets } from '../targets/list';
 import { type Column, subjectCalled, wordKey } from './columns';
 import { readRow, type ReadScore } from './read-row';
-import { readTable, type ScoreTable } from './read-table';
+import { readScoreTables, type ScoreTable, type SheetRow } from './read-table';
 
 export interface Paste {
   readonly text: string;
@@ -48,7 +51,7 @@ function schoolStem(name: string): string {
 function schoolNamed(data: Data, catalogue: readonly School[], name: string): string | undefined {
   const names = [
     ...allTargets(data).map((target) => [schoolKey(target), target.customName ?? '']),
-    ...catalogue.map((school) => [school.id, school.id, school.name, school.nameEn, ...school.aliases]),
+    ...catalogue.map((school) => [school.id, school.id, school.shortNameEn, ...namesOf(school)]),
   ];
   const find = (keyOf: (text: string) => string): string | undefined =>
     names.find(([, ...known]) => known.some((other) => other !== '' && keyOf(other) === keyOf(name)))?.[0];
@@ -90,16 +93,22 @@ function atColumn({ code, field, params }: Problem, columns: readonly Column[]):
   );
 }
 
+/** A total alone may be of any subjects. */
+function mayBeSameSubjects(a: ExamRecord, b: ExamRecord): boolean {
+  const [own, other] = [a, b].map(({ subjectScores }) => Object.keys(subjectScores).sort().join());
+  return !own || !other || own === other;
+}
+
 /** Each stored exam answers for one pasted row, so two real exams with the same score both come in. */
 function enteredMatcher(stored: readonly ExamRecord[]): (exam: ExamRecord) => boolean {
   const keyOf = ({ kind, date, schoolId, year, score, maxScore }: ExamRecord): string =>
     JSON.stringify([date, score, maxScore, kind === 'past' && [schoolId, year]]);
-  const unmatched = new Map<string, number>();
-  for (const key of stored.map(keyOf)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+  const unmatched = group(stored, keyOf);
   return (exam) => {
-    const count = unmatched.get(keyOf(exam)) ?? 0;
-    if (count > 0) unmatched.set(keyOf(exam), count - 1);
-    return count > 0;
+    const alike = unmatched.get(keyOf(exam)) ?? [];
+    const index = alike.findIndex((other) => mayBeSameSubjects(exam, other));
+    if (index >= 0) alike.splice(index, 1);
+    return index >= 0;
   };
 }
 
@@ -117,14 +126,14 @@ export function planPaste(
   { text, maximum, catalogue }: Paste,
   context: ChangeContext,
 ): PastePlan | Problem {
-  const table = readTable(text, subjectNames(data));
-  if (isProblem(table)) return table;
+  const tables = readScoreTables(text, subjectNames(data));
+  if (isProblem(tables)) return tables;
   const stored = allRows(data.examRecords);
   const isEntered = enteredMatcher(stored);
   // Rows are tried against an empty exam table, so that a long paste does not copy it for each.
   let base: Data = { ...data, examRecords: new Map() };
 
-  const rows = table.rows.map(({ number, cells }): PastedRow => {
+  const tryRow = (table: ScoreTable, { number, cells }: SheetRow): PastedRow => {
     const score = readRow(table, cells, maximum);
     if (isProblem(score)) return { number, status: 'unreadable', problem: score };
     const id = context.newId();
@@ -134,7 +143,10 @@ export function planPaste(
     if (isEntered(exam)) return { number, status: 'entered', exam, school: score.school };
     base = { ...tried, examRecords: base.examRecords };
     return { number, status: 'new', exam, school: score.school };
-  });
+  };
+  const rows = tables.flatMap((table) => table.rows.map((row) => tryRow(table, row)));
+  const needs = tables.map(maximumNeededBy);
+  const ignored = tables.flatMap(({ columns }) => columns).filter(({ field, header }) => !field && header);
 
   const firstOrder = nextOrder(stored);
   const exams = rows
@@ -142,8 +154,8 @@ export function planPaste(
     .map((exam, index) => ({ ...exam, order: firstOrder + index }));
   return {
     rows,
-    needsMaximum: maximumNeededBy(table),
-    ignoredColumns: table.columns.flatMap(({ field, header }) => (field || !header ? [] : [header])),
+    needsMaximum: needs.includes('subjects') ? 'subjects' : needs.includes('total') && 'total',
+    ignoredColumns: [...new Set(ignored.map(({ header }) => header))],
     newSubjects: allSubjects(base).flatMap(({ id, name }) => (rowById(data.subjects, id) ? [] : [name])),
     newSchools: allTargets(base).flatMap(({ id, customName }) =>
       rowById(data.targetSchools, id) ? [] : (customName ?? []),

@@ -1,6 +1,9 @@
+import { sum } from 'd3-array';
+
 import type { ExamFields } from '../exams/changes';
 import type { ExamKind } from '../exams/schema';
-import { readNumber } from '../numbers';
+import { joined } from '../joined';
+import { exact, readNumber } from '../numbers';
 import { isProblem, Problem, type ProblemCode } from '../problem';
 import { type Column, type ScoreField, wordKey } from './columns';
 import { readSheetDate } from './read-date';
@@ -36,12 +39,7 @@ interface Cell {
 
 /** Its field quotes the column and what stood in it. */
 function refusal(code: ProblemCode, { column, text }: Cell): Problem {
-  return new Problem(code, [column?.header, text && `“${text}”`].filter(Boolean).join(' '));
-}
-
-/** Adds decimals without the error of floating point showing. */
-function sum(values: readonly number[]): number {
-  return Number(values.reduce((total, value) => total + value, 0).toFixed(6));
+  return new Problem(code, joined([column?.header, text && `“${text}”`], ' '));
 }
 
 class RowReader {
@@ -91,11 +89,14 @@ function kindOf(row: RowReader): ExamKind | Problem {
 function totalled(total: Points, parts: SubjectPoints[], givenMax: number | null): [Points, SubjectPoints[]] {
   const maxIsOpen = total.score === null && total.max === null;
   const subjects = parts.map((part) => ({ ...part, max: part.max ?? (maxIsOpen ? givenMax : null) }));
-  const scores = sum(subjects.map(({ score }) => score));
+  const scores = exact(sum(subjects, ({ score }) => score));
   const score = total.score ?? (subjects.length > 0 ? scores : null);
   const maxima = subjects.flatMap(({ max }) => max ?? []);
   const coverTotal = maxima.length > 0 && maxima.length === subjects.length && score === scores;
-  return [{ score, max: total.max ?? (coverTotal ? sum(maxima) : givenMax) }, subjects];
+  const ofSubjects = coverTotal ? exact(sum(maxima)) : null;
+  // A sum of subjects is out of their own maxima: the whole exam's would count a subject not sat as zero.
+  const max = total.score === null ? (ofSubjects ?? total.max) : (total.max ?? ofSubjects);
+  return [{ score, max: max ?? givenMax }, subjects];
 }
 
 export function readRow(

@@ -2,8 +2,9 @@ import Papa from 'papaparse';
 
 import { Problem } from '../problem';
 import { cleanText } from '../text';
-import { type Column, readColumn } from './columns';
+import { type Column, namesDateColumn, readColumn } from './columns';
 import { unguarded } from './guard';
+import { readSheetDate } from './read-date';
 
 /** The bar is for Notion, which copies a table as Markdown. */
 const DELIMITERS = ['\t', ',', ';', '|'];
@@ -54,22 +55,31 @@ function withOneName(columns: readonly Column[]): Column[] {
   );
 }
 
-/** Finds the header, under any title rows, with whichever delimiter gives one. */
-export function readTable(pasted: string, subjects: readonly string[]): ScoreTable | Problem {
+/** A row that names a date column, and holds no date, heads the rows below it. */
+function startsTable({ cells }: SheetRow): boolean {
+  return cells.some(namesDateColumn) && cells.every((cell) => readSheetDate(cell) === null);
+}
+
+/** Finds the header, under any title rows, with whichever delimiter gives one. Each later header starts a table. */
+export function readScoreTables(pasted: string, subjects: readonly string[]): ScoreTable[] | Problem {
   const text = pasted.replace(/\r\n?/g, '\n');
+  const columnsOf = ({ cells }: SheetRow): Column[] =>
+    withOneName(cells.map((cell) => readColumn(cell, subjects)));
+
   for (const delimiter of DELIMITERS) {
     const filled = split(text, delimiter)
       .map((cells, index) => ({ number: index + 1, cells }))
       .filter(({ cells }) => !cells.every((cell) => NO_CONTENT.test(cell)));
-    const columnsOf = ({ cells }: SheetRow): Column[] => cells.map((cell) => readColumn(cell, subjects));
-    const header = filled.slice(0, ROWS_ABOVE_HEADER).find((row) => isHeader(columnsOf(row)));
-    if (!header) continue;
+    const first = filled.slice(0, ROWS_ABOVE_HEADER).findIndex((row) => isHeader(columnsOf(row)));
+    if (first < 0) continue;
 
-    const columns = withOneName(columnsOf(header));
-    const rows = filled.filter(
-      (row) => row.number > header.number && row.cells.join() !== header.cells.join(),
-    );
-    return twinColumns(columns) ?? { columns, rows, dotMayGroup: delimiter === ';' };
+    const tables: (ScoreTable & { rows: SheetRow[] })[] = [];
+    for (const row of filled.slice(first)) {
+      const current = tables.at(-1);
+      if (current && !startsTable(row)) current.rows.push(row);
+      else tables.push({ columns: columnsOf(row), rows: [], dotMayGroup: delimiter === ';' });
+    }
+    return tables.map(({ columns }) => twinColumns(columns)).find(Boolean) ?? tables;
   }
   return new Problem('noHeaderRow');
 }

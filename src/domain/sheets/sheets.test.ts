@@ -126,6 +126,54 @@ describe('pasting scores', () => {
     ]);
   });
 
+  test('reads each of several tables under its own header', () => {
+    const text = '날짜,영어\n2026-03-05,80\n\n수학,날짜\n40,2026-03-06\n날짜,등수\n2026-03-07,12';
+    expect(read(text, EMPTY, 100).map(({ subjectScores }) => subjectScores)).toEqual([
+      { 영어: 80 },
+      { 수학: 40 },
+    ]);
+    expect(plan(text, EMPTY, 100)).toMatchObject({
+      rows: [{ number: 2 }, { number: 5 }, { number: 7, problem: { code: 'noScore' } }],
+      ignoredColumns: ['등수'],
+    });
+    expect(read('Date,Name,Score\n2026-03-05,Date,80', EMPTY, 100)).toMatchObject([{ name: 'Date' }]);
+  });
+
+  test.each([
+    '점수(%)',
+    '점수(백분위)',
+    '점수(평균)',
+    '수학(석차)',
+    'Maths (rank)',
+    '백분위(상위 %)',
+    '시간(초)',
+  ])('leaves out %s, which is on another scale, and says so', (header) => {
+    expect(plan(`날짜,영어,${header}\n2026-03-05,80,12`, EMPTY, 100)).toMatchObject({
+      rows: [{ exam: { score: 80, maxScore: 100, percentile: null, minutes: null } }],
+      ignoredColumns: [header],
+    });
+  });
+
+  test("a number in a subject's name is not its maximum", () => {
+    const own = dataWith({ subjects: [{ ...MATHS, name: '미적분(2)' }] });
+    expect(read('날짜,미적분(2)\n2026-03-05,1', own, 100)).toMatchObject([{ score: 1, maxScore: 100 }]);
+  });
+
+  test('a subject that was not sat does not count as zero', () => {
+    const text = '날짜,영어(100),수학(100),총점(200)\n2026-03-05,80,,\n2026-03-06,80,70,';
+    expect(read(text)).toMatchObject([
+      { score: 80, maxScore: 100 },
+      { score: 150, maxScore: 200 },
+    ]);
+  });
+
+  test("another subject's equal score on the same day is not a repeat", () => {
+    const { data } = plan('날짜,과목,점수\n2026-03-05,영어,70', EMPTY, 100);
+    const statusOf = (subject: string) =>
+      plan(`날짜,과목,점수\n2026-03-05,${subject},70`, data, 100).rows[0].status;
+    expect(['수학', '영어', ''].map(statusOf)).toEqual(['new', 'entered', 'entered']);
+  });
+
   test('skips as many equal rows as were already entered', () => {
     const stored = dataWith({
       examRecords: [{ id: 'a', kind: 'mock', date: '2026-03-05', score: 70, maxScore: 100 }],
@@ -154,7 +202,15 @@ describe('pasting scores', () => {
   });
 
   test('knows a school by any of its names, and adds an unknown one once', () => {
-    const schools = ['한양대', '한양대학교', 'Hanyang University', '성대', '별빛대', '별빛대'];
+    const schools = [
+      '한양대',
+      '한양대학교',
+      'Hanyang University',
+      '성대',
+      'Univ. of Seoul',
+      '별빛대',
+      '별빛대',
+    ];
     const text = [
       '날짜,학교,학년도,점수,만점',
       ...schools.map((name, score) => `2026-09-01,${name},2024학년도,${score},100`),
@@ -163,6 +219,7 @@ describe('pasting scores', () => {
     expect(read(text).map(({ schoolId }) => schoolId)).toEqual([
       ...Array(3).fill('한양대학교'),
       '성균관대학교',
+      '서울시립대학교',
       '별빛대',
       '별빛대',
     ]);
