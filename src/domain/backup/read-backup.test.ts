@@ -203,6 +203,18 @@ test('lists and fields that the app does not know are named, not dropped in sile
   expect(ignored).toEqual(['diary', 'subjects.Archived']);
 });
 
+test("an unknown field inside a target's date is named too, and a null there is a default", async () => {
+  const target = {
+    id: 't',
+    themeColor: '#123456',
+    createdAt: NOW,
+    dates: [{ kind: 'apply', date: '2026-12-01', end_date: '2026-12-04' }],
+    yearlyStats: [{ year: 2026, meanScore: 70, sdScore: null, maxScore: 100, sdEstimated: null }],
+  };
+  const { ignored } = await accepted(backupWith({ targetSchools: [target] }));
+  expect(ignored).toEqual(['targetSchools.dates.end_date']);
+});
+
 test('any value in any field is refused, or gives records that export and import unchanged', async () => {
   const places = Object.entries(JSON_VALUE).flatMap(([table, rows]) =>
     Array.isArray(rows)

@@ -47,6 +47,20 @@ function firstRepeat(keys: readonly string[]): number {
   return keys.findIndex((key) => seen.size === seen.add(key).size);
 }
 
+/** Adds the path of each field that the schema left out, at any depth. A list's items share its path. */
+function noteUnknownFields(raw: unknown, kept: unknown, path: string, found: Set<string>): void {
+  if (Array.isArray(raw) && Array.isArray(kept)) {
+    raw.forEach((item, index) => noteUnknownFields(item, kept[index], path, found));
+  } else if (isObject(raw) && isObject(kept)) {
+    for (const field in raw) {
+      if (!Object.hasOwn(kept, field)) found.add(`${path}.${field}`);
+      else if (typeof raw[field] === 'object' && raw[field] !== kept[field]) {
+        noteUnknownFields(raw[field], kept[field], `${path}.${field}`, found);
+      }
+    }
+  }
+}
+
 export interface CheckedTables {
   readonly data: Data;
   /** Fields that the app does not know and left out, as `table.field`. */
@@ -83,7 +97,7 @@ export async function readTables(tables: RawTables, pace: Pace = UNPACED): Promi
       if (broken) return refusalAt(new Problem('missingReference', broken.field), name, index, raw);
 
       rows.set(row.id, row);
-      for (const field in raw) if (!Object.hasOwn(row, field)) unknownFields.add(`${name}.${field}`);
+      noteUnknownFields(raw, row, name, unknownFields);
       if (++done % BATCH_ROWS === 0) await pace(done / total);
     }
     checked.set(name, [...rows.values()]);

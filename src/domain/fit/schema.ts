@@ -24,7 +24,7 @@ export const yearlyStat = v.pipe(
     sdScore: field.orNull(v.pipe(field.amount, v.minValue(0, field.refusal('sdNegative')))),
     maxScore: maximum,
     /** The SD was worked out from a cut-off score, not reported. */
-    sdEstimated: v.optional(v.boolean()),
+    sdEstimated: v.nullish(v.boolean()),
   }),
   v.forward(
     v.check((stat) => stat.meanScore <= stat.maxScore, field.refusal('meanOverMax')),
