@@ -112,6 +112,16 @@ test('lost subjects come from the previous copy, or else get stand-ins, and thei
   }
 });
 
+test('a slot that lost its head is not written over when the mark is lost too', async () => {
+  const { stored, data, slot } = await history(2);
+  const disk = damaged({ ...stored, mark: {} }, slot, 'head', DAMAGE.missing);
+  expect(await openSaveFile(disk)).toBe('damaged');
+  const wreck = await survey(disk);
+  await rebuild(disk, wreck, wreck.readable);
+  const copies = await Promise.all((await listCopies(disk)).map((copy) => readCopy(disk, copy)));
+  expect(copies.map((copy) => rowsOf(copy!))).toEqual([rowsOf(data)]);
+});
+
 describe.each(['readable', 'previous', 'fresh'] as const)('choosing %s', (choice) => {
   async function wreckAfter(checkpoints: number, key: string) {
     const { stored, previous, slot } = await history(checkpoints);

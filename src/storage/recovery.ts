@@ -9,7 +9,7 @@ import { AREAS, type Disk, type Keys, otherSlot, type Slot, SLOTS } from './area
 import { keepCopy } from './kept-copies';
 import { readMark } from './mark';
 import { NOTHING_SAVED, SaveFile } from './save-file';
-import { HEAD, parseHead, parseStored, type SlotContent } from './slot';
+import { HEAD, logKey, parseHead, parseStored, type SlotContent } from './slot';
 import { rawTablesOf } from './upgrade';
 
 const row = v.looseObject({ id: v.string() });
@@ -51,7 +51,9 @@ export async function surveyWreck(disk: Disk, context: Omit<SalvageContext, 'old
   const latestSlot = generation % 2 === 1 ? 'slot-a' : 'slot-b';
 
   const earlier = keys[otherSlot(latestSlot)];
-  const previous = earlier.has(HEAD) ? await salvageSlot(earlier, { ...context, older: null }) : null;
+  // Logs show that a slot was committed. With both its head and the mark lost, it is even the later one.
+  const wasCommitted = earlier.has(HEAD) || earlier.has(logKey(0));
+  const previous = wasCommitted ? await salvageSlot(earlier, { ...context, older: null }) : null;
   const readable = await salvageSlot(keys[latestSlot], { ...context, older: previous });
   return { readable, previous, latestSlot, generation };
 }
