@@ -3,7 +3,7 @@ export type Day = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Days are counted in UTC only because it has no daylight saving: no instant is converted here.
 function dayNumber(day: Day): number {

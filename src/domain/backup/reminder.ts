@@ -1,6 +1,5 @@
-import { MINUTE_MS } from '../instant';
+import { DAY_MS } from '../day';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const REMIND_AFTER_DAYS = 14;
 const SNOOZE_DAYS = 7;
 

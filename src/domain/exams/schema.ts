@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { defineTable } from '../data/table';
 import * as field from '../fields';
-import { FIRST_YEAR, type FitProblem, maximum, percentileLine, points } from '../fit/schema';
+import { entryYear, type FitProblem, maximum, percentileLine, points } from '../fit/schema';
 
 export type ExamProblem =
   | FitProblem
@@ -23,7 +23,7 @@ const examRecord = v.pipe(
     /** A catalogue id, or a custom target's id. */
     schoolId: field.orNull(field.id),
     /** The 학년도 of a past paper. */
-    year: field.orNull(field.wholeBetween(FIRST_YEAR, 2999)),
+    year: field.orNull(entryYear),
     score: points,
     maxScore: maximum,
     subjectScores: v.pipe(

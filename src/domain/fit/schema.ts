@@ -13,13 +13,14 @@ export type Stream = (typeof STREAMS)[number];
 /** The earliest 학년도 that a paper or a school's figures can have. */
 export const FIRST_YEAR = 2000;
 
+export const entryYear = field.wholeBetween(FIRST_YEAR, 2999);
 export const points = v.pipe(field.amount, v.minValue(0, field.refusal('scoreNegative')));
 export const maximum = v.pipe(field.amount, v.gtValue(0, field.refusal('maxNotPositive')));
 
 /** How a school's admitted students scored on one year's paper. */
 export const yearlyStat = v.pipe(
   v.object({
-    year: field.wholeBetween(FIRST_YEAR, 2999),
+    year: entryYear,
     meanScore: points,
     sdScore: field.orNull(v.pipe(field.amount, v.minValue(0, field.refusal('sdNegative')))),
     maxScore: maximum,

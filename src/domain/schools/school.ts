@@ -1,17 +1,16 @@
 import * as v from 'valibot';
 
 import * as field from '../fields';
-import { yearlyStat } from '../fit/schema';
+import { entryYear, yearlyStat } from '../fit/schema';
 import { LIMITS } from '../limits';
 import { DATE_KINDS } from '../targets/schema';
 
-const year = field.wholeBetween(2000, 2999);
 /** A fact from one 학년도's guideline, in both languages. */
-const datedNote = { year, ko: field.text(LIMITS.note), en: field.text(LIMITS.note) };
+const datedNote = { year: entryYear, ko: field.text(LIMITS.note), en: field.text(LIMITS.note) };
 const papers = v.nullable(v.array(field.title));
 
 const schedule = v.strictObject({
-  year,
+  year: entryYear,
   dates: v.array(
     v.strictObject({
       kind: v.picklist(DATE_KINDS),
