@@ -10,6 +10,11 @@ let landing: { x: number; y: number; at: number } | null = null;
 
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
 
+// With no click, the browser would take the student for a keyboard user. public/index.html hides the focus ring.
+const markTouched = (touched: boolean): boolean =>
+  document.documentElement.toggleAttribute('data-touched', touched);
+addEventListener('keydown', () => markTouched(false), true);
+
 function noteLanding({ nativeEvent: { touches }, timeStamp }: GestureResponderEvent): void {
   const [finger, second] = touches;
   landing = finger && !second ? { x: finger.pageX, y: finger.pageY, at: timeStamp } : null;
@@ -45,6 +50,9 @@ export function quickTap(onTap: () => void): Pick<ViewProps, 'onTouchStart' | 'o
       // A control around this one must not take the same tap.
       landing = null;
       event.preventDefault();
+      markTouched(true);
+      // A sheet that closes would scroll back to whichever control still had the focus.
+      (document.activeElement as HTMLElement | null)?.blur();
       onTap();
       // After a touch, react-native-web ignores the mouse until it has seen the mouseup that was just prevented.
       setTimeout(() => document.dispatchEvent(new MouseEvent('mouseup')));
