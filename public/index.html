@@ -77,6 +77,11 @@
       :where(button) {
         font: inherit;
       }
+      /* Text boxes follow the browser's font size, as Text does. */
+      input,
+      textarea {
+        font-size: max(16px, 1rem) !important;
+      }
       /* PressArea */
       [data-press-area] {
         touch-action: manipulation;
@@ -87,6 +92,9 @@
       }
       [data-press-area]:not([aria-disabled='true']):active {
         opacity: 0.6;
+      }
+      [data-touched] [data-press-area]:focus {
+        outline: none;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -3,5 +3,5 @@ import { showNotice } from '@/store/notice';
 
 /** A phone may have no browser to hand a link to. */
 export function openOrTell(opening: Promise<void>): void {
-  opening.catch(() => showNotice(i18n.t('goals.school.notOpened'), 'refusal'));
+  opening.catch(() => showNotice(i18n.t('common.notOpened'), 'refusal'));
 }

@@ -78,11 +78,11 @@ export function ReferenceForm({ target, stat, onClose }: Props): ReactElement {
       }
     >
       <Text tone="muted">{t('exams.references.admittedOnly')}</Text>
-      <Row>
+      <Row wrap>
         <FormNumber grow control={control} name="year" inputMode="numeric" label={t('exams.form.year')} />
         <FormNumber grow control={control} name="maxScore" label={t('exams.form.max')} />
       </Row>
-      <Row>
+      <Row wrap>
         <FormNumber grow control={control} name="meanScore" label={t('exams.references.mean')} />
         <FormNumber
           grow

@@ -8,6 +8,8 @@ import {
   type ViewProps,
 } from 'react-native';
 
+import { TEXT_SCALE } from './text-scale.web';
+
 // react-native-web gives every view a dozen hooks for measuring and gestures, which is half the cost of drawing a
 // screen. A view that uses neither is a plain element here. public/index.html has their base styles.
 
@@ -32,8 +34,20 @@ export function View(props: ViewProps & { ref?: Ref<HostInstance> }): ReactEleme
   return plainElement(props.role === 'button' ? 'button' : 'div', 'view', props);
 }
 
-export function Text(props: TextProps & { 'aria-level'?: number }): ReactElement {
-  if (props.onLayout || props.onPress || (props.numberOfLines ?? 1) > 1) return <FullText {...props} />;
+type WebTextProps = TextProps & { 'aria-level'?: number };
+
+/** Enlarges text as a phone does, within the same limits. */
+function enlarged(props: WebTextProps): WebTextProps {
+  if (TEXT_SCALE === 1 || props.allowFontScaling === false) return props;
+  const scale = Math.min(TEXT_SCALE, props.maxFontSizeMultiplier ?? Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const sizes = { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+  return { ...props, style: [props.style, sizes] };
+}
+
+export function Text(given: WebTextProps): ReactElement {
+  const props = enlarged(given);
+  if (props.onPress || (props.numberOfLines ?? 1) > 1) return <FullText {...props} />;
   const tag = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : 'span';
   const classes = `text${props.numberOfLines ? ' one-line' : ''}${props.selectable ? ' selectable' : ''}`;
   return plainElement(tag, classes, props);

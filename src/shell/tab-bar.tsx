@@ -11,7 +11,7 @@ import type { TabParams } from '@/parts/routes';
 import { View } from '@/platform/view';
 import { type Glyph, Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { BAR_TEXT_SCALE, radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 const ICONS: Record<keyof TabParams, Glyph> = {
@@ -21,6 +21,9 @@ const ICONS: Record<keyof TabParams, Glyph> = {
   exams: ChartLine,
   goals: Flag,
 };
+
+/** "Mistakes" fits a fifth of the smallest phone up to this text size. */
+const LABEL_SCALE = 1.15;
 
 export function TabBar({
   state,
@@ -53,8 +56,7 @@ export function TabBar({
               <Text
                 variant={rail ? 'strong' : 'label'}
                 tone={selected ? 'ink' : 'muted'}
-                maxFontSizeMultiplier={1.3}
-                numberOfLines={1}
+                maxFontSizeMultiplier={rail ? BAR_TEXT_SCALE : LABEL_SCALE}
                 style={!rail && styles.barLabel}
               >
                 {t(`common.tabs.${name}`)}

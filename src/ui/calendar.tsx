@@ -2,15 +2,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { addMonths, type Day, daysOfMonth, monthOf, weekday } from '@/domain/day';
+import { addMonths, type Day, monthOf } from '@/domain/day';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { View } from '@/platform/view';
 
 import { IconButton } from './button';
 import { Row } from './layout';
+import { MonthGrid, weekStyles } from './month-grid';
 import { Text } from './text';
-import { radius, themedStyles } from './theme';
+import { radius, themedStyles, TOUCH_TARGET, typography } from './theme';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -37,7 +38,7 @@ export function Calendar({ value, today, onChange, renderMark, describeDay }: Pr
           icon={ChevronLeft}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="strong" aria-live="polite">
+        <Text variant="strong" centred aria-live="polite">
           {formats.month(month)}
         </Text>
         <IconButton
@@ -46,44 +47,37 @@ export function Calendar({ value, today, onChange, renderMark, describeDay }: Pr
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
-      <View aria-hidden style={styles.grid}>
-        {Array.from({ length: 7 }, (_, index) => (
-          <Text key={index} variant="caption" tone="muted" centred style={styles.column}>
-            {formats.weekday(index)}
-          </Text>
-        ))}
-      </View>
-      <View style={[styles.grid, styles.weeks]}>
-        {Array.from({ length: weekday(`${month}-01`) }, (_, index) => (
-          <View key={index} style={styles.column} />
-        ))}
-        {daysOfMonth(month).map((day) => (
-          <Touchable
-            key={day}
-            aria-label={describeDay?.(day) ?? formats.fullDay(day)}
-            aria-current={day === value ? 'date' : undefined}
-            onPress={() => onChange(day)}
-            style={[
-              styles.column,
-              styles.day,
-              day === today && styles.today,
-              day === value && styles.selected,
-            ]}
-          >
-            <Text variant={day === value ? 'strong' : 'body'}>{Number(day.slice(8))}</Text>
-            {renderMark?.(day)}
-          </Touchable>
-        ))}
+      <View style={styles.weeks}>
+        <MonthGrid
+          month={month}
+          renderDay={(day) => (
+            <Touchable
+              key={day}
+              aria-label={describeDay?.(day) ?? formats.fullDay(day)}
+              aria-current={day === value ? 'date' : undefined}
+              onPress={() => onChange(day)}
+              style={[
+                weekStyles.day,
+                styles.day,
+                day === today && styles.today,
+                day === value && styles.selected,
+              ]}
+            >
+              <Text variant={day === value ? 'strong' : 'body'} maxFontSizeMultiplier={1.6}>
+                {Number(day.slice(8))}
+              </Text>
+              {renderMark?.(day)}
+            </Touchable>
+          )}
+        />
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Room for six weeks, so that the arrows stay under the finger from month to month.
-  weeks: { minHeight: 6 * 44, alignContent: 'flex-start' },
-  column: { width: '14.28%', minWidth: 0 },
+  weeks: { minHeight: typography.caption.lineHeight + 6 * TOUCH_TARGET },
   day: { alignItems: 'center', borderRadius: radius.control, borderWidth: 1.5, borderColor: 'transparent' },
   today: { backgroundColor: colours.sunken },
   selected: { borderColor: colours.ink, backgroundColor: colours.accentSoft },

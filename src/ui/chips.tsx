@@ -37,9 +37,7 @@ export function Chip({
       <View style={[styles.chip, selected && styles.selected]}>
         {colour !== undefined && <Swatch colour={colour} size={10} />}
         {icon && <Icon glyph={icon} size={16} />}
-        <Text variant="label" numberOfLines={1}>
-          {label}
-        </Text>
+        <Text variant="label">{label}</Text>
       </View>
     </Touchable>
   );
@@ -104,7 +102,7 @@ export function ChipGroup<Value>({
 }
 
 const useStyles = themedStyles((colours) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

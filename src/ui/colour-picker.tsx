@@ -21,6 +21,8 @@ export function ColourPicker({ value, onChange, own }: Props): ReactElement {
   const choices = Object.entries(PALETTE) as [keyof typeof PALETTE | 'own', string][];
   if (own !== undefined && !choices.some(([, colour]) => colour === own)) choices.unshift(['own', own]);
 
+  // Two even rows.
+  const width = `${Math.floor(100 / Math.ceil(choices.length / 2))}%` as const;
   return (
     <View role="radiogroup" aria-label={t('common.colour')} style={styles.group}>
       {choices.map(([name, colour]) => (
@@ -30,9 +32,11 @@ export function ColourPicker({ value, onChange, own }: Props): ReactElement {
           aria-label={t(`common.colours.${name}`)}
           aria-checked={colour === value}
           onPress={() => onChange(colour)}
-          style={[styles.choice, colour === value && styles.selected]}
+          style={[styles.target, { width }]}
         >
-          <Swatch colour={colour} size={30} />
+          <View style={[styles.ring, colour === value && styles.selected]}>
+            <Swatch colour={colour} size={30} />
+          </View>
         </Touchable>
       ))}
     </View>
@@ -40,7 +44,8 @@ export function ColourPicker({ value, onChange, own }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: { alignItems: 'center', borderRadius: radius.card, borderWidth: 2, borderColor: 'transparent' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 320 },
+  target: { alignItems: 'center' },
+  ring: { padding: 5, borderRadius: radius.card, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colours.ink },
 }));

@@ -9,6 +9,8 @@ import {
 } from 'react';
 import { TextInput, type TextInputInstance } from 'react-native';
 
+import { useTextScale } from '@/platform/text-scale';
+
 import { Column } from './layout';
 import { SheetShownContext } from './sheet-stack';
 import { Text } from './text';
@@ -24,6 +26,10 @@ export interface FieldProps {
   grow?: boolean;
 }
 
+/** The least that a field takes of a shared row, which wraps when that is too much. */
+const SHARED_WIDTH = 80;
+const NOTE_HEIGHT = 96;
+
 /** A label above a control, and its error or hint below. */
 export function Field({
   label,
@@ -34,8 +40,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const minWidth = SHARED_WIDTH * useTextScale();
   return (
-    <Column gap="xs" grow={grow} style={grow && styles.topAligned}>
+    <Column gap="xs" grow={grow} style={[styles.field, grow && styles.topAligned, grow && { minWidth }]}>
       {!hideLabel && (
         <Text variant="label" tone="muted">
           {label}
@@ -70,6 +77,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const textScale = useTextScale();
   const input = useRef<TextInputInstance>(null);
   useImperativeHandle(ref, () => input.current as TextInputInstance, []);
   // Asked again once its sheet is up, since until then the sheet behind takes the focus back.
@@ -88,7 +96,7 @@ export function TextField({
         placeholderTextColor={useColours().muted}
         style={[
           styles.input,
-          props.multiline && styles.multiline,
+          props.multiline && [styles.multiline, { minHeight: NOTE_HEIGHT * textScale }],
           error !== undefined && styles.invalid,
           style,
         ]}
@@ -99,6 +107,7 @@ export function TextField({
 }
 
 const useStyles = themedStyles((colours) => ({
+  field: { maxWidth: '100%' },
   topAligned: { alignSelf: 'flex-start' },
   input: {
     minHeight: 48,
@@ -112,6 +121,6 @@ const useStyles = themedStyles((colours) => ({
     color: colours.ink,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: colours.bad },
 }));

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
+import { useTextScale } from '@/platform/text-scale';
 import { View } from '@/platform/view';
 
 import { Heading, Text } from './text';
@@ -52,6 +53,9 @@ export function RuledList({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** With less room than this beside it, a section's action takes a line of its own. */
+const TITLE_WIDTH = 110;
+
 interface SectionProps {
   title: string;
   caption?: string;
@@ -63,8 +67,8 @@ interface SectionProps {
 export function Section({ title, caption, action, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm">
-      <Row spread>
-        <Column gap="none" grow>
+      <Row spread wrap>
+        <Column gap="none" grow style={{ minWidth: TITLE_WIDTH * useTextScale() }}>
           <Heading>{title}</Heading>
           {caption !== undefined && (
             <Text variant="caption" tone="muted">

@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text, type Tone } from './text';
-import { space, themedStyles } from './theme';
+import { space, themedStyles, useIsLargeText } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -17,8 +17,10 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function ListRow({ title, detail, tone, leading, trailing, style, ...props }: Props): ReactElement {
+  const styles = useStyles();
+  const below = useIsLargeText() && Boolean(trailing);
   return (
-    <Touchable style={[useStyles().row, style]} {...props}>
+    <Touchable style={[styles.row, style]} {...props}>
       {leading}
       <Column gap="none" grow>
         <Text tone={tone}>{title}</Text>
@@ -27,8 +29,9 @@ export function ListRow({ title, detail, tone, leading, trailing, style, ...prop
             {detail}
           </Text>
         )}
+        {below && <Row>{trailing}</Row>}
       </Column>
-      {trailing ?? <Icon glyph={ChevronRight} size={18} tone="muted" />}
+      {!below && (trailing ?? <Icon glyph={ChevronRight} size={18} tone="muted" />)}
     </Touchable>
   );
 }

@@ -4,11 +4,12 @@ import { View } from '@/platform/view';
 
 import type { ChoiceProps } from './chips';
 import { Text } from './text';
-import { radius, space, themedStyles } from './theme';
+import { radius, space, themedStyles, useIsLargeText } from './theme';
 import { Touchable } from './touchable';
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const width = useIsLargeText() ? styles.asItsLabel : styles.even;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -19,7 +20,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, width]}
           >
             <View style={[styles.face, selected && styles.selected]}>
               <Text variant="label" tone={selected ? 'onInk' : 'muted'} centred>
@@ -34,8 +35,15 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 }
 
 const useStyles = themedStyles((colours) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control + 2, backgroundColor: colours.sunken },
-  segment: { flex: 1, padding: space.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control + 2,
+    backgroundColor: colours.sunken,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: space.xs },
+  even: { flexBasis: 0 },
+  asItsLabel: { flexBasis: 'auto' },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -46,7 +46,6 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-
       // On phones a nested sheet is a child of this one, and would be hidden with it.
       aria-hidden={Platform.OS === 'web' && !inFront}
       onRequestClose={onClose}
@@ -74,6 +73,7 @@ export function Sheet({ title, onClose, footer, fill, children }: SheetProps): R
               </Column>
             ) : (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.gutter, styles.body]}
               >

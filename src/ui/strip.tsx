@@ -1,25 +1,38 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
-import { space, themedStyles } from './theme';
+import { BAR_TEXT_SCALE, space, themedStyles } from './theme';
+import { Touchable } from './touchable';
 
-/** A lasting message across the top of the app, with small quiet buttons at its end. */
-export function Strip({ text, children }: { text: string; children: ReactNode }): ReactElement {
+interface Props {
+  text: string;
+  actions: readonly { label: string; onPress: () => void }[];
+}
+
+/** A lasting message across the top of the app, with its actions at the end. */
+export function Strip({ text, actions }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Row spread style={styles.strip}>
-      <Text role="status" variant="label">
-        {text}
-      </Text>
-      <Row wrap gap="none" style={styles.actions}>
-        {children}
-      </Row>
+    <Row gap="none" style={styles.strip}>
+      <Column grow>
+        <Text role="status" variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {text}
+        </Text>
+      </Column>
+      {actions.map(({ label, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={styles.action}>
+          <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.link}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
     </Row>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   strip: { paddingLeft: space.lg, paddingRight: space.sm, backgroundColor: colours.accentSoft },
-  actions: { flexShrink: 0, maxWidth: '60%', justifyContent: 'flex-end' },
+  action: { paddingHorizontal: space.sm },
+  link: { textDecorationLine: 'underline' },
 }));

@@ -8,6 +8,13 @@ import { themedStyles, typography } from './theme';
 const TONES = ['ink', 'muted', 'onInk', 'onAccent', 'good', 'caution', 'bad'] as const;
 export type Tone = (typeof TONES)[number];
 
+/** Large type grows less than small, as the systems' own does, and still stays the larger at 200%. */
+const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
+  figure: 1.3,
+  title: 1.4,
+  heading: 1.8,
+};
+
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
@@ -18,6 +25,7 @@ export function Text({ variant = 'body', tone = 'ink', centred, style, ...props 
   const styles = useStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[variant], centred && styles.centred, styles[tone], style]}
       {...props}

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { useTextScale } from '@/platform/text-scale';
 import { Row } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
@@ -14,7 +15,7 @@ export const SchoolName = memo(function SchoolName({
   department?: string;
 }): ReactElement {
   return (
-    <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 }}>
+    <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() }}>
       <Swatch colour={colour} />
       <Text variant="strong">
         {name}

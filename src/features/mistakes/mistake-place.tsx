@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { rowById } from '@/domain/data/table';
+import { joined } from '@/domain/joined';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useData } from '@/store/use-data';
 import { Row } from '@/ui/layout';
@@ -15,7 +16,7 @@ export function MistakePlace({ mistake, more }: { mistake: Mistake; more?: strin
     <Row>
       {subject && <Swatch colour={subject.colour} size={10} />}
       <Text variant="caption" tone="muted">
-        {[subject?.name, node?.title, more].filter(Boolean).join(' · ')}
+        {joined([subject?.name, node?.title, more])}
       </Text>
     </Row>
   );

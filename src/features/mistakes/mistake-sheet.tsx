@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 
 import {
   addMistake,
@@ -16,6 +15,7 @@ import { useT } from '@/i18n';
 import { NodePicker } from '@/parts/node-picker';
 import { ReasonPicker } from '@/parts/reason-picker';
 import { SubjectPicker } from '@/parts/subject-picker';
+import { useTextScale } from '@/platform/text-scale';
 import { commit, commitOrTell } from '@/store/commit';
 import { plannerStore } from '@/store/planner';
 import { useData } from '@/store/use-data';
@@ -46,7 +46,7 @@ interface Props {
 
 export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): ReactElement {
   const t = useT();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const reasons = useData((data) => data.mistakeReasons);
   const [defaultValues] = useState(() => startingValues(mistake, filteredTo));
   const form = useForm<Values>({ defaultValues });
@@ -88,7 +88,7 @@ export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): Re
           />
         )}
       </FormControl>
-      <Row>
+      <Row wrap>
         <FormText
           grow
           control={control}
@@ -97,7 +97,7 @@ export function MistakeSheet({ mistake, filteredTo = null, onClose }: Props): Re
           placeholder={t('mistakes.sourceExample')}
         />
         {!mistake && (
-          <Column style={{ width: QUESTION_WIDTH * fontScale, alignSelf: 'flex-start' }}>
+          <Column style={{ width: QUESTION_WIDTH * textScale, alignSelf: 'flex-start' }}>
             <FormText control={control} name="question" label={t('mistakes.question')} inputMode="numeric" />
           </Column>
         )}

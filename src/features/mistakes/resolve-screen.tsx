@@ -84,18 +84,7 @@ export default function ResolveScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title={t('mistakes.resolve.title')}
-      footer={footer}
-      actions={
-        <Button
-          small
-          kind="quiet"
-          label={t('mistakes.resolve.capButton', { cap })}
-          onPress={() => setChangingCap(true)}
-        />
-      }
-    >
+    <Screen title={t('mistakes.resolve.title')} footer={footer}>
       {mistake ? (
         <Column gap="lg">
           <Column gap="sm">
@@ -118,6 +107,12 @@ export default function ResolveScreen(): ReactElement {
       ) : (
         <NothingLeft {...queue} cap={cap} />
       )}
+      <Button
+        small
+        kind="quiet"
+        label={t('mistakes.resolve.capButton', { cap })}
+        onPress={() => setChangingCap(true)}
+      />
       {editing && <MistakeSheet mistake={editing} onClose={() => setEditing(null)} />}
       {changingCap && <CapSheet onClose={() => setChangingCap(false)} />}
     </Screen>

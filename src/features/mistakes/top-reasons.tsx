@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { rowById } from '@/domain/data/table';
 import type { Tallies } from '@/domain/mistakes/tally';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { useTextScale } from '@/platform/text-scale';
 import { useData } from '@/store/use-data';
 import { Row } from '@/ui/layout';
 import { Highlight } from '@/ui/marks';
@@ -31,7 +31,7 @@ export const TopReasons = memo(function TopReasons({ tallies, selectedId, onPres
   const nameOf = useReasonName();
   const reasons = useData((data) => data.mistakeReasons);
   // Larger text moves cards onto further lines instead of squeezing them.
-  const flexBasis = CARD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = CARD_WIDTH * useTextScale();
 
   return (
     <Row wrap style={styles.cards}>

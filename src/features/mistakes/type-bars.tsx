@@ -7,16 +7,15 @@ import { pathOf } from '@/domain/progress/tree';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useData } from '@/store/use-data';
-import { Button } from '@/ui/button';
 import { Meter } from '@/ui/charts/meter';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { usePaged } from '@/ui/use-paged';
 
 const BARS_AT_FIRST = 5;
-const BARS_PER_TAP = 10;
 const LEVELS = ['part', 'type'] as const;
 
 interface Props {
@@ -34,12 +33,12 @@ export const TypeBars = memo(function TypeBars({ summary, period, onPress }: Pro
   const nodes = useData((data) => data.progressNodes);
   const subjects = useData((data) => data.subjects);
   const [level, setLevel] = useState<(typeof LEVELS)[number]>('part');
-  const [shown, setShown] = useState(BARS_AT_FIRST);
 
   const bars = useMemo(
     () => (level === 'part' ? byPart(summary.types, nodes) : summary.types).ranked(),
     [level, summary, nodes],
   );
+  const [shown, more] = usePaged(bars, BARS_AT_FIRST);
   const untyped = bars.reduce((rest, { count }) => rest - count, summary.total);
   const [longest] = bars;
 
@@ -60,7 +59,7 @@ export const TypeBars = memo(function TypeBars({ summary, period, onPress }: Pro
           onChange={setLevel}
         />
         <Column gap="none">
-          {bars.slice(0, shown).map(({ id, count }) => {
+          {shown.map(({ id, count }) => {
             const path = pathOf(nodes, id);
             const node = path.at(-1);
             const subject = rowById(subjects, node?.subjectId ?? null);
@@ -93,14 +92,7 @@ export const TypeBars = memo(function TypeBars({ summary, period, onPress }: Pro
             {t('mistakes.bars.untyped', { total: untyped })}
           </Text>
         )}
-        {bars.length > BARS_AT_FIRST && (
-          <Button
-            small
-            kind="quiet"
-            label={t(bars.length > shown ? 'mistakes.bars.more' : 'mistakes.bars.fewer')}
-            onPress={() => setShown(bars.length > shown ? shown + BARS_PER_TAP : BARS_AT_FIRST)}
-          />
-        )}
+        {more}
       </Card>
     </Section>
   );

@@ -16,7 +16,7 @@ export function PaperOptions({ control }: { control: Control<PaperValues> }): Re
   return (
     <Disclosure label={t('review.options')} startOpen={OPTION_FIELDS.some((name) => dirtyFields[name])}>
       <Column gap="xs">
-        <Row>
+        <Row wrap>
           <FormNumber grow control={control} name="points" label={t('review.points')} />
           <FormNumber grow control={control} name="maxScore" label={t('review.maxScore')} />
         </Row>
@@ -24,7 +24,7 @@ export function PaperOptions({ control }: { control: Control<PaperValues> }): Re
           {t('review.pointsHint')}
         </Text>
       </Column>
-      <Row>
+      <Row wrap>
         <FormNumber grow control={control} name="penalty" label={t('review.penalty')} />
         <FormNumber grow control={control} name="minutes" label={t('review.minutes')} inputMode="numeric" />
       </Row>

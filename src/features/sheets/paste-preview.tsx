@@ -1,18 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { isAhead } from '@/domain/exams/records';
+import { joined } from '@/domain/joined';
 import type { PastedRow, PastePlan } from '@/domain/sheets/paste-scores';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { problemText } from '@/i18n/problem-text';
 import { useToday } from '@/store/use-clock';
-import { Button } from '@/ui/button';
 import { Column, Row, RuledList } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
+import { usePaged } from '@/ui/use-paged';
 
-const PAGE = 20;
 /** In the order shown: what needs the student comes first. */
 const STATUSES = [
   ['unreadable', 'bad'],
@@ -30,7 +30,7 @@ function PreviewRow({ row }: { row: PastedRow }): ReactElement {
     return (
       <Column gap="none" style={styles.row}>
         <Text variant="label" tone="bad" numberOfLines={2}>
-          {[t('sheets.paste.row', { row: row.number }), row.problem.field].filter(Boolean).join(' · ')}
+          {joined([t('sheets.paste.row', { row: row.number }), row.problem.field])}
         </Text>
         <Text variant="caption">{problemText(row.problem)}</Text>
       </Column>
@@ -51,7 +51,7 @@ function PreviewRow({ row }: { row: PastedRow }): ReactElement {
           {formats.fullDay(exam.date)}
         </Text>
         <Text variant="caption" tone="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joined(details)}
         </Text>
         {status === 'new' && isAhead(exam.date, today) && (
           <Text variant="caption" tone="caution">
@@ -68,13 +68,12 @@ function PreviewRow({ row }: { row: PastedRow }): ReactElement {
 
 export function PastePreview({ plan }: { plan: PastePlan }): ReactElement {
   const t = useT();
-  const [shown, setShown] = useState(PAGE);
   const groups = STATUSES.map(([status, tone]) => ({
     status,
     tone,
     rows: plan.rows.filter((row) => row.status === status),
   }));
-  const rows = groups.flatMap((group) => group.rows);
+  const [rows, more] = usePaged(groups.flatMap((group) => group.rows));
   const notes = [
     ['ignored', plan.ignoredColumns],
     ['newSubjects', plan.newSubjects],
@@ -105,19 +104,12 @@ export function PastePreview({ plan }: { plan: PastePlan }): ReactElement {
       )}
       {rows.length > 0 && (
         <RuledList>
-          {rows.slice(0, shown).map((row) => (
+          {rows.map((row) => (
             <PreviewRow key={row.number} row={row} />
           ))}
         </RuledList>
       )}
-      {rows.length > shown && (
-        <Button
-          small
-          kind="quiet"
-          label={t('sheets.paste.more', { count: Math.min(PAGE, rows.length - shown) })}
-          onPress={() => setShown(shown + PAGE)}
-        />
-      )}
+      {more}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { joined } from '@/domain/joined';
 import { readNumber } from '@/domain/numbers';
 import { isProblem, Problem } from '@/domain/problem';
 import { pasteScores, planPaste } from '@/domain/sheets/paste-scores';
@@ -51,9 +52,10 @@ export default function PasteSheet({ onClose }: { onClose: () => void }): ReactE
     if (Number.isNaN(given) && plan?.needsMaximum) return new Problem('notANumber', 'maximum');
     return commit(
       pasteScores({ text: values.text, maximum: given || null, catalogue }),
-      [t('sheets.paste.added', { count }), unread > 0 && t('sheets.paste.leftOut', { count: unread })]
-        .filter(Boolean)
-        .join('. '),
+      joined(
+        [t('sheets.paste.added', { count }), unread > 0 && t('sheets.paste.leftOut', { count: unread })],
+        '. ',
+      ),
     );
   };
 

@@ -1,6 +1,7 @@
 import { groups } from 'd3-array';
 
 import { type Change, inSequence } from '@/domain/data/change';
+import { joined } from '@/domain/joined';
 import { settingsOf } from '@/domain/settings/settings';
 import { type Cell, dayOfCell, isAhead } from '@/domain/time/cells';
 import { BLOCK_MINUTES, type Timer } from '@/domain/time/schema';
@@ -32,14 +33,16 @@ export function useFillNotice(): (cells: readonly Cell[], editedId?: string) => 
     const count = free.length;
     const days = groups(free, (cell) => dayOfCell(cell, settingsOf(data).dayStartHour));
     const last = free.at(-1);
-    return [
-      count > 0 && t('timer.saved', { count, duration: durationOf(free) }),
-      days.length > 1 && days.map(([day, own]) => `${formats.shortDay(day)} ${durationOf(own)}`).join(' · '),
-      last !== undefined && isAhead(last, now()) && t('timer.ahead'),
-      count < cells.length && t('timer.alreadyFilled', { count: cells.length - count }),
-    ]
-      .filter(Boolean)
-      .join('. ');
+    return joined(
+      [
+        count > 0 && t('timer.saved', { count, duration: durationOf(free) }),
+        days.length > 1 &&
+          days.map(([day, own]) => `${formats.shortDay(day)} ${durationOf(own)}`).join(' · '),
+        last !== undefined && isAhead(last, now()) && t('timer.ahead'),
+        count < cells.length && t('timer.alreadyFilled', { count: cells.length - count }),
+      ],
+      '. ',
+    );
   };
 }
 

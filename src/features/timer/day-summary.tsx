@@ -8,6 +8,7 @@ import { minutesIn } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useAppNavigation } from '@/parts/routes';
+import { useTextScale } from '@/platform/text-scale';
 import { useToday } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
@@ -23,10 +24,13 @@ import { EarnedTime } from './earned-time';
 import { GoalMeter } from './goal-meter';
 import { useStudied } from './use-studied';
 
+const SUBJECT_WIDTH = 80;
+
 export function DaySummary({ day }: { day: Day }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const styles = useStyles();
+  const textScale = useTextScale();
   const navigation = useAppNavigation();
   const isToday = useToday() === day;
   const minutes = minutesIn(useStudied(day));
@@ -56,7 +60,7 @@ export function DaySummary({ day }: { day: Day }): ReactElement {
         {isToday && idle && (
           <Row gap="md">
             {subject && (
-              <Row gap="xs" style={styles.subject}>
+              <Row gap="xs" style={{ maxWidth: SUBJECT_WIDTH * textScale }}>
                 <Swatch colour={subject.colour} size={10} />
                 <Text variant="caption" tone="muted" numberOfLines={1}>
                   {subject.name}
@@ -74,5 +78,4 @@ export function DaySummary({ day }: { day: Day }): ReactElement {
 
 const useStyles = themedStyles(() => ({
   total: { flexGrow: 1, flexShrink: 1 },
-  subject: { maxWidth: 80 },
 }));

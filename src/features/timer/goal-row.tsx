@@ -24,7 +24,7 @@ function GoalSheet({ goal, onClose }: { goal: number; onClose: () => void }): Re
       onSave={(typed) => commit(setDailyGoal(typed), t('common.saved'))}
       onClose={onClose}
     >
-      <Row gap="md">
+      <Row gap="md" wrap>
         <FormNumber grow savesOnEnter control={form.control} name="hours" label={t('timer.settings.hours')} />
         <FormNumber
           grow

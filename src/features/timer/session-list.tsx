@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
+import { joined } from '@/domain/joined';
 import { timesOf } from '@/domain/time/cells';
 import type { StudySession } from '@/domain/time/schema';
 import { minutesIn, type Studied } from '@/domain/time/totals';
@@ -35,7 +36,7 @@ const SessionRow = memo(function SessionRow({ session, onEdit, ...span }: RowPro
     <ListRow
       leading={<Swatch colour={subject.colour} />}
       title={topic ? `${subject.name} · ${topic.title}` : subject.name}
-      detail={[timesOf(span).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')].filter(Boolean).join(' · ')}
+      detail={joined([timesOf(span).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')])}
       trailing={<Text variant="label">{formats.duration(minutesIn([span]))}</Text>}
       onPress={() => onEdit(session)}
     />

@@ -95,7 +95,7 @@ export function SessionSheet({ day, session, onClose }: Props): ReactElement {
         )}
       </FormControl>
       <Column gap="xs">
-        <Row gap="md">
+        <Row gap="md" wrap>
           {(['start', 'end'] as const).map((name) => (
             <TimeField key={name} grow control={control} name={name} label={t(`timer.sessions.${name}`)} />
           ))}

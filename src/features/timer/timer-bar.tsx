@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
-import { space, themedStyles, useIsWide } from '@/ui/theme';
+import { BAR_TEXT_SCALE, space, themedStyles, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { Clock } from './clock';
@@ -47,10 +47,10 @@ export function TimerBar(): ReactElement | null {
         style={styles.open}
       >
         <Swatch colour={subject.colour} />
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {running ? subject.name : `${t('timer.paused')} · ${subject.name}`}
         </Text>
-        <Clock timer={timer} variant="heading" style={styles.clock} />
+        <Clock timer={timer} variant="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.clock} />
       </Touchable>
       <IconButton
         label={t(running ? 'timer.pause' : 'timer.resume')}

@@ -13,6 +13,7 @@ import { IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chips';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { WEEKDAY_SCALE, weekStyles } from '@/ui/month-grid';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -37,9 +38,9 @@ function WeekDay({ day, today, selected, onPick }: Props & { selected: boolean }
       aria-label={studied ? t('today.studiedDay', { day: formats.day(day) }) : formats.day(day)}
       aria-current={selected ? 'date' : undefined}
       onPress={() => onPick(day)}
-      style={[styles.day, day === today && styles.today, selected && styles.selected]}
+      style={[weekStyles.day, styles.day, day === today && styles.today, selected && styles.selected]}
     >
-      <Text variant="caption" tone={selected ? 'ink' : 'muted'} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" tone={selected ? 'ink' : 'muted'} maxFontSizeMultiplier={WEEKDAY_SCALE}>
         {formats.weekday(weekday(day))}
       </Text>
       <Text variant="label" tone={selected ? 'ink' : 'muted'} maxFontSizeMultiplier={1.6}>
@@ -86,7 +87,7 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
           onPress={() => onPick(addDays(day, 7))}
         />
       </Row>
-      <View style={styles.week}>
+      <View style={weekStyles.week}>
         {dayRange(monday, addDays(monday, 6)).map((other) => (
           <WeekDay key={weekday(other)} day={other} today={today} selected={other === day} onPick={onPick} />
         ))}
@@ -110,10 +111,7 @@ export function DayPicker({ day, today, onPick }: Props): ReactElement {
 const useStyles = themedStyles((colours) => ({
   heading: { marginTop: -space.md, marginRight: -space.md },
   date: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%', paddingRight: space.xs },
-  week: { flexDirection: 'row' },
   day: {
-    flex: 1,
-    minWidth: 0,
     alignItems: 'center',
     paddingTop: 2,
     paddingBottom: space.xs,

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, useState } from 'react';
 
+import { joined } from '@/domain/joined';
 import { activeRoutines, isDaily } from '@/domain/tasks/routines';
 import type { Routine } from '@/domain/tasks/schema';
 import { useT } from '@/i18n';
@@ -22,9 +23,10 @@ export function RoutinesSheet({ onClose }: { onClose: () => void }): ReactElemen
   const [editing, setEditing] = useState<Routine | 'new' | null>(null);
 
   const detailOf = ({ weekdays, subArea }: Routine): string =>
-    [isDaily(weekdays) ? t('today.routines.everyDay') : weekdays.map(formats.weekday).join(' '), subArea]
-      .filter(Boolean)
-      .join(' · ');
+    joined([
+      isDaily(weekdays) ? t('today.routines.everyDay') : weekdays.map(formats.weekday).join(' '),
+      subArea,
+    ]);
 
   return (
     <Sheet

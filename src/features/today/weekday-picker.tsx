@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { EVERY_DAY, isDaily } from '@/domain/tasks/routines';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { View } from '@/platform/view';
 import { CheckOption } from '@/ui/checkbox';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
+import { weekStyles } from '@/ui/month-grid';
 import { Text } from '@/ui/text';
 import { radius, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -23,21 +25,23 @@ export function WeekdayPicker({ value, onChange }: Props): ReactElement {
 
   return (
     <Column gap="none">
-      <Row gap="xs" role="group" aria-label={t('today.routines.weekdays')}>
+      <View role="group" aria-label={t('today.routines.weekdays')} style={weekStyles.week}>
         {EVERY_DAY.map((day) => (
           <Touchable
             key={day}
             role="checkbox"
             aria-checked={value.includes(day)}
             onPress={() => toggle(day)}
-            style={[styles.day, value.includes(day) && styles.chosen]}
+            style={[weekStyles.day, styles.target]}
           >
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
-              {formats.weekday(day)}
-            </Text>
+            <View style={[styles.day, value.includes(day) && styles.chosen]}>
+              <Text variant="label" maxFontSizeMultiplier={1.2}>
+                {formats.weekday(day)}
+              </Text>
+            </View>
           </Touchable>
         ))}
-      </Row>
+      </View>
       <CheckOption
         label={t('today.routines.everyDay')}
         checked={isDaily(value)}
@@ -48,9 +52,10 @@ export function WeekdayPicker({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
+  target: { paddingHorizontal: 2 },
   day: {
-    flex: 1,
-    minWidth: 0,
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     borderRadius: radius.control,
     borderWidth: 1.5,

@@ -4,7 +4,6 @@ import { useT } from '@/i18n';
 import { type Update, useUpdate } from '@/platform/updates';
 import { ownData } from '@/store/planner';
 import { save, useSaveFailed } from '@/store/saving';
-import { Button } from '@/ui/button';
 import { Confirm } from '@/ui/confirm';
 import { Strip } from '@/ui/strip';
 
@@ -28,15 +27,16 @@ export function UpdateBanner(): ReactElement | null {
 
   return (
     <>
-      <Strip text={t('updates.ready')}>
-        <Button small kind="quiet" label={t('updates.later')} onPress={() => setStep('postponed')} />
-        <Button
-          small
-          kind="quiet"
-          label={t('updates.update')}
-          onPress={() => (update.wouldLoseTyping() ? setStep('confirming') : apply())}
-        />
-      </Strip>
+      <Strip
+        text={t('updates.ready')}
+        actions={[
+          { label: t('updates.later'), onPress: () => setStep('postponed') },
+          {
+            label: t('updates.update'),
+            onPress: () => (update.wouldLoseTyping() ? setStep('confirming') : apply()),
+          },
+        ]}
+      />
       {step === 'confirming' && (
         <Confirm
           title={t('common.discardTitle')}

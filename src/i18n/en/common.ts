@@ -39,6 +39,8 @@ export const common = {
   hours: '{{hours}}h',
   minutes: '{{minutes}}m',
   admissionYear: '{{year}} entry',
+  notOpened: 'No browser could be opened. Copy the link instead.',
+  chart: { noData: 'No data', values: 'Values of {{name}}' },
   tabs: {
     today: 'Today',
     progress: 'Progress',

@@ -88,7 +88,6 @@ export const exams = {
     search: 'Search schools',
     noMatch: 'No school matches. You can add your own on the Goals tab.',
   },
-  chart: { noData: 'No data', values: 'Values of {{name}}' },
 };
 
 export const examsProblems = {

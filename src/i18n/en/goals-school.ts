@@ -10,7 +10,6 @@ export const school = {
   copyLink: 'Copy link',
   copied: 'Link copied',
   notCopied: 'The link could not be copied. Select it and copy it by hand.',
-  notOpened: 'No browser could be opened. Copy the link instead.',
   noLink: 'No guideline link yet',
   addLink: 'Add a link',
   checkGuideline: 'Always check dates and eligibility in this year’s guideline.',

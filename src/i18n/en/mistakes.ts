@@ -44,8 +44,6 @@ export const mistakes = {
     bar: '{{label}} ({{within}}): {{mistakes}}',
     untyped: '{{total, number}} with no part or type',
     none: 'Give your mistakes a part or type to see where you are weakest.',
-    more: 'Show more',
-    fewer: 'Show fewer',
   },
   list: {
     title: 'Notebook',

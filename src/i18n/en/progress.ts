@@ -152,7 +152,6 @@ export const progress = {
     taskTitle: 'Review {{name}}',
     makeTask: 'Make a task for {{name}}',
     planned: '{{name}} is on today’s list',
-    showAll: 'Show all {{count}}',
   },
 };
 

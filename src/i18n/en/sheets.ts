@@ -27,7 +27,6 @@ export const sheets = {
     newSubjects: 'Subjects to be added: {{names}}',
     newSchools: 'Schools to be added to Goals: {{names}}',
     percentile: 'Percentile {{value}}',
-    more: 'Show {{count, number}} more',
     add_one: 'Add {{count, number}} score',
     add_other: 'Add {{count, number}} scores',
     added_one: 'Added {{count, number}} score',

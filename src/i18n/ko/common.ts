@@ -42,6 +42,8 @@ export const common: Translation<typeof en.common> = {
   hours: '{{hours}}시간',
   minutes: '{{minutes}}분',
   admissionYear: '{{year}}학년도',
+  notOpened: '브라우저를 열지 못했어요. 링크를 복사해서 열어 주세요.',
+  chart: { noData: '기록 없음', values: '{{name}} 값' },
   tabs: {
     today: '오늘',
     progress: '진도',

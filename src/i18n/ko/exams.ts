@@ -89,7 +89,6 @@ export const exams: Translation<typeof en.exams> = {
     search: '학교 검색',
     noMatch: '찾는 학교가 없어요. 목표 탭에서 직접 추가할 수 있어요.',
   },
-  chart: { noData: '기록 없음', values: '{{name}} 값' },
 };
 
 export const examsProblems: Translation<typeof en.examsProblems> = {

@@ -13,7 +13,6 @@ export const school: Translation<typeof en.school> = {
   copyLink: '링크 복사',
   copied: '링크를 복사했어요',
   notCopied: '복사하지 못했어요. 링크를 직접 선택해 복사해 주세요.',
-  notOpened: '브라우저를 열지 못했어요. 링크를 복사해서 열어 주세요.',
   noLink: '모집요강 링크가 아직 없어요',
   addLink: '링크 추가',
   checkGuideline: '일정과 자격은 올해 모집요강에서 꼭 확인하세요.',

@@ -45,8 +45,6 @@ export const mistakes: Translation<typeof en.mistakes> = {
     bar: '{{label}} ({{within}}): {{mistakes}}',
     untyped: '파트·유형 없는 오답 {{total, number}}개',
     none: '오답에 파트나 유형을 지정하면 어디가 약한지 보여 드려요.',
-    more: '더 보기',
-    fewer: '접기',
   },
   list: {
     title: '오답 목록',

@@ -144,7 +144,6 @@ export const progress: Translation<typeof en.progress> = {
     taskTitle: '{{name}} 복습',
     makeTask: '{{name}} 할 일로 추가',
     planned: '{{name}}: 오늘 할 일에 있어요',
-    showAll: '{{count}}개 모두 보기',
   },
 };
 

@@ -29,7 +29,6 @@ export const sheets: Translation<typeof en.sheets> = {
     newSubjects: '새로 만드는 과목: {{names}}',
     newSchools: '목표 대학에 추가하는 학교: {{names}}',
     percentile: '백분위 {{value}}',
-    more: '{{count, number}}개 더 보기',
     add_other: '성적 {{count, number}}개 추가',
     added_other: '성적 {{count, number}}개를 추가했어요',
     leftOut_other: '{{count, number}}개 행은 읽지 못했어요',

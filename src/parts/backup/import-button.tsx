@@ -8,6 +8,7 @@ import { type Backup, readBackup } from '@/domain/backup/read-backup';
 import { Refusal } from '@/domain/backup/read-tables';
 import type { Data } from '@/domain/data/data';
 import { wallDay } from '@/domain/instant';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
 import { now } from '@/platform/clock';
@@ -31,12 +32,12 @@ function quoted(value: unknown): string {
 }
 
 function refusalText({ problem, place }: Refusal, t: TFunction): string {
-  const where = [
+  const where = joined([
     place && t('settings.import.row', { table: place.table, row: place.row }),
     place?.id && `id ${quoted(place.id)}`,
     place?.value === undefined ? problem.field : `${problem.field} = ${quoted(place.value)}`,
-  ].filter(Boolean);
-  return [t('settings.import.refused'), where.join(' · '), problemText(problem)].filter(Boolean).join('\n');
+  ]);
+  return joined([t('settings.import.refused'), where, problemText(problem)], '\n');
 }
 
 function ignoredText({ ignored }: Backup, t: TFunction): string | undefined {

@@ -33,8 +33,7 @@ function Counts({ current, incoming }: { current: Data; incoming: Data }): React
   ].filter(([name, count]) => name === 'all' || count(current) + count(incoming) > 0);
 
   return (
-    // It takes focus, so that a keyboard can scroll the sheet.
-    <Column gap="none" tabIndex={0} role="table" aria-label={t('settings.import.counts')}>
+    <Column gap="none" role="table" aria-label={t('settings.import.counts')}>
       <Row role="row" style={styles.line}>
         {(['kind', 'now', 'after'] as const).map((column) => (
           <Text

@@ -54,7 +54,7 @@ export function AxisFrame({
         ))}
       </View>
       {picker ? (
-        <Scrubber label={t('exams.chart.values', { name })} {...picker}>
+        <Scrubber label={t('common.chart.values', { name })} {...picker}>
           {room}
         </Scrubber>
       ) : (

@@ -92,7 +92,7 @@ export function BarChart({
       <AxisFrame
         name={label}
         values={bars.map(({ tick, value, description }) =>
-          value === null ? `${tick}: ${t('exams.chart.noData')}` : description,
+          value === null ? `${tick}: ${t('common.chart.noData')}` : description,
         )}
         width={width}
         height={HEIGHT}

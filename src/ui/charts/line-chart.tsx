@@ -41,7 +41,7 @@ export function LineChart({ label, colour, ...data }: Props): ReactElement {
   const { height, plot, path, dots, dotRadius, valueTicks, periodTicks, levels } = layOutLine(data, width);
   const picked = dots.find(({ point }) => point.label === pickedLabel) ?? dots.at(-1);
   const stroke = colour === undefined ? colours.ink : legible(colour);
-  const noData = t('exams.chart.noData');
+  const noData = t('common.chart.noData');
   const gutter = plot.right + LEADER_WIDTH;
 
   return (

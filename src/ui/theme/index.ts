@@ -7,11 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useTextScale } from '@/platform/text-scale';
+
 import { COLOURS, type Colours, type Scheme } from './tokens';
 
-export { type Colours, radius, space, TOUCH_TARGET, typography } from './tokens';
+export { BAR_TEXT_SCALE, type Colours, radius, space, TOUCH_TARGET, typography } from './tokens';
 
 const WIDE_WINDOW = 900;
+const LARGE_TEXT = 1.3;
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -41,4 +44,9 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_WINDOW;
+}
+
+/** Past this size, what stood side by side on a phone has to stand one above the other. */
+export function useIsLargeText(): boolean {
+  return useTextScale() > LARGE_TEXT;
 }

@@ -52,6 +52,8 @@ export type Scheme = keyof typeof COLOURS;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { cell: 4, control: 10, card: 14, sheet: 20, round: 999 } as const;
 export const TOUCH_TARGET = 44;
+/** How far text grows in a bar that never scrolls away, and so takes room from every screen. */
+export const BAR_TEXT_SCALE = 1.3;
 
 export const typography = {
   figure: { fontSize: 40, lineHeight: 48, fontWeight: '700', letterSpacing: -1 },

@@ -8,6 +8,7 @@ import { zDigits, zText } from '@/domain/fit/z-score';
 import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { openOrTell } from '@/parts/open-or-tell';
 import { useReferenceWords } from '@/parts/reference-words';
 import { openPage } from '@/platform/browser';
 import { Button } from '@/ui/button';
@@ -116,7 +117,7 @@ function PercentileEvidence({ reading: { exams, line } }: { reading: PercentileR
             small
             icon={ExternalLink}
             label={t('exams.fit.source')}
-            onPress={() => void openPage(line.source.url)}
+            onPress={() => openOrTell(openPage(line.source.url))}
           />
         </Row>
       )}

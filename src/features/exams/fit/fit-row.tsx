@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Fit } from '@/domain/fit/fit';
 import { isComputed } from '@/domain/fit/reading';
 import { zText } from '@/domain/fit/z-score';
+import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { FitBadge } from '@/parts/fit-badge';
 import { useSchoolIdentity } from '@/store/use-school-identity';
@@ -37,9 +38,7 @@ export function FitRow({ fit, said, onOpen }: Props): ReactElement {
   const agreeing = [...readings]
     .filter(isComputed)
     .filter((other) => other !== headline && !fit.dissent.includes(other));
-  const notes = headline
-    ? [words.gist(headline), ...agreeing.map(words.agreeing)].filter(Boolean).join('\n')
-    : '';
+  const notes = headline ? joined([words.gist(headline), ...agreeing.map(words.agreeing)], '\n') : '';
   // A published line's years are in the gist already.
   const caveats = headline ? words.caveats(headline, 'oldLine').filter((text) => !said.includes(text)) : [];
   const warnings = [...fit.dissent.map(words.dissenting), ...caveats].join('\n');

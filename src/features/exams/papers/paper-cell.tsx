@@ -40,7 +40,7 @@ export const PaperCell = memo(function PaperCell({
         minutes,
       ])
     : t('exams.papers.unseen');
-  const notes = [attempts.length > 1 && `×${attempts.length}`, minutes].filter(Boolean).join(' ');
+  const notes = joined([attempts.length > 1 && `×${attempts.length}`, minutes], '\n');
 
   return (
     <Touchable

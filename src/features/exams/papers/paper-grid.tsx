@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 import { memo, type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { type Attempts, lastSat, latestPaperYear } from '@/domain/exams/papers';
 import { FIRST_YEAR } from '@/domain/fit/schema';
@@ -12,6 +11,7 @@ import { useData } from '@/store/use-data';
 import { useSchoolIdentity } from '@/store/use-school-identity';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useIsLargeText } from '@/ui/theme';
 import { usePaged } from '@/ui/use-paged';
 
 import { Pager } from '../pager';
@@ -33,7 +33,7 @@ export const PaperGrid = memo(function PaperGrid({
   const identify = useSchoolIdentity();
   const targets = useData(allTargets);
   const latest = latestPaperYear(useToday());
-  const columns = useWindowDimensions().fontScale > 1.3 ? COLUMNS.largeText : COLUMNS.usual;
+  const columns = useIsLargeText() ? COLUMNS.largeText : COLUMNS.usual;
   const [yearsBack, setYearsBack] = useState(0);
   const [entering, setEntering] = useState<ScoreStart | null>(null);
   const [schools, toggle] = usePaged(

@@ -49,7 +49,7 @@ function PaperFields({ control, exam }: { control: Control<ScoreValues>; exam?: 
       <FormControl control={control} name="schoolId" label={t('exams.picker.school')}>
         {(value, onChange) => <SchoolPicker value={value} onChange={onChange} />}
       </FormControl>
-      <Row>
+      <Row wrap>
         <FormNumber
           grow
           control={control}
@@ -159,7 +159,7 @@ export function ScoreForm({ start, exam, onClose }: Props): ReactElement {
       </FormControl>
       {kind === 'past' && <PaperFields control={control} exam={exam} />}
       <Column gap="none">
-        <Row>
+        <Row wrap>
           <FormNumber grow control={control} savesOnEnter name="score" label={t('exams.form.score')} />
           <FormNumber grow control={control} name="maxScore" label={t('exams.form.max')} />
         </Row>

@@ -50,7 +50,7 @@ export function SubjectFields({ form }: { form: UseFormReturn<ScoreValues> }): R
   return (
     <>
       {fields.map(({ id, name }, index) => (
-        <Row key={id}>
+        <Row key={id} wrap>
           <FormNumber
             grow
             control={control}

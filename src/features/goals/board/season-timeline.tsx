@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { type Day, daysBetween, monthOf } from '@/domain/day';
 import { monthStarts, type Timeline } from '@/domain/season/timeline';
@@ -7,6 +6,7 @@ import { isDeadline, isRange, koreaDay, lastDay } from '@/domain/season/when';
 import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { useTextScale } from '@/platform/text-scale';
 import { View } from '@/platform/view';
 import { useWidth } from '@/ui/charts/use-width';
 import { Card, Column, Row, Section } from '@/ui/layout';
@@ -52,7 +52,7 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
   const formats = useFormats();
   const words = useDateWords();
   const nameOf = useTargetName();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [width, onLayout] = useWidth();
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
 
@@ -73,9 +73,9 @@ export function SeasonTimeline({ timeline, now }: { timeline: Timeline; now: num
       }),
   );
 
-  const labelWidth = LABEL_WIDTH * fontScale;
-  const monthWidth = MONTH_WIDTH * fontScale;
-  const height = LANE_HEIGHT * fontScale;
+  const labelWidth = LABEL_WIDTH * textScale;
+  const monthWidth = MONTH_WIDTH * textScale;
+  const height = LANE_HEIGHT * textScale;
   const months = monthStarts(from, to, Math.floor(width / monthWidth));
   // The last label may reach into the card's padding. A span in which no month begins shows its first day.
   const labelled = months.filter((day) => xOf(day) + monthWidth <= width + space.lg);

@@ -56,7 +56,7 @@ function WhenFields({
       {(!isSitting({ kind }) || end !== '') && (
         <SeasonDayField name="endDate" label={t('goals.dates.endDate')} near={near} />
       )}
-      <Row>
+      <Row wrap>
         <FormText
           {...clock}
           name="time"

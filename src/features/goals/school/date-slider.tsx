@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import { isSettled } from '@/domain/season/standing';
@@ -7,6 +6,7 @@ import { isPast, koreaDay, lastDay } from '@/domain/season/when';
 import type { TargetDate, TargetSchool } from '@/domain/targets/schema';
 import { joined } from '@/domain/joined';
 import { useT } from '@/i18n';
+import { useTextScale } from '@/platform/text-scale';
 import { View } from '@/platform/view';
 import { useWidth } from '@/ui/charts/use-width';
 import { Column } from '@/ui/layout';
@@ -39,7 +39,7 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
   const styles = useStyles();
   const words = useDateWords();
   const [width, onLayout] = useWidth();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [pickedId, setPickedId] = useState<string | null>(null);
 
   const isOver = (date: TargetDate): boolean => isPast(date, now) || isSettled(date, target);
@@ -52,8 +52,8 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
     dates.find(({ id }) => id === pickedId) ?? dates.find((date) => !isOver(date)) ?? dates.at(-1);
   const index = dates.findIndex((date) => date === picked);
 
-  const labelWidth = LABEL_WIDTH * fontScale;
-  const labelHeight = LABEL_HEIGHT * fontScale;
+  const labelWidth = LABEL_WIDTH * textScale;
+  const labelHeight = LABEL_HEIGHT * textScale;
   const gaps = dates.length - Number(onADate);
   const step = (width - labelWidth) / Math.max(1, gaps);
   const xOf = (slot: number): number => (gaps === 0 ? width / 2 : labelWidth / 2 + slot * step);
@@ -68,16 +68,18 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
 
   const standing =
     picked && (isSettled(picked, target) ? t('goals.dates.settled') : words.countdown(picked, now));
+  // One line each holds the slider still under the finger, but would cut large text short.
+  const summaryLines = textScale > 1 ? undefined : 1;
   const summary = picked ? [words.name(picked), words.when(picked)] : [];
 
   return (
     <Column gap="sm" onLayout={onLayout} style={styles.slider}>
       <Column gap="none" aria-hidden>
         <Highlight variant="title">{standing ?? ''}</Highlight>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={summaryLines}>
           {summary[0]}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={summaryLines}>
           {summary[1]}
         </Text>
       </Column>

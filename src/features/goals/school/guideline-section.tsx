@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { TargetFacts } from '@/domain/targets/list';
 import { useT } from '@/i18n';
+import { openOrTell } from '@/parts/open-or-tell';
 import { openPage } from '@/platform/browser';
 import { copyText } from '@/platform/clipboard';
 import { showNotice } from '@/store/notice';
@@ -12,7 +13,6 @@ import { Button, IconButton } from '@/ui/button';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { openOrTell } from '../open-or-tell';
 import { EditTargetSheet } from '../targets/target-sheet';
 
 export function GuidelineSection({ target }: { target: TargetFacts }): ReactElement {

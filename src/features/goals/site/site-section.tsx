@@ -7,6 +7,7 @@ import { siteOf } from '@/domain/schools/site';
 import type { TargetFacts } from '@/domain/targets/list';
 import { joined } from '@/domain/joined';
 import { useLanguage, useT } from '@/i18n';
+import { openOrTell } from '@/parts/open-or-tell';
 import { openInMapApp } from '@/platform/browser';
 import { useTargetIdentity } from '@/store/use-school-identity';
 import { Button } from '@/ui/button';
@@ -14,7 +15,6 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 
-import { openOrTell } from '../open-or-tell';
 import { SiteMap } from './site-map';
 import { SiteSheet } from './site-sheet';
 

@@ -60,7 +60,7 @@ function TargetFormFields({ control, school, ownColour, factsOpen }: FieldsProps
           options={[...STREAMS.map((value) => ({ value, label: t(`common.streams.${value}`) })), unset]}
         />
       </Row>
-      <Row>
+      <Row wrap>
         <FormNumber grow control={control} name="fee" label={t('goals.form.fee')} inputMode="numeric" />
         <FormText grow control={control} name="applicantNumber" label={t('goals.form.applicantNumber')} />
       </Row>

@@ -24,6 +24,7 @@ import { Swatch } from '@/ui/marks';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
+import { usePaged } from '@/ui/use-paged';
 
 import { useIsPlanned } from '../use-is-planned';
 import { TooLittle } from './too-little';
@@ -68,11 +69,11 @@ function AreaRow({
   const planned = useIsPlanned(date, (task) => task.title === title);
   return (
     <Column gap="none">
-      <Row>
-        <Swatch colour={subject.colour} />
-        <Column grow>
+      <Row wrap spread gap="none">
+        <Row style={{ flexShrink: 1 }}>
+          <Swatch colour={subject.colour} />
           <Text variant="strong">{name}</Text>
-        </Column>
+        </Row>
         <Button
           small
           kind="quiet"
@@ -93,8 +94,8 @@ function AreaRow({
 function Comparison({ focus, level }: { focus: Focus; level: FocusLevel }): ReactElement {
   const t = useT();
   const duration = useFormats().duration(focus.minutes);
-  const [showAll, setShowAll] = useState(false);
-  const { areas, neglected } = focus;
+  const { neglected } = focus;
+  const [areas, more] = usePaged(focus.areas, AREAS_AT_FIRST);
   return (
     <>
       <Text variant="heading">
@@ -106,16 +107,10 @@ function Comparison({ focus, level }: { focus: Focus; level: FocusLevel }): Reac
             })
           : t('progress.focus.balanced')}
       </Text>
-      {(showAll ? areas : areas.slice(0, AREAS_AT_FIRST)).map((area) => (
+      {areas.map((area) => (
         <AreaRow key={area.id} area={area} />
       ))}
-      {!showAll && areas.length > AREAS_AT_FIRST && (
-        <Button
-          small
-          label={t('progress.focus.showAll', { count: areas.length })}
-          onPress={() => setShowAll(true)}
-        />
-      )}
+      {more}
       <Text variant="caption" tone="muted">
         {t(`progress.focus.${level}Basis`, { duration, count: focus.mistakes })}
       </Text>

@@ -99,7 +99,7 @@ export function AddItemsSheet({ place, onClose }: { place: Place; onClose: () =>
         />
       )}
       {mode === 'series' && (
-        <Row>
+        <Row wrap>
           {(['first', 'last'] as const).map((name) => (
             <FormText
               key={name}

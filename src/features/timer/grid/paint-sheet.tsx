@@ -17,7 +17,7 @@ import { useData } from '@/store/use-data';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { TOUCH_TARGET, useColours } from '@/ui/theme';
+import { BAR_TEXT_SCALE, TOUCH_TARGET, useColours } from '@/ui/theme';
 
 import { onSubject, useFillNotice } from '../actions';
 import { useStudied } from '../use-studied';
@@ -88,7 +88,7 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
       footer={<PaintTools tool={tool} subjectId={subject?.id ?? null} onChange={setBrush} onDone={onClose} />}
       onClose={onClose}
     >
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {t('timer.grid.howTo')}
       </Text>
       <Column gap="none" grow>

@@ -1,17 +1,19 @@
-import { memo, type ReactElement, use, useState } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { type Day, daysOfMonth, type Month, weekday } from '@/domain/day';
+import { type Day, type Month } from '@/domain/day';
 import { minutesOnDay } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useAppNavigation } from '@/parts/routes';
+import { useTextScale } from '@/platform/text-scale';
 import { View } from '@/platform/view';
 import { useToday } from '@/store/use-clock';
 import { useData, useSetting } from '@/store/use-data';
 import { Card, Row, Section } from '@/ui/layout';
+import { MonthGrid, weekStyles } from '@/ui/month-grid';
 import { Text } from '@/ui/text';
-import { radius, SchemeContext, space, themedStyles, typography, useColours } from '@/ui/theme';
+import { radius, SchemeContext, space, themedStyles, TOUCH_TARGET, useColours } from '@/ui/theme';
 import { translucent } from '@/ui/theme/translucent';
 import { Touchable } from '@/ui/touchable';
 
@@ -42,7 +44,7 @@ function DayTile({ day, minutes, isToday, deepest, backgroundColor, withFigure }
       aria-label={`${formats.fullDay(day)}: ${formats.duration(minutes)}`}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => navigation.navigate('timer', isToday ? undefined : { day })}
-      style={[styles.column, styles.tile, minutes > 0 && { backgroundColor }, isToday && styles.today]}
+      style={[weekStyles.day, styles.tile, minutes > 0 && { backgroundColor }, isToday && styles.today]}
     >
       <Text
         variant="caption"
@@ -72,9 +74,7 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
   const sessions = useData((data) => data.studySessions);
   const { accent } = useColours();
   const shades = OPACITIES[use(SchemeContext)].map((opacity) => translucent(accent, opacity));
-  // Measured on the legend, since a browser does not tell how far it has enlarged the text.
-  const [textScale, setTextScale] = useState(1);
-  const roomy = useWindowDimensions().width / textScale >= FIGURES_FIT;
+  const roomy = useWindowDimensions().width / useTextScale() >= FIGURES_FIT;
 
   const tile = (day: Day, index: number): ReactElement => {
     const minutes = minutesOnDay(sessions, day, dayStartHour);
@@ -95,37 +95,12 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
   return (
     <Section title={formats.month(month)} caption={t('timer.views.calendarHint')}>
       <Card gap="sm" style={styles.card}>
-        <View style={styles.grid}>
-          {Array.from({ length: 7 }, (_, index) => (
-            <Text
-              key={index}
-              aria-hidden
-              variant="caption"
-              tone="muted"
-              centred
-              maxFontSizeMultiplier={1.2}
-              style={styles.column}
-            >
-              {formats.weekday(index).slice(0, roomy ? undefined : 1)}
-            </Text>
-          ))}
-          {Array.from({ length: weekday(`${month}-01`) }, (_, index) => (
-            <View key={index} style={styles.column} />
-          ))}
-          {daysOfMonth(month).map(tile)}
-        </View>
+        <MonthGrid month={month} renderDay={tile} />
         <Row aria-hidden gap="xs" style={styles.legend}>
           {shades.map((backgroundColor) => (
             <View key={backgroundColor} style={[styles.key, { backgroundColor }]} />
           ))}
-          <Text
-            variant="caption"
-            tone="muted"
-            numberOfLines={1}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setTextScale(Math.max(1, layout.height / typography.caption.lineHeight))
-            }
-          >
+          <Text variant="caption" tone="muted">
             {t('timer.views.atLeast', { duration: formats.duration(fullDay) })}
           </Text>
         </Row>
@@ -135,9 +110,14 @@ export const HeatMap = memo(function HeatMap({ month }: { month: Month }): React
 });
 
 const useStyles = themedStyles((colours) => ({
-  card: { padding: space.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { width: '14.28%', minWidth: 0 },
+  // As wide as its week, on the smallest phones too.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * TOUCH_TARGET + 7,
+    paddingVertical: space.sm,
+    paddingHorizontal: 2,
+  },
   // The border is the gap between tiles.
   tile: {
     minHeight: 48,
@@ -150,6 +130,6 @@ const useStyles = themedStyles((colours) => ({
   today: { borderColor: colours.ink },
   date: { fontSize: 11, lineHeight: 17, paddingLeft: 3 },
   hours: { fontSize: 13 },
-  legend: { justifyContent: 'flex-end', paddingHorizontal: space.xs },
+  legend: { justifyContent: 'flex-end', paddingHorizontal: space.md },
   key: { width: 14, height: 14, borderRadius: radius.cell },
 }));
