@@ -45,7 +45,7 @@ export function subjectResult(exam: ExamRecord, subjectId: string): Result | nul
   if (score === undefined) return null;
   const max =
     numberFor(exam.subjectMax, subjectId) ??
-    (Object.keys(exam.subjectScores).length === 1 ? exam.maxScore : null);
+    (Object.keys(exam.subjectScores).length === 1 && !exam.lostSubject ? exam.maxScore : null);
   // Stored rows need not add up, so a lone score can even be over the exam's maximum.
   return max !== null && score <= max ? { exam, score, max } : null;
 }

@@ -34,6 +34,8 @@ const examRecord = v.pipe(
       field.numberById,
       v.check((maxima) => Object.values(maxima).every((max) => max > 0), field.refusal('maxNotPositive')),
     ),
+    /** Its total covers a subject that was deleted, so a subject left alone was not its only one. */
+    lostSubject: field.flag,
     percentile: field.orNull(field.between(0, 100)),
     name: field.optionalTitle,
     minutes: field.orNull(field.wholeBetween(1, 1440)),

@@ -2,6 +2,7 @@ import { apply, dataWith, ENGLISH, MATHS, NOW, refusalOf } from '@tests/support/
 import { mistakeOn, nodesOf } from '@tests/support/nodes';
 
 import { allRows, countRows, rowById } from '../data/table';
+import { subjectResult } from '../exams/records';
 import { deleteSubject, subjectHistory } from './delete-subject';
 import { addSubject, editSubject } from './subjects';
 
@@ -53,6 +54,15 @@ test('it leaves exams and weights, and exam totals stay', () => {
   expect(rowById(data.examRecords, 'e')?.score).toBe(150);
   expect(rowById(data.examRecords, 'e')?.subjectScores).toEqual({ maths: 70 });
   expect(rowById(data.targetSchools, 't')?.weights).toEqual({ maths: 60 });
+});
+
+test('a subject that it leaves alone in an exam does not take the whole maximum', () => {
+  const exam = rowById(apply(dataWith(ROWS), deleteSubject('english')).examRecords, 'e')!;
+  expect(subjectResult(exam, 'maths')).toBeNull();
+  expect(subjectResult({ ...exam, subjectMax: { maths: 100 } }, 'maths')).toMatchObject({
+    score: 70,
+    max: 100,
+  });
 });
 
 test('its reason that another subject uses becomes shared', () => {
