@@ -22,15 +22,18 @@ function awaitsResult({ kind, target }: SeasonEvent, today: Day): boolean {
   );
 }
 
-/** What Today shows: the next sitting, any other that is imminent, the next deadline, and today's results. */
+/**
+ * What Today shows: the next sitting, any other that is imminent, the next deadline, and today's results.
+ * A waiting student may be called on any day of the additional offers.
+ */
 export function dueNext(events: readonly SeasonEvent[], now: number): DueNext {
   const today = koreaDay(now);
   const ahead = upcoming(events, now).filter((event) => !awaitsResult(event, today));
   const [deadline, ...laterDeadlines] = ahead.filter(isDeadline);
   const next = [ahead.find(isSitting), deadline];
-  const due = ahead.filter(
-    (event) => next.includes(event) || isImminent(event, now) || (!isDeadline(event) && event.date === today),
-  );
+  const isUnderWay = (event: SeasonEvent): boolean =>
+    !isDeadline(event) && (event.date === today || (event.target.status === 'waiting' && event.date < today));
+  const due = ahead.filter((event) => next.includes(event) || isImminent(event, now) || isUnderWay(event));
   const isPressing = (event: SeasonEvent): boolean =>
     daysBetween(today, isDeadline(event) ? lastDay(event) : event.date) <= PRESSING_DAYS;
   return {

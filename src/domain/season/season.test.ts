@@ -185,6 +185,18 @@ describe('a twelve-school season', () => {
     expect([names(due.pressing), names(due.later), due.moreToday]).toEqual([pressing, later, moreToday]);
   });
 
+  test('keeps additional offers on Today for as long as the student waits', () => {
+    const dates = [
+      { id: 'extra', kind: 'extra' as const, label: '', date: '2026-02-06', endDate: '2026-02-19' },
+    ];
+    const waiting = allTargets(
+      dataWith({ targetSchools: [{ ...SEASON_TARGETS[0]!, status: 'waiting', dates }] }),
+    );
+    const pressingOn = (day: string) =>
+      dueNext(seasonEvents(waiting, []), inKorea(`${day}T09:00`)).pressing.length;
+    expect(['2026-02-05', '2026-02-12', '2026-02-19', '2026-02-20'].map(pressingOn)).toEqual([0, 1, 1, 0]);
+  });
+
   test('adds up its fees, and counts those not entered', () => {
     expect(feeTotal([...targets, { ...targets[0]!, fee: null }])).toEqual({ won: 950_000, missing: 1 });
   });

@@ -212,3 +212,9 @@ test('a January date typed with December’s year is questioned, and mended with
   await press('Save');
   expect(allTargets(currentData())[0]?.dates).toMatchObject([{ date: '2027-01-09' }]);
 });
+
+test('Today asks for the day to pay an offer, and leads to its school', async () => {
+  await renderApp({ targetSchools: [{ ...HANYANG, status: 'lateOffer', dates: [] }] });
+  await press(/Add the payment deadline/);
+  expect(await screen.findByRole('heading', { name: /Hanyang/ })).toBeOnTheScreen();
+});

@@ -14,7 +14,7 @@ export const dates = {
   koreaTime: 'Only the date is needed. Times are Korea’s.',
   timeHint: 'e.g. {{time}}',
   added: 'Added: {{kind}}',
-  settled: 'Not needed',
+  settled: 'Settled',
   available_one: 'The catalogue has {{count}} date for {{year}} entry. Check it against the guideline.',
   available_other: 'The catalogue has {{count}} dates for {{year}} entry. Check them against the guideline.',
   copy: 'Copy these dates',

@@ -17,7 +17,7 @@ export const dates: Translation<typeof en.dates> = {
   koreaTime: '날짜만 입력해도 돼요. 시각은 한국 시간이에요.',
   timeHint: '예: {{time}}',
   added: '{{kind}} 일정을 추가했어요',
-  settled: '해당 없음',
+  settled: '끝난 단계',
   available_other: '{{year}}학년도 일정 {{count}}개가 있어요. 가져온 뒤 모집요강과 맞는지 확인하세요.',
   copy: '일정 가져오기',
   copied: '일정을 가져왔어요',

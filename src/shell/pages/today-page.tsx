@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DueNext } from '@/features/goals/due-next';
+import { PaymentReminder } from '@/features/goals/payment-reminder';
 import { ResolvePrompt } from '@/features/mistakes/resolve-prompt';
 import { BackupReminder } from '@/features/settings/backup-reminder';
 import { DaySummary } from '@/features/timer/day-summary';
@@ -10,7 +11,12 @@ export function TodayPage(): ReactElement {
   return (
     <TodayScreen
       renderSummary={(day) => <DaySummary day={day} />}
-      due={<DueNext pressing />}
+      due={
+        <>
+          <DueNext pressing />
+          <PaymentReminder />
+        </>
+      }
       prompts={
         <>
           <DueNext pressing={false} />

@@ -67,10 +67,15 @@ export function DateSlider({ target, dates, now }: Props): ReactElement {
   });
 
   const standing =
-    picked && (isSettled(picked, target) ? t('goals.dates.settled') : words.countdown(picked, now));
+    picked &&
+    (isSettled(picked, target) && !isPast(picked, now)
+      ? t('goals.dates.settled')
+      : words.countdown(picked, now));
   // One line each holds the slider still under the finger, but would cut large text short.
   const summaryLines = textScale > 1 ? undefined : 1;
-  const summary = picked ? [words.name(picked), words.when(picked)] : [];
+  const summary = picked
+    ? [isOver(picked) ? words.name(picked) : words.dueName(picked, now), words.when(picked)]
+    : [];
 
   return (
     <Column gap="sm" onLayout={onLayout} style={styles.slider}>
