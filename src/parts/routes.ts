@@ -7,6 +7,7 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Day } from '@/domain/day';
+import type { ExamKind } from '@/domain/exams/schema';
 
 export type TabParams = {
   today: undefined;
@@ -21,7 +22,7 @@ export type StackParams = {
   timer: { day?: Day } | undefined;
   studyTime: undefined;
   resolve: undefined;
-  paperReview: undefined;
+  paperReview: { kind?: ExamKind } | undefined;
   school: { targetId: string };
   examEve: { targetId: string };
   settings: undefined;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { allRows } from '@/domain/data/table';
 import { mistake, mistakes, NOTEBOOK } from '@tests/support/mistakes';
-import { currentData, openTab, press, renderApp, type } from '@tests/support/render-app';
+import { currentData, openTab, passMinutes, press, renderApp, type } from '@tests/support/render-app';
 
 const cards = () =>
   screen
@@ -100,6 +100,10 @@ test('Today offers the day’s re-solves, up to a limit that can be changed', as
   expect(screen.getByText('Workbook Q2')).toBeOnTheScreen();
   await press('Solved');
   expect(screen.getByText('It comes back on 12 Nov')).toBeOnTheScreen();
+  // The second tap of a double tap.
+  await press('Solved');
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  await passMinutes(1);
   await press('Missed again');
   expect(screen.getByText('Done for today')).toBeOnTheScreen();
   await press('Close');

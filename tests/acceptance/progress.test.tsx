@@ -57,10 +57,12 @@ test('a long list is reordered around the chosen item', async () => {
   ]);
 });
 
-test('a subject with no items says that it lowers the overall figure', async () => {
+test('a subject with no items says that it lowers the overall figure, and can be archived there', async () => {
   await openProgress({ subjects: [ENGLISH, MATHS], progressNodes: nodesOf('english', 'A*') });
   expect(screen.getByRole('progressbar', { value: { now: 50 } })).toBeOnTheScreen();
   expect(screen.getByText(/counts as 0% in the overall mean/)).toBeOnTheScreen();
+  await press('Archive');
+  expect(screen.getByRole('progressbar', { value: { now: 100 } })).toBeOnTheScreen();
 });
 
 test('a leaf becomes a task for today, once', async () => {

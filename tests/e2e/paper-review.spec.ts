@@ -44,6 +44,22 @@ test('forty questions with ten wrong take at most 30 taps', async ({ page }) => 
   await expect(page.getByText('No mistakes logged yet')).toBeVisible();
 });
 
+test('a review from the past papers starts as one, and a lucky guess needs no further reason', async ({
+  page,
+}) => {
+  const examRecords = [{ id: 'mock', kind: 'mock' as const, date: '2026-11-01', score: 70, maxScore: 100 }];
+  await openApp(page, '/exams', { rows: { ...rows, examRecords } });
+  await radio(page, 'Past papers').tap();
+  await pickPaper(page);
+  await radio(page, 'Lucky guess').tap();
+  await question(page, 20).tap();
+  await button(page, 'Next').tap();
+  await button(page, 'Save').tap();
+
+  await page.getByRole('tab', { name: 'Mistakes' }).tap();
+  await expect(button(page, '1. Lucky guess: 1 mistake')).toBeVisible();
+});
+
 test('an unreadable penalty is shown beside its field, even from behind the closed options', async ({
   page,
 }) => {

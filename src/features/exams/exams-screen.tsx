@@ -18,19 +18,15 @@ import { ScoreForm } from './scores/score-form';
 import { ScoresPane } from './scores-pane';
 import { ShownKindProvider, useShownKind } from './shown-kind';
 
-function NewScoreForm({ onClose }: { onClose: () => void }): ReactElement {
-  const [kind] = useShownKind();
-  return <ScoreForm start={{ kind }} onClose={onClose} />;
-}
-
-function AddScore(): ReactElement {
+function Actions(): ReactElement {
   const t = useT();
+  const [kind] = useShownKind();
   const [adding, setAdding] = useState(false);
   return (
-    <>
+    <BesidePaperReview kind={kind === 'past' ? kind : undefined}>
       <Button grow kind="primary" icon={Plus} label={t('exams.addScore')} onPress={() => setAdding(true)} />
-      {adding && <NewScoreForm onClose={() => setAdding(false)} />}
-    </>
+      {adding && <ScoreForm start={{ kind }} onClose={() => setAdding(false)} />}
+    </BesidePaperReview>
   );
 }
 
@@ -51,11 +47,7 @@ export function ExamsScreen({ pasteButton }: { pasteButton: ReactNode }): ReactE
         title={t('exams.title')}
         scrollRef={scroller}
         aside={!blank && <ScoresPane>{pasteButton}</ScoresPane>}
-        footer={
-          <BesidePaperReview>
-            <AddScore />
-          </BesidePaperReview>
-        }
+        footer={<Actions />}
       >
         {blank && (
           <EmptyState icon={ChartLine} title={t('exams.empty.title')} hint={t('exams.empty.hint')}>

@@ -25,8 +25,10 @@ export function WorkedZScore(): ReactElement {
       </Text>
       <Row wrap gap="md">
         <Text>{`(${mine} − ${admittedMean}) ÷ ${sd}  →`}</Text>
-        <Highlight variant="title">{zText(z)}</Highlight>
-        <FitBadge label={SCORE_SCALE.labelOf(z)} />
+        <Row wrap gap="md" style={{ flexShrink: 1 }}>
+          <Highlight variant="title">{zText(z)}</Highlight>
+          <FitBadge label={SCORE_SCALE.labelOf(z)} />
+        </Row>
       </Row>
       <Rule />
       <Column gap="sm">

@@ -6,7 +6,7 @@ import { type Mistake, SOLVES_TO_RESOLVE } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useData } from '@/store/use-data';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Badge } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
@@ -32,10 +32,8 @@ export const MistakeRow = memo(function MistakeRow({ mistake, thisYear, onPress 
 
   return (
     <Touchable onPress={() => onPress(mistake)} style={styles.row}>
-      <Row>
-        <Column grow>
-          <Text variant="strong">{reason?.label}</Text>
-        </Column>
+      <Row wrap spread>
+        <Text variant="strong">{reason?.label}</Text>
         {resolved && <Badge status="good" label={t('mistakes.resolved')} />}
         {!resolved && streak > 0 && (
           <Badge label={t('mistakes.resolve.streak', { streak, needed: SOLVES_TO_RESOLVE })} />

@@ -1,5 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { type ReactElement, useMemo, useState } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { type Answer, answerMistake, reviewAfter } from '@/domain/mistakes/answer';
 import type { Queue } from '@/domain/mistakes/queue';
@@ -21,6 +22,8 @@ import { CapSheet } from './cap-sheet';
 import { MistakeSheet } from './mistake-sheet';
 import { ResolveCard } from './resolve-card';
 import { useQueue } from './use-queue';
+
+const DOUBLE_TAP_MS = 300;
 
 function NothingLeft({ answered, capped, cap }: Queue & { cap: number }): ReactElement {
   const t = useT();
@@ -59,7 +62,16 @@ export default function ResolveScreen(): ReactElement {
   const due = useMemo(() => queue.inOrder(), [queue]);
   const [mistake] = [...due].sort((a, b) => putOff.lastIndexOf(a.id) - putOff.lastIndexOf(b.id));
 
+  // A double tap would answer for the next mistake, unseen.
+  const [justAnswered, setJustAnswered] = useState(false);
+  useEffect(() => {
+    if (!justAnswered) return undefined;
+    const timeout = setTimeout(() => setJustAnswered(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, [justAnswered]);
+
   const give = (current: Mistake, answer: Answer): void => {
+    setJustAnswered(true);
     const { streak, dueOn } = reviewAfter(current, answer, today);
     commitOrTell(
       answerMistake(current.id, answer),
@@ -71,11 +83,17 @@ export default function ResolveScreen(): ReactElement {
 
   const footer = mistake ? (
     <Row wrap>
-      <Button grow label={t('mistakes.resolve.missed')} onPress={() => give(mistake, 'missed')} />
+      <Button
+        grow
+        label={t('mistakes.resolve.missed')}
+        disabled={justAnswered}
+        onPress={() => give(mistake, 'missed')}
+      />
       <Button
         grow
         kind="primary"
         label={t('mistakes.resolve.solved')}
+        disabled={justAnswered}
         onPress={() => give(mistake, 'solved')}
       />
     </Row>
@@ -110,6 +128,7 @@ export default function ResolveScreen(): ReactElement {
       <Button
         small
         kind="quiet"
+        icon={SlidersHorizontal}
         label={t('mistakes.resolve.capButton', { cap })}
         onPress={() => setChangingCap(true)}
       />

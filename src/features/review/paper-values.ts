@@ -15,9 +15,10 @@ export interface PaperValues
     Pick<Paper, 'subjectId' | 'mixed'>,
     Record<(typeof OPTION_FIELDS)[number] | 'questionCount', string> {}
 
-export function startingValues(data: Data, today: string): PaperValues {
+/** The kind can come from a link, so it may be anything. */
+export function startingValues(data: Data, today: string, kind: string | undefined): PaperValues {
   return {
-    kind: examsInOrder(data.examRecords).at(-1)?.kind ?? 'past',
+    kind: kind === 'mock' || kind === 'past' ? kind : (examsInOrder(data.examRecords).at(-1)?.kind ?? 'past'),
     schoolId: null,
     year: null,
     name: '',

@@ -2,12 +2,14 @@ import { useCallback, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { Change } from '@/domain/data/change';
+import { reasonNamed } from '@/domain/mistakes/reasons';
 import { isProblem, type Problem } from '@/domain/problem';
 import type { Mark } from '@/domain/review/marking';
 import { onPaper, type Question, toggleMark } from '@/domain/review/questions';
 import { type Paper, saveReview } from '@/domain/review/save-review';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { useParams } from '@/parts/routes';
 import { commit } from '@/store/commit';
 import { plannerStore } from '@/store/planner';
 import { useToday } from '@/store/use-clock';
@@ -43,12 +45,20 @@ export function useReview(): Review {
   const today = useToday();
   const identify = useSchoolIdentity();
   const reasons = useData((data) => data.mistakeReasons);
-  const [defaultValues] = useState(() => startingValues(plannerStore.getState().data, today));
+  const kind = useParams<'paperReview'>()?.kind;
+  const [defaultValues] = useState(() => startingValues(plannerStore.getState().data, today, kind));
   const form = useForm({ defaultValues });
   const [marked, setMarked] = useState<readonly Question[]>([]);
 
   const paper = readPaper(form.getValues());
-  const questions = onPaper(reasons, paper, marked);
+  // A lucky guess is its own reason, unless the student gives another.
+  const label = t('review.marks.guessed');
+  const luckyId = useData((data) => reasonNamed(data, null, label)?.id);
+  const questions = onPaper(reasons, paper, marked).map((question) =>
+    question.mark === 'guessed' && !question.reason
+      ? { ...question, reason: luckyId === undefined ? { label } : { id: luckyId } }
+      : question,
+  );
 
   const paperName = (): string =>
     paper.kind === 'past'

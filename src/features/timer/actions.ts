@@ -6,7 +6,15 @@ import { settingsOf } from '@/domain/settings/settings';
 import { type Cell, dayOfCell, isAhead } from '@/domain/time/cells';
 import { BLOCK_MINUTES, type Timer } from '@/domain/time/schema';
 import { freeCells } from '@/domain/time/sessions';
-import { earnedBlocks, earnedCells, onCurrentSubject, startTimer, stopTimer } from '@/domain/time/timer';
+import {
+  chooseSubject,
+  earnedBlocks,
+  earnedCells,
+  onCurrentSubject,
+  startTimer,
+  stopTimer,
+  timerOf,
+} from '@/domain/time/timer';
 import { i18n, useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { now } from '@/platform/clock';
@@ -14,8 +22,15 @@ import { commitOrTell } from '@/store/commit';
 import { plannerStore } from '@/store/planner';
 
 /** Runs a change on the picked subject. A student who has none yet gets one, "Study". */
-export function onSubject(subjectId: string | null, change: (subjectId: string) => Change): Change {
+function onSubject(subjectId: string | null, change: (subjectId: string) => Change): Change {
   return subjectId === null ? onCurrentSubject(i18n.t('timer.defaultSubject'), change) : change(subjectId);
+}
+
+/** Records time by hand. Its subject is offered first next time, unless the timer has one. */
+export function recordOn(subjectId: string | null, change: (subjectId: string) => Change): Change {
+  return onSubject(subjectId, (id) =>
+    inSequence(change(id), (data, context) => (timerOf(data) ? data : chooseSubject(id)(data, context))),
+  );
 }
 
 export function start(): void {

@@ -2,12 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { rowById } from '@/domain/data/table';
+import { toInstant } from '@/domain/instant';
 import { joined } from '@/domain/joined';
-import { timesOf } from '@/domain/time/cells';
+import { endOf, isAhead, timesOf } from '@/domain/time/cells';
 import type { StudySession } from '@/domain/time/schema';
 import { minutesIn, type Studied } from '@/domain/time/totals';
 import { useT } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { useMinute } from '@/store/use-clock';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { RuledList, Section } from '@/ui/layout';
@@ -27,7 +29,9 @@ interface RowProps extends Studied {
 }
 
 const SessionRow = memo(function SessionRow({ session, onEdit, ...span }: RowProps): ReactElement | null {
+  const t = useT();
   const formats = useFormats();
+  const ahead = isAhead(endOf(span) - 1, toInstant(useMinute()));
   const { subjectId, nodeId, note } = session;
   const subject = useData((data) => rowById(data.subjects, subjectId));
   const topic = useData((data) => rowById(data.progressNodes, nodeId));
@@ -36,7 +40,11 @@ const SessionRow = memo(function SessionRow({ session, onEdit, ...span }: RowPro
     <ListRow
       leading={<Swatch colour={subject.colour} />}
       title={topic ? `${subject.name} · ${topic.title}` : subject.name}
-      detail={joined([timesOf(span).join('–'), note?.replace(BEYOND_PREVIEW, '$1…')])}
+      detail={joined([
+        timesOf(span).join('–'),
+        ahead && t('timer.ahead'),
+        note?.replace(BEYOND_PREVIEW, '$1…'),
+      ])}
       trailing={<Text variant="label">{formats.duration(minutesIn([span]))}</Text>}
       onPress={() => onEdit(session)}
     />

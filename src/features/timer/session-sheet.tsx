@@ -18,7 +18,7 @@ import { FormControl, FormDate, FormText } from '@/ui/form/fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { Column, Row } from '@/ui/layout';
 
-import { onSubject, useFillNotice } from './actions';
+import { recordOn, useFillNotice } from './actions';
 import { SpanPreview } from './span-preview';
 import { TimeField } from './time-field';
 
@@ -66,7 +66,7 @@ export function SessionSheet({ day, session, onClose }: Props): ReactElement {
     const span = readSpan(values, dayStartHour);
     if (isProblem(span)) return span;
     return commit(
-      onSubject(values.subjectId, (id) => enterSession(span, { subjectId: id, nodeId, note }, session)),
+      recordOn(values.subjectId, (id) => enterSession(span, { subjectId: id, nodeId, note }, session)),
       fillNotice(cellsOf(span), session?.id),
     );
   };

@@ -100,3 +100,15 @@ test('the daily goal is set in Settings and shows on Today', async () => {
   await press('Back');
   expect(screen.getByText('Goal 7h 30m')).toBeOnTheScreen();
 });
+
+test('a session typed by hand sets the next subject, and says so while its time is still to come', async () => {
+  await openTimer();
+  await press('Enter times');
+  await fireEvent.press(screen.getAllByRole('radio', { name: '수학' }).at(-1)!);
+  await type('Start time', '2200');
+  await type('End time', '2300');
+  await press('Save');
+
+  expect(screen.getByText('22:00–23:00 · That time is still to come')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '수학' })).toBeChecked();
+});

@@ -69,7 +69,7 @@ export const exams = {
     attempts_one: '{{count}} attempt',
     attempts_other: '{{count}} attempts',
     grid: 'Paper grid',
-    gridHint: 'First score, attempts and minutes. Tap a cell to add a score.',
+    gridHint: 'First score, minutes and attempts. Tap a cell to add a score.',
     cell: '{{name}} {{year}}: {{state}}. Add a score',
     unseen: 'unseen',
     unseenCount: '{{total}} unseen',

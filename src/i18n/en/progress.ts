@@ -6,7 +6,7 @@ export const progress = {
   overallCount: '{{done, number}} of {{total, number}} done',
   overallBasis: 'The mean of subjects and topics',
   countsAsZero:
-    'With no items, it counts as 0% in the overall mean. To leave it out, tap its name and archive it.',
+    'With no items, it counts as 0% in the overall mean. Archiving leaves it out and keeps its records.',
   figuresOf: '{{name}}: {{percent}}%, {{done}} of {{total}}',
   emptyTitle: 'Add your first subject',
   emptyHint: 'Split it into topics, tick them off, and see how far you are.',

@@ -70,7 +70,7 @@ export const exams: Translation<typeof en.exams> = {
     attempt: '{{attempt}}회독',
     attempts_other: '{{count}}회독',
     grid: '기출 회독표',
-    gridHint: '첫 점수, 회독 수, 풀이 시간이에요. 칸을 눌러 입력해요.',
+    gridHint: '첫 점수, 풀이 시간, 회독 수예요. 칸을 눌러 입력해요.',
     cell: '{{name}} {{year}}학년도: {{state}}. 성적 입력',
     unseen: '아직 안 풂',
     unseenCount: '{{total}}개 남음',

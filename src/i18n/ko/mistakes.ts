@@ -106,5 +106,5 @@ export const mistakesProblems: Translation<typeof en.mistakesProblems> = {
   reasonNeeded: '틀린 이유를 고르거나 새로 추가해 주세요',
   ofAnotherSubject: '다른 과목의 항목이에요',
   pointsNotPositive: '배점은 0보다 커야 해요',
-  questionNeedsReason: '{{question}}번을 틀린 이유를 골라 주세요',
+  questionNeedsReason: '{{question}}번의 이유를 골라 주세요',
 };

@@ -8,7 +8,7 @@ export const progress: Translation<typeof en.progress> = {
   overall: '전체 진도율',
   overallCount: '{{total, number}}개 중 {{done, number}}개 완료',
   overallBasis: '과목·단원별 진도율의 평균',
-  countsAsZero: '항목이 없는 과목은 전체 진도율에 0%로 들어가요. 빼려면 과목 이름을 눌러 보관하세요.',
+  countsAsZero: '항목이 없는 과목은 전체 진도율에 0%로 들어가요. 보관하면 진도율에서 빠지고 기록은 남아요.',
   figuresOf: '{{name}}: {{percent}}%, {{total}}개 중 {{done}}개',
   emptyTitle: '첫 과목을 추가해 보세요',
   emptyHint: '단원을 나누고 하나씩 체크하면\n진도율이 바로 보여요.',

@@ -43,7 +43,7 @@ export const review: Translation<typeof en.review> = {
   questionMore: '메모·배점',
   typeOptional: '파트·유형 (선택)',
   movesOn: '이유를 누르면 다음 문항으로 넘어가요.',
-  typeFirst: '유형을 먼저 골라 주세요. 이유를 누르면 다음 문항으로 넘어가요.',
+  typeFirst: '유형을 남기려면 먼저 골라 주세요. 이유를 누르면 다음 문항으로 넘어가요.',
   missed: '틀린 문항',
   reasonsGiven: '{{question}}번 문항 · {{total}}개 중 {{given}}개 완료',
   saved_other: '점수와 오답 {{count}}개를 저장했어요',

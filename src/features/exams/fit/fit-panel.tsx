@@ -13,7 +13,7 @@ import { useFits } from '@/store/use-fits';
 import { Button } from '@/ui/button';
 import { Card, Column, Row, RuledList } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
-import { useIsWide } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 import { usePaged } from '@/ui/use-paged';
 
 import { FitRow } from './fit-row';
@@ -107,7 +107,7 @@ const Ranking = memo(function Ranking({ fits, blank, onToGraphs }: Props & { fit
 
   return (
     <Column gap="sm">
-      <Column gap="xs">
+      <Column gap="xs" style={{ paddingBottom: space.xs }}>
         <Title onToGraphs={fits.length > 2 ? onToGraphs : undefined} />
         <Standing fits={fits} />
         {said.length > 0 && (

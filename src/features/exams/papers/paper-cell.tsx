@@ -40,7 +40,7 @@ export const PaperCell = memo(function PaperCell({
         minutes,
       ])
     : t('exams.papers.unseen');
-  const notes = joined([attempts.length > 1 && `×${attempts.length}`, minutes], '\n');
+  const notes = joined([minutes, attempts.length > 1 && `×${attempts.length}`], '\n');
 
   return (
     <Touchable
@@ -71,7 +71,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.cell,
     borderWidth: 1,
   },
-  sat: { backgroundColor: colours.accentSoft, borderColor: colours.accentSoft },
+  sat: { justifyContent: 'flex-start', backgroundColor: colours.accentSoft, borderColor: colours.accentSoft },
   unseen: { borderStyle: 'dashed', borderColor: colours.line },
   notes: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
 }));

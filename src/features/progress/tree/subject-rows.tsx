@@ -9,8 +9,10 @@ import { useT } from '@/i18n';
 import { View } from '@/platform/view';
 import { commitOrTell } from '@/store/commit';
 import { useData } from '@/store/use-data';
+import { Button } from '@/ui/button';
 import { Meter } from '@/ui/charts/meter';
 import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { Swatch } from '@/ui/marks';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -64,9 +66,18 @@ export const SubjectEnd = memo(function SubjectEnd({ id }: { id: string }): Reac
   return (
     <View style={[styles.card, styles.bottom, styles.end]}>
       {lowersMean && (
-        <Text variant="caption" tone="muted" style={styles.hint}>
-          {t('progress.countsAsZero')}
-        </Text>
+        <Row wrap style={styles.hint}>
+          <Text variant="caption" tone="muted" style={styles.hintText}>
+            {t('progress.countsAsZero')}
+          </Text>
+          <Button
+            small
+            label={t('progress.subject.archive')}
+            onPress={() =>
+              commitOrTell(editSubject(id, { archived: true }), t('progress.subject.archived', { name }))
+            }
+          />
+        </Row>
       )}
       <Touchable
         aria-label={t('progress.addItemsTo', { name })}
@@ -103,6 +114,7 @@ const useStyles = themedStyles((colours) => ({
   fold: { paddingBottom: 14 },
   end: { flexDirection: 'column' },
   hint: { paddingHorizontal: space.lg },
+  hintText: { flexGrow: 1, flexBasis: 150 },
   add: {
     minHeight: 52,
     flexDirection: 'row',

@@ -19,7 +19,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { BAR_TEXT_SCALE, TOUCH_TARGET, useColours } from '@/ui/theme';
 
-import { onSubject, useFillNotice } from '../actions';
+import { recordOn, useFillNotice } from '../actions';
 import { useStudied } from '../use-studied';
 import { EarnedMarks } from './earned-marks';
 import { StudiedMarks } from './marks';
@@ -76,7 +76,7 @@ export function PaintSheet({ day, row, onClose }: Props): ReactElement {
     else if (filled === cells.length) showNotice(fillNotice(cells));
     else
       commitOrTell(
-        onSubject(subject?.id ?? null, (id) => paintCells(span, id)),
+        recordOn(subject?.id ?? null, (id) => paintCells(span, id)),
         fillNotice(cells),
       );
   };

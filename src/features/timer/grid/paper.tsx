@@ -45,7 +45,7 @@ const Ruling = memo(function Ruling() {
 
 interface HoursProps {
   firstHour: number;
-  /** The row of the present hour. Any other number marks none. */
+  /** The row of the present hour. It is below zero on a day to come, and past the last on an earlier day. */
   currentRow: number;
   rowHeight: number;
 }
@@ -86,13 +86,17 @@ export const MinuteScale = memo(function MinuteScale(): ReactElement {
   );
 });
 
-/** The ruled page of a paper 10-minute planner: 24 rows of 6. Its children lie over the cells. */
+/** The ruled page of a paper 10-minute planner: 24 rows of 6, shaded where still to come. Its children lie over them. */
 export function Paper({ children, ...hours }: HoursProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const firstRowAhead = Math.max(0, hours.currentRow + 1);
   return (
     <View style={styles.page}>
       <Hours {...hours} />
       <View style={styles.cells}>
+        {firstRowAhead < GRID_ROWS && (
+          <View style={[styles.ahead, { top: `${(100 * firstRowAhead) / GRID_ROWS}%` }]} />
+        )}
         <Ruling />
         {children}
       </View>
@@ -107,6 +111,14 @@ const useStyles = themedStyles((colours) => ({
   current: { borderRadius: radius.cell, overflow: 'hidden', backgroundColor: colours.accent },
   spacer: { marginRight: space.xs, opacity: 0 },
   minute: { flex: 1, textAlign: 'right' },
+  ahead: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: radius.cell,
+    backgroundColor: colours.ground,
+  },
   cells: {
     flex: 1,
     borderWidth: 1,
