@@ -48,3 +48,12 @@ test('a tap while typing leaves the text box, and keeps its text', async ({ page
   await expect(newTask).not.toBeFocused();
   await expect(newTask).toHaveValue('Grammar');
 });
+
+test('a sheet opened by a finger shows a focus ring only once a key is pressed', async ({ page }) => {
+  await button(page, /pick a date$/).tap();
+  await expect(button(page, 'Close')).toBeFocused();
+  await expect(button(page, 'Close')).toHaveCSS('outline-style', 'none');
+
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toHaveCSS('outline-style', 'auto');
+});

@@ -10,7 +10,9 @@ function inspectFocus(): { name: string; faults: string[] } | null {
   const box = control.getBoundingClientRect();
   // The browser does not scroll to a control that is partly in view, so one uncovered part is enough.
   const inView = [box.top + 2, box.top + box.height / 2, box.bottom - 2].some((y) =>
-    control.contains(document.elementFromPoint(box.left + box.width / 2, y)),
+    [box.left + 4, box.left + box.width / 2, box.right - 4].some((x) =>
+      control.contains(document.elementFromPoint(x, y)),
+    ),
   );
   const { outlineStyle, outlineWidth } = getComputedStyle(control);
   const checks = {

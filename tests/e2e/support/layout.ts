@@ -70,11 +70,7 @@ function findFaults(): string[] {
   return [...new Set(faults)];
 }
 
-export function layoutFaults(page: Page) {
-  return page.evaluate(findFaults);
-}
-
 export async function expectTidy(page: Page) {
   // Charts lay themselves out again once they have been measured.
-  await expect.soft.poll(() => layoutFaults(page), { timeout: 3000 }).toEqual([]);
+  await expect.soft.poll(() => page.evaluate(findFaults), { timeout: 3000 }).toEqual([]);
 }

@@ -6,7 +6,7 @@ import { ko } from '@/i18n/ko';
 import { ENGLISH } from '../../support/data';
 import { backupOf, chooseBackup, expect, openApp, test } from './app';
 
-export interface Stop {
+interface Stop {
   name: string;
   kind: 'screen' | 'sheet';
 }
