@@ -30,7 +30,7 @@ void i18n.init({
 
 i18n.services.formatter?.add('number', withSeparators);
 
-/** Most texts have no values in them, and looking them up again was a sixth of the work of drawing a screen. */
+/** Most texts have no values in them, so each of those is looked up once. */
 function translatorFor(language: Language): TFunction {
   const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
   const fixed = new Map<string, string>();

@@ -25,20 +25,17 @@ export function NodePicker({ subjectId, value, onChange, leavesOnly, except }: P
   const t = useT();
   const nodes = useData((data) => data.progressNodes);
   const [openedId, setOpenedId] = useState<string | null>(null);
-  // A choice that is filled in already stands alone, so that a form opens short.
-  const [shown, setShown] = useState(value === null ? CHIPS_AT_FIRST : 0);
+  const [shown, setShown] = useState(CHIPS_AT_FIRST);
   if (subjectId === null) return null;
 
   const path = pathOf(nodes, value ?? openedId).filter((node) => node.subjectId === subjectId);
   const parents = path.filter((node) => !isLeaf(nodes, node));
   const parentId = parents.at(-1)?.id ?? null;
   const level = nodesAt(nodes, { subjectId, parentId }).filter(({ id }) => id !== except);
-  const limit = shown || (level.some(({ id }) => id === value) ? 0 : CHIPS_AT_FIRST);
-  const offered = level.filter(({ id }, index) => index < limit || id === value);
+  const offered = level.filter(({ id }, index) => index < shown || id === value);
 
   const choose = (id: string | null): void => {
     const onlyOpens = leavesOnly && nodesAt(nodes, { subjectId, parentId: id }).length > 0;
-    setShown(Math.max(shown, CHIPS_AT_FIRST));
     setOpenedId(onlyOpens ? id : null);
     onChange(onlyOpens ? null : id);
   };
@@ -75,7 +72,7 @@ export function NodePicker({ subjectId, value, onChange, leavesOnly, except }: P
         {offered.length < level.length && (
           <Chip
             label={t('progress.picker.more', { count: level.length - offered.length })}
-            onPress={() => setShown(Math.max(limit * 4, CHIPS_AT_FIRST))}
+            onPress={() => setShown(shown * 4)}
           />
         )}
       </ChipGroup>

@@ -231,7 +231,7 @@ test('a school is added, dated and given a checklist by keyboard alone', async (
   await tabTo(page.getByRole('slider'));
   await expect(page.getByRole('slider')).toHaveAttribute(
     'aria-valuetext',
-    /^Application, Fri, 4 Dec until 17:00/,
+    /^Application deadline, Fri, 4 Dec until 17:00/,
   );
   await expect(page.getByRole('slider')).not.toHaveCSS('outline-style', 'none');
   await enter(page.getByRole('textbox', { name: 'New checklist item' }), 'Photo');
