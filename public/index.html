@@ -93,7 +93,7 @@
       [data-press-area]:not([aria-disabled='true']):active {
         opacity: 0.6;
       }
-      [data-touched] [data-press-area]:focus {
+      [data-press-area][data-touched]:focus {
         outline: none;
       }
       @media (prefers-color-scheme: dark) {

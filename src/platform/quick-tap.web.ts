@@ -11,9 +11,18 @@ let landing: { x: number; y: number; at: number } | null = null;
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
 
 // With no click, the browser would take the student for a keyboard user. public/index.html hides the focus ring.
-const markTouched = (touched: boolean): boolean =>
-  document.documentElement.toggleAttribute('data-touched', touched);
-addEventListener('keydown', () => markTouched(false), true);
+// Only the focused control is marked, since a mark on the root would restyle the page at each turn.
+let byTouch = false;
+const markFocused = (): void => void document.activeElement?.toggleAttribute('data-touched', byTouch);
+addEventListener('focusin', markFocused, true);
+addEventListener(
+  'keydown',
+  () => {
+    byTouch = false;
+    markFocused();
+  },
+  true,
+);
 
 function noteLanding({ nativeEvent: { touches }, timeStamp }: GestureResponderEvent): void {
   const [finger, second] = touches;
@@ -50,7 +59,7 @@ export function quickTap(onTap: () => void): Pick<ViewProps, 'onTouchStart' | 'o
       // A control around this one must not take the same tap.
       landing = null;
       event.preventDefault();
-      markTouched(true);
+      byTouch = true;
       // A sheet that closes would scroll back to whichever control still had the focus.
       (document.activeElement as HTMLElement | null)?.blur();
       onTap();
