@@ -1,4 +1,5 @@
 import { type Day, type Month, weekday } from '@/domain/day';
+import { joined } from '@/domain/joined';
 import type { Language } from '@/domain/settings/schema';
 
 import { i18n, useLanguage } from '.';
@@ -62,7 +63,7 @@ function formatsFor(language: Language): Formats {
         hours > 0 && t('common.hours', { hours }),
         (minutes > 0 || hours === 0) && t('common.minutes', { minutes }),
       ];
-      return parts.filter(Boolean).join(' ');
+      return joined(parts, ' ');
     },
     number: (value, decimals = 2) => withSeparators(Number(value.toFixed(decimals))),
   };

@@ -1,5 +1,7 @@
 import { chromiumLaunchOptions } from '../../scripts/chromium';
-import { expect, test } from './support/app';
+import { ENGLISH } from '../support/data';
+import { sessionAt } from '../support/time';
+import { button, expect, openApp, test } from './support/app';
 import { expectTidy } from './support/layout';
 import { tour } from './support/tour';
 
@@ -22,3 +24,8 @@ for (const language of ['en', 'ko'] as const) {
     });
   });
 }
+
+test('the calendar leaves its figures out at 200%', async ({ page }) => {
+  await openApp(page, '/time', { rows: { subjects: [ENGLISH], studySessions: [sessionAt('06:00', 75)] } });
+  await expect(button(page, 'Tue, 10 Nov 2026: 12h 30m')).toHaveText('10');
+});

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DAY_MS } from '@/domain/day';
 import { en } from '@/i18n/en';
 import { ko } from '@/i18n/ko';
 
@@ -19,8 +20,6 @@ interface Tour {
 }
 
 type Inside = () => Promise<unknown>;
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Matches a text whatever values fill it. */
 function filled(text: string) {
