@@ -1,5 +1,7 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+
+import { idFrom } from '@/domain/data/id';
 
 export function newId(): string {
-  return randomUUID();
+  return idFrom(getRandomValues(new Uint32Array(2)));
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import * as v from 'valibot';
 
 import { type Migration, MIGRATIONS, versionAfter } from '@/domain/backup/migrations';
@@ -6,7 +7,7 @@ import type { Data } from '@/domain/data/data';
 import { type Disk, type Keys, type Slot, SLOTS } from './areas';
 import { readMark } from './mark';
 import { NOTHING_SAVED, SaveFile, SWEPT } from './save-file';
-import { HEAD, type Head, logKey, parseHead, parseSlot, parseStored, replay } from './slot';
+import { HEAD, type Head, isLogKey, logKey, parseHead, parseSlot, parseStored, replay } from './slot';
 
 /** The data of a slot or a kept copy, or null when it is damaged. */
 export async function readSlot(
@@ -60,7 +61,7 @@ export async function openSaveFile(
   const content = await readSlot(keys, latest, migrations);
   if (!content || (generation === mark.generation && content.logs < mark.logs)) return 'damaged';
 
-  const characters = [...keys.values()].reduce((sum, text) => sum + text.length, 0);
+  const characters = latest.characters + sum(keys, ([key, text]) => (isLogKey(key) ? text.length : 0));
   return new SaveFile(disk, version, {
     ...content,
     slot,

@@ -8,6 +8,7 @@ import { MemoryDisk, rowsOf, type Stored } from '@tests/support/memory-disk';
 
 import { backupText } from '../../scripts/backup-text';
 import type { Area } from './areas';
+import { fromChunk } from './chunk';
 import { listCopies, readCopy } from './kept-copies';
 import { openSaveFile } from './open';
 import { rawDump, rebuild, surveyWreck } from './recovery';
@@ -89,7 +90,7 @@ test('whichever key is lost, the readable part is a valid planner that lacks at 
   for (const [key, text] of Object.entries(stored[slot]!)) {
     const disk = damaged(stored, slot, key);
     const { readable, previous } = await survey(disk);
-    const lost = key.startsWith('rows/') ? JSON.parse(text)[1].length : Number(key !== 'head');
+    const lost = key.startsWith('rows/') ? fromChunk(JSON.parse(text))[1].length : Number(key !== 'head');
     expect(countRecords(readable)).toBeGreaterThanOrEqual(countRecords(data) - lost);
     expect(rowsOf((await accepted(await backupText(readable, NOW))).data)).toEqual(rowsOf(readable));
     expect([previous, disk.writes]).toEqual([null, 0]);

@@ -6,6 +6,7 @@ import { salvage, type SalvageContext } from '@/domain/backup/salvage';
 import type { Data } from '@/domain/data/data';
 
 import { AREAS, type Disk, type Keys, otherSlot, type Slot, SLOTS } from './areas';
+import { type Chunk, fromChunk } from './chunk';
 import { keepCopy } from './kept-copies';
 import { readMark } from './mark';
 import { NOTHING_SAVED, SaveFile } from './save-file';
@@ -13,7 +14,7 @@ import { HEAD, logKey, parseHead, parseStored, type SlotContent } from './slot';
 import { rawTablesOf } from './upgrade';
 
 const row = v.looseObject({ id: v.string() });
-const CHUNK = v.tuple([v.string(), v.array(row)]);
+const BATCH = v.tuple([v.string(), v.array(row)]);
 const LOG = v.array(v.tuple([v.string(), v.string(), v.nullable(row)]));
 
 /** What a damaged save file still offers. */
@@ -27,16 +28,28 @@ export interface Wreck {
   readonly generation: number;
 }
 
-function readableUnder(keys: Keys, prefix: string, shape: v.GenericSchema): unknown[] {
+function parsedUnder(keys: Keys, prefix: string): unknown[] {
   return [...keys]
     .filter(([key]) => key.startsWith(prefix))
     .sort(([a], [b]) => Number(a.slice(prefix.length)) - Number(b.slice(prefix.length)))
-    .map(([, text]) => parseStored(text))
-    .filter((value) => v.is(shape, value));
+    .map(([, text]) => parseStored(text));
+}
+
+function batchIfWhole(chunk: unknown): unknown {
+  try {
+    return fromChunk(chunk as Chunk);
+  } catch {
+    return null;
+  }
 }
 
 function salvageSlot(keys: Keys, context: SalvageContext): Promise<Data> {
-  const content = { batches: readableUnder(keys, 'rows/', CHUNK), logs: readableUnder(keys, 'log/', LOG) };
+  const content = {
+    batches: parsedUnder(keys, 'rows/')
+      .map(batchIfWhole)
+      .filter((batch) => v.is(BATCH, batch)),
+    logs: parsedUnder(keys, 'log/').filter((log) => v.is(LOG, log)),
+  };
   const version = parseHead(keys.get(HEAD))?.version ?? versionAfter(MIGRATIONS);
   return salvage(migrate(rawTablesOf(content as SlotContent), version, MIGRATIONS), context);
 }

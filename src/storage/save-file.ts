@@ -14,7 +14,7 @@ export const SWEPT = 'swept';
 export interface Position extends Mark {
   readonly slot: Slot;
   readonly data: Data;
-  /** How much text the slot holds. */
+  /** The length of the slot's rows and logs as plain JSON. */
   readonly characters: number;
   /** The format of the slot. Null before the first write. */
   readonly version: number | null;

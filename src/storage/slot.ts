@@ -7,6 +7,7 @@ import type { Data } from '@/domain/data/data';
 import { applyEntries, type Entry } from '@/domain/data/entries';
 
 import type { Area, Disk, Keys } from './areas';
+import { type Chunk, fromChunk, toChunk } from './chunk';
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const headSchema = v.object({
@@ -14,6 +15,8 @@ const headSchema = v.object({
   version: v.pipe(count, v.minValue(1)),
   chunks: count,
   records: count,
+  /** The length of its rows as plain JSON. */
+  characters: v.optional(count, 0),
   savedAt: v.number(),
   erased: v.boolean(),
 });
@@ -23,6 +26,7 @@ export type Head = v.InferOutput<typeof headSchema>;
 export const HEAD = 'head';
 const chunkKey = (index: number): string => `rows/${index}`;
 export const logKey = (index: number): string => `log/${index}`;
+export const isLogKey = (key: string): boolean => key.startsWith('log/');
 
 /** Undefined for text that is missing or is not JSON. */
 export function parseStored(text: string | undefined): unknown {
@@ -34,8 +38,8 @@ export function parseStored(text: string | undefined): unknown {
 }
 
 export function parseHead(text: string | undefined): Head | null {
-  const head = parseStored(text);
-  return v.is(headSchema, head) ? head : null;
+  const head = v.safeParse(headSchema, parseStored(text));
+  return head.success ? head.output : null;
 }
 
 /** Fills an area afresh. Its head comes last and commits it. Returns the characters of its rows. */
@@ -50,12 +54,17 @@ export async function writeSlot(
   const batches = batchesOf(data);
   let characters = 0;
   for (const [index, batch] of batches.entries()) {
-    const text = JSON.stringify(batch);
-    characters += text.length;
-    await disk.set(area, chunkKey(index), text);
+    characters += JSON.stringify(batch).length;
+    await disk.set(area, chunkKey(index), JSON.stringify(toChunk(batch)));
     await pace(index / batches.length);
   }
-  const head: Head = { ...stamp, chunks: batches.length, records: countRecords(data), savedAt: Date.now() };
+  const head: Head = {
+    ...stamp,
+    chunks: batches.length,
+    records: countRecords(data),
+    characters,
+    savedAt: Date.now(),
+  };
   await disk.set(area, HEAD, JSON.stringify(head));
   return characters;
 }
@@ -73,9 +82,9 @@ export function parseSlot(keys: Keys, head: Head): SlotContent {
       if (!Array.isArray(list)) throw new Error(`${keyOf(index)} is missing or damaged`);
       return list;
     });
-  const logCount = [...keys.keys()].filter((key) => key.startsWith('log/')).length;
+  const logCount = [...keys.keys()].filter(isLogKey).length;
   return {
-    batches: listsAt(head.chunks, chunkKey) as Batch[],
+    batches: (listsAt(head.chunks, chunkKey) as Chunk[]).map(fromChunk),
     logs: listsAt(logCount, logKey) as Entry[][],
   };
 }

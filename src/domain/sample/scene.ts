@@ -1,5 +1,6 @@
 import { randomLcg, randomNormal } from 'd3-random';
 
+import { idFrom } from '../data/id';
 import { addDays, type Day } from '../day';
 import { type Instant, MINUTE_MS, toInstant } from '../instant';
 import type { Language } from '../settings/schema';
@@ -53,13 +54,7 @@ export function setScene(options: SceneOptions): Scene {
   const days = times(options.size.days, (index) => addDays(options.today, index - options.size.days));
   return {
     ...options,
-    // As long as a real id, so that sizes on disk are true to life.
-    newId: () =>
-      times(4, () =>
-        Math.floor(random() * 2 ** 32)
-          .toString(16)
-          .padStart(9, '0'),
-      ).join(''),
+    newId: () => idFrom(times(2, () => Math.floor(random() * 2 ** 32))),
     chance: (probability) => random() < probability,
     whole: (min, max) => min + Math.floor(random() * (max - min + 1)),
     noise: (spread) => normal() * spread,
