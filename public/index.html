@@ -82,6 +82,16 @@
       textarea {
         font-size: max(16px, 1rem) !important;
       }
+      /* Pane. Layout starts from a contained box, but only from one that is not a flex item. */
+      .pane {
+        flex: 1;
+      }
+      .pane > * {
+        position: absolute !important;
+        inset: 0;
+        display: block !important;
+        contain: strict;
+      }
       /* PressArea */
       [data-press-area] {
         touch-action: manipulation;

@@ -23,8 +23,8 @@ function LingeringUndo({ isTab }: { isTab: boolean }): ReactElement | null {
   const t = useT();
   const undoData = useUndoData();
   const [earlierUndoData] = useState(isTab ? null : undoData);
-  const inNotice = useNotice((notice) => notice?.kind === 'undoable');
-  if (!undoData || undoData === earlierUndoData || inNotice) return null;
+  const offered = undoData !== null && undoData !== earlierUndoData;
+  if (!useNotice((notice) => offered && notice?.kind !== 'undoable')) return null;
 
   const undoAndSayWhat = (): void => {
     undo();

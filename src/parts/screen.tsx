@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, type Ref, use, useDeferredValue } from 'react';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/platform/above-keyboard';
+import { Pane } from '@/platform/pane';
 import { View } from '@/platform/view';
 import { Column } from '@/ui/layout';
 import { useAnySheetOpen } from '@/ui/sheet-stack';
@@ -16,8 +17,10 @@ export const InTabsContext = createContext(false);
 
 function ScreenNotice(): ReactElement | null {
   const focused = useIsFocused();
-  const covered = useAnySheetOpen();
-  return focused && !covered ? <NoticeBar /> : null;
+  const covered = useAnySheetOpen(focused);
+  // A sheet's closing is painted first.
+  const justCovered = useDeferredValue(covered);
+  return focused && !covered && !justCovered ? <NoticeBar /> : null;
 }
 
 interface Props {
@@ -54,21 +57,23 @@ export function Screen({ title, actions, aside, footer, fill, scrollRef, childre
           {fill ? (
             children
           ) : (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, twoColumns && styles.columns]}
-            >
-              <Column gap="xl" grow={twoColumns}>
-                {children}
-              </Column>
-              {Boolean(aside) && (
+            <Pane>
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, twoColumns && styles.columns]}
+              >
                 <Column gap="xl" grow={twoColumns}>
-                  {aside}
+                  {children}
                 </Column>
-              )}
-            </ScrollView>
+                {Boolean(aside) && (
+                  <Column gap="xl" grow={twoColumns}>
+                    {aside}
+                  </Column>
+                )}
+              </ScrollView>
+            </Pane>
           )}
           <View style={styles.notice}>
             <ScreenNotice />

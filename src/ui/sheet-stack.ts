@@ -16,6 +16,7 @@ export function useIsFrontSheet(): boolean {
   return useOpenSheets((ids) => ids.at(-1) === id);
 }
 
-export function useAnySheetOpen(): boolean {
-  return useOpenSheets((ids) => ids.length > 0);
+/** False, and no cause for a redraw, while the answer does not matter to the caller. */
+export function useAnySheetOpen(matters: boolean): boolean {
+  return useOpenSheets((ids) => matters && ids.length > 0);
 }

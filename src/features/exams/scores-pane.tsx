@@ -1,8 +1,9 @@
-import { Activity, memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { papersBySchool } from '@/domain/exams/papers';
 import { mocksInOrder } from '@/domain/exams/records';
 import { useT } from '@/i18n';
+import { Stowed } from '@/platform/backstage';
 import { useData } from '@/store/use-data';
 import { Column } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
@@ -33,13 +34,15 @@ export function ScoresPane({ children }: { children: ReactNode }): ReactElement 
     <>
       <Column>
         <KindSwitch />
-        {/* The other graph is built in the background, and keeps its period and measure. */}
-        <Activity mode={kind === 'mock' ? 'visible' : 'hidden'}>
-          <MockGraph mocks={mocksInOrder(records)} />
-        </Activity>
-        <Activity mode={kind === 'past' ? 'visible' : 'hidden'}>
-          <PaperBars schools={papersBySchool(records)} />
-        </Activity>
+        {/* The other graph stays ready, and keeps its period and measure. */}
+        <Column gap="none">
+          <Stowed hidden={kind !== 'mock'}>
+            <MockGraph mocks={mocksInOrder(records)} />
+          </Stowed>
+          <Stowed hidden={kind !== 'past'}>
+            <PaperBars schools={papersBySchool(records)} />
+          </Stowed>
+        </Column>
       </Column>
       {kindBelow === 'past' && <PaperGrid papers={papersBySchool(records)} />}
       <ScoreList kind={kindBelow} records={records} />

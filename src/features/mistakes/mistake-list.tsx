@@ -13,6 +13,7 @@ import { FlatList, useWindowDimensions } from 'react-native';
 import type { Filter } from '@/domain/mistakes/filter';
 import type { Mistake } from '@/domain/mistakes/schema';
 import { useT } from '@/i18n';
+import { Pane } from '@/platform/pane';
 import { View } from '@/platform/view';
 import { useToday } from '@/store/use-clock';
 import { Column, Row } from '@/ui/layout';
@@ -101,20 +102,22 @@ const MatchList = memo(function MatchList({
   );
 
   return (
-    <FlatList
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      onEndReached={loadMore}
-      onEndReachedThreshold={2}
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-    />
+    <Pane>
+      <FlatList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Pane>
   );
 });
 

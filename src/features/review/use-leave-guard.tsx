@@ -20,8 +20,8 @@ export function useLeaveGuard(unsaved: boolean, stepBack: (() => void) | null): 
   const [asking, setAsking] = useState(false);
   const [leaving, setLeaving] = useState(false);
 
-  const covered = useAnySheetOpen();
   const guarded = (unsaved || stepBack !== null) && !leaving;
+  const covered = useAnySheetOpen(guarded);
   const onBack = stepBack ?? ((): void => setAsking(true));
 
   usePreventRemove(guarded, onBack);

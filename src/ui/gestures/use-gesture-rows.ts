@@ -22,8 +22,8 @@ export function useGestureRows(
   list: RefObject<HostInstance | null>,
   inSheet: boolean,
 ): [Rows | undefined, ViewProps] {
-  const covered = useAnySheetOpen() && !inSheet;
   const [rows, setRows] = useState<Rows>();
+  const covered = useAnySheetOpen(!rows && !inSheet);
   const myTurn = useTurn(!rows && !covered);
   const busyUntil = useRef(0);
   const building = useRef(false);

@@ -7,6 +7,7 @@ import { readRowKey, type RowKey, visibleRows } from '@/domain/progress/visible-
 import { activeSubjects } from '@/domain/subjects/subjects';
 import { useT } from '@/i18n';
 import { TemplateOffer } from '@/parts/template-offer';
+import { Pane } from '@/platform/pane';
 import { useData } from '@/store/use-data';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -65,16 +66,18 @@ export function TreeList(): ReactElement {
   const room = useWindowDimensions().height - HEIGHT_BESIDE_ROWS[useIsWide() ? 'wide' : 'narrow'];
   const rows = useData(useShallow((data) => visibleRows(data.progressNodes, activeSubjects(data))));
   return (
-    <FlatList
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      initialNumToRender={Math.max(4, Math.ceil(room / LIKELY_ROW_HEIGHT))}
-      windowSize={3}
-      ListHeaderComponent={Overview}
-      ListFooterComponent={ListEnd}
-      contentContainerStyle={styles.content}
-    />
+    <Pane>
+      <FlatList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        initialNumToRender={Math.max(4, Math.ceil(room / LIKELY_ROW_HEIGHT))}
+        windowSize={3}
+        ListHeaderComponent={Overview}
+        ListFooterComponent={ListEnd}
+        contentContainerStyle={styles.content}
+      />
+    </Pane>
   );
 }
 
