@@ -1,5 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import { addDays, type Day } from './day';
 
 /** An ISO time that keeps its UTC offset, so that its wall-clock day and hour stay put on travel. */
@@ -20,7 +18,7 @@ export function minutesOf(time: TimeOfDay): number {
 /** Writes a moment in the device's zone. */
 export function toInstant(epochMs: number): Instant {
   const offset = -new Date(epochMs).getTimezoneOffset();
-  const wallClock = lightFormat(epochMs, "yyyy-MM-dd'T'HH:mm:ss.SSS").replace(/\.000$/, '');
+  const wallClock = new Date(epochMs + offset * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, '');
   return `${wallClock}${offset < 0 ? '-' : '+'}${timeOfDay(Math.abs(offset))}`;
 }
 

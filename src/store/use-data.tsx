@@ -1,9 +1,18 @@
-import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { Data } from '@/domain/data/data';
 import type { Settings } from '@/domain/settings/schema';
 import { settingsOf } from '@/domain/settings/settings';
+import { isGivingFeedback } from '@/platform/feedback-first';
 
 import { type PlannerState, plannerStore } from './planner';
 
@@ -12,11 +21,16 @@ const StoreContext = createContext<StoreApi<PlannerState>>(plannerStore);
 /** Holds its children at the data they last saw while it is not live, so that hidden screens compute nothing. */
 export function DataScope({ live, children }: { live: boolean; children: ReactNode }): ReactElement {
   const [mirror] = useState(() => createStore<PlannerState>()(() => plannerStore.getState()));
+  // A store's update cannot be a transition, so a count stands in for the ones that can wait.
+  const [postponed, setPostponed] = useState(0);
   useLayoutEffect(() => {
     if (!live) return undefined;
     mirror.setState(plannerStore.getState(), true);
-    return plannerStore.subscribe((state) => mirror.setState(state, true));
-  }, [live, mirror]);
+    return plannerStore.subscribe((state) => {
+      if (isGivingFeedback()) startTransition(() => setPostponed((count) => count + 1));
+      else mirror.setState(state, true);
+    });
+  }, [live, mirror, postponed]);
   return <StoreContext value={mirror}>{children}</StoreContext>;
 }
 

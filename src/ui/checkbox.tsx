@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 
+import { feedbackFirst } from '@/platform/feedback-first';
 import { View } from '@/platform/view';
 
 import { Column } from './layout';
@@ -13,14 +14,9 @@ interface Props {
   onChange: (checked: boolean) => void;
 }
 
-/** A box named by its label. Alone, it suits rows whose text opens an editor. */
-export function Checkbox({
-  label,
-  checked,
-  onChange,
-  children,
-  ...props
-}: Props & Omit<TouchableProps, 'onPress'>): ReactElement {
+type BoxProps = Props & Omit<TouchableProps, 'onPress'>;
+
+function Box({ label, checked, onChange, children, ...props }: BoxProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -32,18 +28,33 @@ export function Checkbox({
       {...props}
     >
       <View style={[styles.box, checked === true && styles.checked]}>
-        {checked === true && <View style={styles.tick} />}
-        {checked === 'mixed' && <View style={styles.dash} />}
+        {checked === 'mixed' ? (
+          <View style={styles.dash} />
+        ) : (
+          // Always there, so that a tick changes colours and nothing is laid out again.
+          <View style={[styles.tick, checked && styles.ticked]} />
+        )}
       </View>
       {children}
     </Touchable>
   );
 }
 
+/** A box named by its label, for rows whose text opens an editor. It is the first thing to show a change. */
+export function Checkbox({ checked, onChange, ...props }: BoxProps): ReactElement {
+  const [shown, show] = useOptimistic(checked);
+  const change = (next: boolean): void =>
+    startTransition(() => {
+      show(next);
+      feedbackFirst(() => onChange(next));
+    });
+  return <Box checked={shown} onChange={change} {...props} />;
+}
+
 /** A box and its text as one target, for options in forms and settings. */
 export function CheckOption({ label, hint, checked, onChange }: Props & { hint?: string }): ReactElement {
   return (
-    <Checkbox label={label} checked={checked} onChange={onChange} style={useStyles().option}>
+    <Box label={label} checked={checked} onChange={onChange} style={useStyles().option}>
       <Column gap="none" grow>
         <Text>{label}</Text>
         {hint !== undefined && (
@@ -52,7 +63,7 @@ export function CheckOption({ label, hint, checked, onChange }: Props & { hint?:
           </Text>
         )}
       </Column>
-    </Checkbox>
+    </Box>
   );
 }
 
@@ -76,8 +87,9 @@ const useStyles = themedStyles((colours) => ({
     marginTop: -3,
     borderLeftWidth: 2,
     borderBottomWidth: 2,
-    borderColor: colours.onAccent,
+    borderColor: 'transparent',
     transform: [{ rotate: '-45deg' }],
   },
+  ticked: { borderColor: colours.onAccent },
   dash: { width: 9, height: 2, borderRadius: 1, backgroundColor: colours.muted },
 }));

@@ -4,7 +4,7 @@ import { bucketRows } from '../data/table';
 import type { Data } from '../data/data';
 import { addDays, type Day, monthOf } from '../day';
 import { labelKey } from '../text';
-import { byArea, occurrenceId, tasksOn } from './day-plan';
+import { byArea, latest, occurrenceId, tasksOn } from './day-plan';
 import type { Task } from './schema';
 
 const UNFINISHED_DAYS = 14;
@@ -42,9 +42,10 @@ function append(data: Data, tasks: readonly Task[], date: Day): Outcome {
   );
 }
 
+type TaskFields = Partial<Pick<Task, 'title' | 'subArea' | 'date'>>;
+
 /** A task that changes its day or area goes to the end. On another day it no longer stands for its routine. */
-export function editTask(task: Task, fields: Partial<Pick<Task, 'title' | 'subArea' | 'date'>>): Change {
-  const edited = { ...task, ...fields };
+function replaceTask(task: Task, edited: Task): Change {
   if (edited.date !== task.date) {
     return inSequence(deleteTask(task), (data) =>
       append(data, [{ ...edited, routineId: null }], edited.date),
@@ -53,6 +54,13 @@ export function editTask(task: Task, fields: Partial<Pick<Task, 'title' | 'subAr
   return sameArea(task, edited)
     ? (data) => saveRows(data, 'tasks', [edited])
     : inSequence(keepAreaInPlace(task), (data) => append(data, [edited], task.date));
+}
+
+export function editTask(drawn: Task, fields: TaskFields): Change {
+  return (data, context) => {
+    const task = latest(data.tasks, drawn);
+    return replaceTask(task, { ...task, ...fields })(data, context);
+  };
 }
 
 /** The day that "Move to tomorrow" means: tomorrow, or the day after a task that is already ahead. */
@@ -64,7 +72,7 @@ export function postponedDay(task: Task, today: Day): Day {
 export function reorderArea(day: Day, tasks: readonly Task[]): Change {
   return (data) => {
     const ids = new Set(tasks.map(({ id }) => id));
-    const reordered = tasks.values();
+    const reordered = tasks.map((task) => latest(data.tasks, task)).values();
     const all = byArea(tasksOn(data, day))
       .flatMap((area) => area.tasks)
       .map((task) => (ids.has(task.id) && reordered.next().value) || task);

@@ -1,6 +1,6 @@
 import type { Data } from '../data/data';
 import { inOrder } from '../data/order';
-import { allRows, bucketRows } from '../data/table';
+import { allRows, bucketRows, rowById } from '../data/table';
 import { type Day, monthOf, weekday } from '../day';
 import { LIMITS } from '../limits';
 import { labelKey } from '../text';
@@ -46,6 +46,11 @@ export function tasksOn({ tasks, routines, routineSkips }: TaskTables, day: Day)
   const settled = new Set([...stored, ...skips].map(({ routineId }) => routineId));
   const due = allRows(routines).filter((routine) => runsOn(routine, day) && !settled.has(routine.id));
   return inOrder([...stored, ...due.map((routine) => occurrence(routine, day))]);
+}
+
+/** A screen follows a tick a moment later, so the task that it hands back may be an earlier version. */
+export function latest(tasks: Data['tasks'], drawn: Task): Task {
+  return rowById(tasks, drawn.id) ?? drawn;
 }
 
 /** Areas stand in the order of their first tasks. */

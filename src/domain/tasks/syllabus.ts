@@ -9,7 +9,7 @@ import { isLeaf } from '../progress/tree';
 import type { Subject } from '../subjects/schema';
 import { activeSubjects } from '../subjects/subjects';
 import { addTask } from './add-task';
-import { tasksOn } from './day-plan';
+import { latest, tasksOn } from './day-plan';
 import type { Task } from './schema';
 
 export function subjectsWithSyllabus(data: Data): Subject[] {
@@ -34,8 +34,9 @@ export function addTaskFromLeaf(nodeId: string, date: Day): Change {
   };
 }
 
-export function setTaskDone(task: Task, done: boolean): Change {
+export function setTaskDone(drawn: Task, done: boolean): Change {
   return (data, context) => {
+    const task = latest(data.tasks, drawn);
     const leaf = linkedLeaf(data, task);
     const turnsLeaf = leaf !== undefined && (done ? !leaf.done : task.tickedLeaf);
     const ticked = putRows(data, 'tasks', [{ ...task, done, tickedLeaf: done && turnsLeaf }]);

@@ -240,6 +240,17 @@ describe('a task from the syllabus', () => {
   const tick = (data: Data, done: boolean) => apply(data, setTaskDone(tasksOn(data, TODAY)[0]!, done));
   const leafDone = (data: Data) => rowById(data.progressNodes, 'tense')!.done;
 
+  test('is changed as it is now, when the screen has yet to follow a tick', () => {
+    const planned = apply(syllabus(false), addTaskFromLeaf('tense', TODAY));
+    const drawn = tasksOn(planned, TODAY)[0]!;
+    const ticked = tick(planned, true);
+
+    expect(leafDone(apply(ticked, setTaskDone(drawn, false)))).toBe(false);
+    for (const change of [editTask(drawn, { title: '완료 시제' }), reorderArea(TODAY, [drawn])]) {
+      expect(tasksOn(apply(ticked, change), TODAY)).toMatchObject([{ done: true, tickedLeaf: true }]);
+    }
+  });
+
   test('ticks its leaf, and unticks it again', () => {
     const ticked = tick(apply(syllabus(false), addTaskFromLeaf('tense', TODAY)), true);
     expect(layout(ticked)).toEqual(['문법: 시제']);

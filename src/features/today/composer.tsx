@@ -1,10 +1,11 @@
-import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import type { Day } from '@/domain/day';
 import type { Problem } from '@/domain/problem';
 import { addTask } from '@/domain/tasks/add-task';
 import { useT } from '@/i18n';
+import { feedbackFirst } from '@/platform/feedback-first';
 import { commit } from '@/store/commit';
 import { Column } from '@/ui/layout';
 import { QuickAdd } from '@/ui/quick-add';
@@ -24,23 +25,29 @@ interface Props {
 export function Composer({ day, inputRef, onAdded }: Props): ReactElement {
   const t = useT();
   const [subArea, setSubArea] = useState('');
-  const [focus, setFocus] = useState<'inside' | 'leaving' | 'away'>('away');
+  const [inUse, setInUse] = useState(false);
+  const lingering = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(lingering.current), []);
 
-  useEffect(() => {
-    if (focus !== 'leaving') return undefined;
-    const timeout = setTimeout(() => setFocus('away'), LINGER_MS);
-    return () => clearTimeout(timeout);
-  }, [focus]);
+  const enter = (): void => {
+    clearTimeout(lingering.current);
+    setInUse(true);
+  };
+  const leave = (): void => {
+    clearTimeout(lingering.current);
+    lingering.current = setTimeout(() => setInUse(false), LINGER_MS);
+  };
 
   const add = (title: string): Problem | null => {
-    const problem = commit(addTask({ date: day, title, subArea }));
+    // The box is ready for the next task first. A draggable row stays hidden until it is measured anyway.
+    const problem = feedbackFirst(() => commit(addTask({ date: day, title, subArea })));
     if (!problem) onAdded(subArea);
     return problem;
   };
 
   return (
-    <Column gap="xs" onFocus={() => setFocus('inside')} onBlur={() => setFocus('leaving')}>
-      {focus !== 'away' && (
+    <Column gap="xs" onFocus={enter} onBlur={leave}>
+      {inUse && (
         <AreaPicker
           oneLine
           day={day}

@@ -4,6 +4,7 @@ import { type FieldValues, FormProvider, type Path, type UseFormReturn, useFormS
 import type { Problem } from '@/domain/problem';
 import { useT } from '@/i18n';
 import { problemText } from '@/i18n/problem-text';
+import { feedbackFirst } from '@/platform/feedback-first';
 import { useAskBeforeUnload } from '@/platform/leaving';
 
 import { Button } from '../button';
@@ -46,7 +47,7 @@ export function FormSheet<Values extends FieldValues>({
   const save = (): void => {
     form.clearErrors();
     setRefusal(null);
-    const problem = onSave(form.getValues());
+    const problem = feedbackFirst(() => onSave(form.getValues()));
     if (!problem) onClose();
     else if (problem.field === undefined || !shownFields.has(problem.field)) setRefusal(problemText(problem));
     else
