@@ -1,3 +1,5 @@
+import './quiet-pointers.web';
+
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 

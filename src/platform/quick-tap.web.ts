@@ -7,7 +7,10 @@ const AFTER_SCROLL_MS = 200;
 
 let scrolledAt = -Infinity;
 let landing: { x: number; y: number; at: number } | null = null;
+let composing = false;
 
+addEventListener('compositionstart', () => (composing = true), true);
+addEventListener('compositionend', () => (composing = false), true);
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
 
 // With no click, the browser would take the student for a keyboard user. public/index.html hides the focus ring.
@@ -41,8 +44,8 @@ function isPlainTap({ timeStamp, cancelable }: GestureResponderEvent): boolean {
     cancelable === true &&
     timeStamp - landing.at < LONG_PRESS_MS &&
     landing.at - scrolledAt > AFTER_SCROLL_MS &&
-    // Only a real click leaves a text box, which ends the syllable being composed there.
-    !document.activeElement?.matches('input, textarea')
+    // Only a real click is sure to end the syllable that is being composed.
+    !composing
   );
 }
 

@@ -57,3 +57,38 @@ test('a sheet opened by a finger shows a focus ring only once a key is pressed',
   await page.keyboard.press('Tab');
   await expect(page.locator(':focus')).toHaveCSS('outline-style', 'auto');
 });
+
+test('a tap on Save keeps the syllable that is being composed', async ({ page }) => {
+  await button(page, 'Edit Task 0').tap();
+  await page.getByRole('dialog').getByRole('textbox').first().fill('문');
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Input.imeSetComposition', { text: '법', selectionStart: 1, selectionEnd: 1 });
+  await button(page, 'Save').tap();
+
+  await expect(page.getByRole('checkbox', { name: '문법' })).toBeVisible();
+});
+
+test('a tick is shown and sent to the disk at once, and its count follows with no flicker', async ({
+  page,
+}) => {
+  const seen = await box(page, 0).evaluate(async (control: HTMLElement) => {
+    const look = () => `${control.ariaChecked} ${document.querySelector('h2 + span')!.textContent}`;
+    let logs = 0;
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (text, key) {
+      logs += Number(String(key).includes('/log/'));
+      return put.call(this, text, key);
+    };
+
+    control.click();
+    for (let turn = 0; turn < 100; turn++) await Promise.resolve();
+    const atOnce = [look(), logs];
+    const frames = [];
+    while (frames.length < 20) frames.push(await new Promise(requestAnimationFrame).then(look));
+    return { atOnce, frames };
+  });
+
+  expect(seen.atOnce).toEqual(['true 0 of 30', 1]);
+  expect(seen.frames.filter((frame) => frame.startsWith('false'))).toEqual([]);
+  expect(seen.frames.at(-1)).toBe('true 1 of 30');
+});

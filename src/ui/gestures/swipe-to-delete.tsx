@@ -47,7 +47,7 @@ export function SwipeToDelete({
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={styles.track}>
+      <View style={styles.track} data-swipes="">
         {swiped && (
           <View style={[StyleSheet.absoluteFill, styles.behind]}>
             <Icon glyph={Trash} tone="bad" />
