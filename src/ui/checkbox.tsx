@@ -78,6 +78,9 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: 6,
     borderWidth: 1.5,
     borderColor: colours.outline,
+    backgroundColor: colours.surface,
+    // A browser's high-contrast mode would colour the hidden tick.
+    forcedColorAdjust: 'none',
   },
   checked: { backgroundColor: colours.accent, borderColor: colours.onAccent },
   // Borders, since an SVG would be a third of the work of ticking.
@@ -87,7 +90,7 @@ const useStyles = themedStyles((colours) => ({
     marginTop: -3,
     borderLeftWidth: 2,
     borderBottomWidth: 2,
-    borderColor: 'transparent',
+    borderColor: colours.surface,
     transform: [{ rotate: '-45deg' }],
   },
   ticked: { borderColor: colours.onAccent },
