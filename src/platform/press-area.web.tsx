@@ -1,10 +1,9 @@
-import './quiet-pointers.web';
+import './quick-tap.web';
 
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 
 import type { PressAreaProps } from './press-area';
-import { quickTap } from './quick-tap.web';
 import { View } from './view';
 
 // public/index.html styles the press.
@@ -30,7 +29,6 @@ export function PressArea({ onPress, disabled, onKeyDown, ...props }: PressAreaP
         if (!disabled) onPress();
       }}
       onKeyDown={answerKey}
-      {...(!disabled && quickTap(onPress))}
       {...props}
     />
   );

@@ -13,8 +13,7 @@ import { TEXT_SCALE } from './text-scale.web';
 // react-native-web gives every view a dozen hooks for measuring and gestures, which is about half of React's
 // work. A view that uses neither is a plain element here. public/index.html has their base styles.
 
-const SAME_IN_DOM =
-  /^(aria-|data-|(role|tabIndex|children)$|on(Click|Focus|Blur|Key(Down|Up)|Touch(Start|Move|End))$)/;
+const SAME_IN_DOM = /^(aria-|data-|(role|tabIndex|children)$|on(Click|Focus|Blur|Key(Down|Up))$)/;
 
 const resolveStyle = StyleSheet as unknown as (style: unknown) => [string, CSSProperties | null];
 

@@ -10,6 +10,8 @@ import { useTurn } from './use-turn';
 /** Long enough for a screen to be drawn, and for a lifted finger's tap to arrive. */
 const QUIET_MS = 300;
 const RETRY_MS = 60;
+/** Without this mark, the web keeps a touch on a control from the views around it. */
+const HEARS_POINTERS = { dataSet: { awaitsGestures: '' } };
 
 type Rows = ComponentType<RowsProps>;
 
@@ -67,7 +69,8 @@ export function useGestureRows(
   return [
     undefined,
     {
-      // Phones send only touch events, and a mouse only pointer events.
+      ...HEARS_POINTERS,
+      // Phones send only touch events, and the web only pointer events.
       onTouchStart: hold,
       onTouchEnd: release,
       onTouchCancel: release,
