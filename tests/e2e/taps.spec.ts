@@ -92,3 +92,10 @@ test('a tick is shown and sent to the disk at once, and its count follows with n
   expect(seen.frames.filter((frame) => frame.startsWith('false'))).toEqual([]);
   expect(seen.frames.at(-1)).toBe('true 1 of 30');
 });
+
+test('an unticked box shows no mark in high-contrast mode', async ({ page }) => {
+  await page.emulateMedia({ forcedColors: 'active' });
+  const frame = box(page, 0).locator('> div');
+  const ground = await frame.evaluate((node) => getComputedStyle(node).backgroundColor);
+  await expect(frame.locator('> div')).toHaveCSS('border-bottom-color', ground);
+});
