@@ -7,7 +7,7 @@ type Fields = Record<string, unknown>;
 type Column = readonly [field: string, values: readonly unknown[], picks?: readonly (number | null)[]];
 /**
  * A batch as it is stored. With columns, only its first row is spelled out, and the others are that row with
- * each column's value put in. That is a quarter of the text, which start-up has to fetch and parse.
+ * each column's value put in. That is a third of the text, which start-up has to fetch and parse.
  */
 export type Chunk = readonly [table: TableName, rows: readonly Identified[], columns?: readonly Column[]];
 

@@ -15,7 +15,7 @@ const headSchema = v.object({
   version: v.pipe(count, v.minValue(1)),
   chunks: count,
   records: count,
-  /** The length of its rows as plain JSON. */
+  /** The length of its rows as plain JSON. It only tells when to start measuring the backup's size. */
   characters: v.optional(count, 0),
   savedAt: v.number(),
   erased: v.boolean(),
