@@ -1,6 +1,8 @@
 // Answers a plain tap on a PressArea as the finger lifts, as a phone does, which is a frame or two before the
 // browser's click. Any touch that is in doubt is left to the browser.
 
+import { noteTouch } from './focus-ring.web';
+
 const SLOP_PX = 8;
 const LONG_PRESS_MS = 400;
 /** A finger that lands this soon after a scroll may only mean to stop it. */
@@ -13,20 +15,6 @@ let composing = false;
 addEventListener('compositionstart', () => (composing = true), true);
 addEventListener('compositionend', () => (composing = false), true);
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
-
-// With no click, the browser would take the student for a keyboard user. public/index.html hides the focus ring.
-// Only the focused control is marked, since a mark on the root would restyle the page at each turn.
-let byTouch = false;
-const markFocused = (): void => void document.activeElement?.toggleAttribute('data-touched', byTouch);
-addEventListener('focusin', markFocused, true);
-addEventListener(
-  'keydown',
-  () => {
-    byTouch = false;
-    markFocused();
-  },
-  true,
-);
 
 function noteLanding({ touches: [finger, second], timeStamp }: TouchEvent): void {
   landing = finger && !second ? { x: finger.pageX, y: finger.pageY, at: timeStamp } : null;
@@ -57,7 +45,7 @@ function answerTap(event: TouchEvent, control: HTMLElement): void {
   forgetLanding();
   if (!plain) return;
   event.preventDefault();
-  byTouch = true;
+  noteTouch();
   // A sheet that closes would scroll back to whichever control still had the focus.
   (document.activeElement as HTMLElement | null)?.blur();
   control.click();

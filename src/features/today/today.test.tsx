@@ -51,7 +51,8 @@ test('a tick redraws its own row and no other', async () => {
   await renderApp({ tasks, routines: [WORDS] });
   drawn.mockClear();
   await press('B', 'checkbox');
-  expect([...new Set(drawn.mock.calls.map(([{ label }]) => label))]).toEqual(['B']);
+  // The box shows the tick, lets go of it, and takes it from the data.
+  expect(drawn.mock.calls.map(([{ label }]) => label)).toEqual(['B', 'B', 'B']);
   expect(screen.getByRole('button', { name: 'Tue, 10 Nov, studied' })).toBeOnTheScreen();
   drawn.mockRestore();
 });
